@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Map: undefined;
+  List: undefined;
+  Events: undefined;
+  News: undefined;
+  Favourites: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Filters: undefined;
+  /** `browse` shows another town for now, without changing the home town. */
+  TownSearch: { purpose: 'homeTown' | 'browse' };
+  TruckDirectory: undefined;
+  TruckProfile: { truckId: string };
+  EventDetail: { eventId: string };
+  ImageViewer: { imageUrl: string };
+  Report: { targetType: 'truck' | 'news' | 'event'; targetId: string };
+  Account: undefined;
+  Settings: undefined;
+  SignIn: undefined;
+  OperatorDashboard: undefined;
+  EditTruck: { truckId?: string };
+  TruckNews: { truckId: string };
+  PostNews: { truckId: string; postId?: string };
+  TruckMenu: { truckId: string };
+  Appearances: { truckId: string };
+  TruckInvitations: { truckId: string };
+  OrganiserEvents: undefined;
+};
+
+export type RootStackScreenProps<RouteName extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, RouteName>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging requires an interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
