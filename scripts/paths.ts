@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+export const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
+export const API_DIRECTORY = path.join(ROOT_DIRECTORY, 'servers/api');
+export const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
