@@ -1,0 +1,33 @@
+import { account } from './account';
+import { alerts } from './alerts';
+import { common } from './common';
+import { discovery } from './discovery';
+import { errors } from './errors';
+import { events } from './events';
+import { favourites } from './favourites';
+import { format } from './format';
+import { menu } from './menu';
+import { news } from './news';
+import { profile } from './profile';
+import { reports } from './reports';
+import { schedule } from './schedule';
+import { settings } from './settings';
+import { trucks } from './trucks';
+
+export const de = {
+  account,
+  alerts,
+  common,
+  discovery,
+  errors,
+  events,
+  favourites,
+  format,
+  menu,
+  news,
+  profile,
+  reports,
+  schedule,
+  settings,
+  trucks,
+};
