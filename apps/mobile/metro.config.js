@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 // The defaults watch this package and the root node_modules, so servers/ is never crawled.
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('woff2');
+
+module.exports = config;

@@ -1,0 +1,43 @@
+import type { Passkeys, WebAuthnJson } from '../../src/types/device.types';
+
+/** The browser validates every other member when it parses the options. */
+function assertHasChallenge<Options>(
+  options: WebAuthnJson,
+): asserts options is WebAuthnJson & Options {
+  if (typeof options.challenge !== 'string') {
+    throw new TypeError('options.challenge must be a base64url string.');
+  }
+}
+
+async function resolveCredentialJson(
+  ceremony: Promise<Credential | null>,
+): Promise<WebAuthnJson | null> {
+  try {
+    const credential = await ceremony;
+    return credential instanceof PublicKeyCredential
+      ? credential.toJSON()
+      : null;
+  } catch (error) {
+    // WebAuthn reports a cancellation as NotAllowedError.
+    if (error instanceof DOMException && error.name === 'NotAllowedError') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export const passkeys: Passkeys = {
+  isSupported: () =>
+    'PublicKeyCredential' in window &&
+    'parseCreationOptionsFromJSON' in PublicKeyCredential,
+  async createCredential(options) {
+    assertHasChallenge<PublicKeyCredentialCreationOptionsJSON>(options);
+    const publicKey = PublicKeyCredential.parseCreationOptionsFromJSON(options);
+    return resolveCredentialJson(navigator.credentials.create({ publicKey }));
+  },
+  async getCredential(options) {
+    assertHasChallenge<PublicKeyCredentialRequestOptionsJSON>(options);
+    const publicKey = PublicKeyCredential.parseRequestOptionsFromJSON(options);
+    return resolveCredentialJson(navigator.credentials.get({ publicKey }));
+  },
+};
