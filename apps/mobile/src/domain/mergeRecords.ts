@@ -1,0 +1,79 @@
+import type { Schemas } from '../types/api.types';
+import type { SyncedRecords } from '../types/records.types';
+import { addDays, toLocalDate } from './time';
+
+const MAX_NEWS_COUNT = 100;
+
+export const EMPTY_RECORDS: SyncedRecords = {
+  trucks: [],
+  appearances: [],
+  events: [],
+  participations: [],
+  news: [],
+};
+
+function mergeCollection<Row extends { id: string }>(
+  rows: readonly Row[],
+  changedRows: readonly Row[],
+  removedIds: readonly string[],
+): Row[] {
+  const supersededIds = new Set([
+    ...removedIds,
+    ...changedRows.map(row => row.id),
+  ]);
+  return [...rows.filter(row => !supersededIds.has(row.id)), ...changedRows];
+}
+
+/** Drops what has ended or is no longer referred to; the server reports neither. */
+function pruneRecords(records: SyncedRecords, nowMs: number): SyncedRecords {
+  const appearances = records.appearances.filter(
+    appearance => Date.parse(appearance.end) > nowMs,
+  );
+  const events = records.events.filter(
+    // The opening hours of the last day may run past midnight.
+    event => addDays(event.endDate, 1) >= toLocalDate(nowMs, event.timezone),
+  );
+  const eventIds = new Set(events.map(event => event.id));
+  const participations = records.participations.filter(participation =>
+    eventIds.has(participation.eventId),
+  );
+  const news = [...records.news]
+    .sort(
+      (left, right) =>
+        Date.parse(right.publishedAt) - Date.parse(left.publishedAt),
+    )
+    .slice(0, MAX_NEWS_COUNT);
+  const truckIds = new Set(
+    [...appearances, ...participations, ...news].map(row => row.truckId),
+  );
+  const trucks = records.trucks.filter(truck => truckIds.has(truck.id));
+  return { trucks, appearances, events, participations, news };
+}
+
+export function mergeSyncResponse(
+  cachedRecords: SyncedRecords,
+  response: Schemas['SyncResponse'],
+  nowMs: number,
+): SyncedRecords {
+  const base = response.isFullSnapshot ? EMPTY_RECORDS : cachedRecords;
+  const { trucks, appearances, events, participations, news, removedIds } =
+    response;
+  return pruneRecords(
+    {
+      trucks: mergeCollection(base.trucks, trucks, removedIds.trucks),
+      appearances: mergeCollection(
+        base.appearances,
+        appearances,
+        removedIds.appearances,
+      ),
+      events: mergeCollection(base.events, events, removedIds.events),
+      participations: mergeCollection(
+        base.participations,
+        participations,
+        removedIds.participations,
+      ),
+      news: mergeCollection(base.news, news, removedIds.news),
+    },
+    nowMs,
+  );
+}

@@ -1,0 +1,69 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { MINUTE_MS } from '../constants/time.constants';
+import type { Dependencies } from '../types/dependencies.types';
+import type { Unsubscribe } from '../types/device.types';
+import { isOffline } from './connectivity.service';
+import type { Services } from './createServices';
+
+function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
+
+function startPositionUpdates({ location }: Services): Unsubscribe {
+  void location.refreshPosition();
+  const timer = setInterval(() => void location.refreshPosition(), MINUTE_MS);
+  return () => clearInterval(timer);
+}
+
+/** Work that must stop in the background. */
+function startForegroundWork(services: Services): Unsubscribe {
+  return combineSubscriptions([
+    services.clock.startClock(),
+    startPositionUpdates(services),
+    services.sync.startSyncing(),
+  ]);
+}
+
+function followAppState(services: Services): Unsubscribe {
+  let stopForegroundWork: Unsubscribe | null = null;
+
+  function handleAppStateChange(): void {
+    // iOS reports `inactive` while a system dialog covers the app, which still counts as open.
+    const isInForeground = AppState.currentState !== 'background';
+    focusManager.setFocused(isInForeground);
+    if (isInForeground) {
+      stopForegroundWork ??= startForegroundWork(services);
+    } else {
+      stopForegroundWork?.();
+      stopForegroundWork = null;
+    }
+  }
+
+  handleAppStateChange();
+  const subscription = AppState.addEventListener(
+    'change',
+    handleAppStateChange,
+  );
+  return () => {
+    subscription.remove();
+    stopForegroundWork?.();
+  };
+}
+
+export function startServices(
+  services: Services,
+  { networkStatus }: Dependencies,
+): Unsubscribe {
+  const { connectivity } = services;
+  return combineSubscriptions([
+    connectivity.store.subscribe(state =>
+      onlineManager.setOnline(!isOffline(state)),
+    ),
+    networkStatus.subscribe(isConnected =>
+      connectivity.store.setState({ isConnected }),
+    ),
+    followAppState(services),
+  ]);
+}
