@@ -1,0 +1,14 @@
+from django.contrib import admin
+from django.urls import include, path
+from drf_spectacular.views import SpectacularAPIView, SpectacularSwaggerView
+
+handler400 = "foodtrucks.api.common.errors.render_bad_request"
+handler404 = "foodtrucks.api.common.errors.render_not_found"
+handler500 = "foodtrucks.api.common.errors.render_server_error"
+
+urlpatterns = [
+    path("admin/", admin.site.urls),
+    path("openapi.yaml", SpectacularAPIView.as_view(), name="schema"),
+    path("docs", SpectacularSwaggerView.as_view(url_name="schema")),
+    path("", include("foodtrucks.api.urls")),
+]

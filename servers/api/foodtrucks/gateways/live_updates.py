@@ -1,0 +1,35 @@
+import asyncio
+import logging
+from collections.abc import Iterable
+
+from asgiref.sync import async_to_sync
+from channels.layers import get_channel_layer
+from redis import RedisError
+
+from foodtrucks.domain.geometry import Position, calculate_grid_cell
+
+logger = logging.getLogger(__name__)
+
+SEND_TIMEOUT_SECONDS = 0.5
+
+
+def build_area_group_name(grid_cell: int) -> str:
+    return f"area.{grid_cell}"
+
+
+def publish_changed_positions(positions: Iterable[Position]) -> None:
+    """Tell the open apps around `positions` to sync. Apps that miss it catch up later."""
+    grid_cells = {calculate_grid_cell(position) for position in positions}
+    try:
+        async_to_sync(_send_to_area_groups)(grid_cells)
+    except (RedisError, OSError) as error:
+        logger.warning("The live update was not published: %r", error)
+
+
+async def _send_to_area_groups(grid_cells: set[int]) -> None:
+    channel_layer = get_channel_layer()
+    async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+        for grid_cell in grid_cells:
+            await channel_layer.group_send(
+                build_area_group_name(grid_cell), {"type": "area.changed"}
+            )

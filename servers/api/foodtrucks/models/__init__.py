@@ -1,0 +1,43 @@
+from foodtrucks.models.alerts import AlertLog, PushToken
+from foodtrucks.models.appearances import Appearance, AppearanceStatus
+from foodtrucks.models.events import (
+    Event,
+    EventParticipation,
+    EventStatus,
+    OpeningHours,
+    ParticipationState,
+)
+from foodtrucks.models.favourites import Favourite
+from foodtrucks.models.images import Image
+from foodtrucks.models.menus import Allergen, DietaryTag, MenuItem
+from foodtrucks.models.news import NewsPost
+from foodtrucks.models.sync import Collection, SyncClock, Tombstone
+from foodtrucks.models.trucks import Category, Currency, Truck, TruckStatus
+from foodtrucks.models.users import Role, User
+
+__all__ = [
+    "AlertLog",
+    "Allergen",
+    "Appearance",
+    "AppearanceStatus",
+    "Category",
+    "Collection",
+    "Currency",
+    "DietaryTag",
+    "Event",
+    "EventParticipation",
+    "EventStatus",
+    "Favourite",
+    "Image",
+    "MenuItem",
+    "NewsPost",
+    "OpeningHours",
+    "ParticipationState",
+    "PushToken",
+    "Role",
+    "SyncClock",
+    "Tombstone",
+    "Truck",
+    "TruckStatus",
+    "User",
+]

@@ -1,0 +1,41 @@
+from datetime import UTC, datetime
+
+import pytest
+from django.core.cache import cache
+from rest_framework.test import APIClient
+
+from tests.clients import create_signed_in_client
+from tests.factories import UserFactory
+
+# A Monday, 11:00 in Graz.
+FROZEN_NOW = datetime(2027, 6, 7, 9, 0, tzinfo=UTC)
+
+
+@pytest.fixture(autouse=True)
+def _isolate_storage(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+    cache.clear()
+
+
+@pytest.fixture
+def now(time_machine):
+    """Freezes the clock. Advance it with `time_machine.shift`."""
+    time_machine.move_to(FROZEN_NOW, tick=False)
+    return FROZEN_NOW
+
+
+@pytest.fixture
+def api_client(db):
+    """An anonymous client."""
+    return APIClient()
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def user_client(user):
+    """A client signed in as `user`."""
+    return create_signed_in_client(user)
