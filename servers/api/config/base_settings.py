@@ -132,6 +132,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "foodtrucks.api.common.throttles.ScopedThrottle",
     ],
     "DEFAULT_THROTTLE_RATES": {
+        "reports": "20/hour",
         "write": "240/min",
     },
     "EXCEPTION_HANDLER": "foodtrucks.api.common.errors.handle_exception",
@@ -161,6 +162,8 @@ SPECTACULAR_SETTINGS = {
             "DietaryTag",
             "EventStatus",
             "ParticipationState",
+            "ReportReason",
+            "ReportTargetType",
             "Role",
             "TruckStatus",
         )

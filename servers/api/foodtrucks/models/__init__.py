@@ -8,14 +8,18 @@ from foodtrucks.models.events import (
     ParticipationState,
 )
 from foodtrucks.models.favourites import Favourite
+from foodtrucks.models.gazetteer import Address, AddressImport, Street, StreetName, Town, TownName
 from foodtrucks.models.images import Image
 from foodtrucks.models.menus import Allergen, DietaryTag, MenuItem
 from foodtrucks.models.news import NewsPost
+from foodtrucks.models.reports import Report, ReportReason, ReportStatus, ReportTargetType
 from foodtrucks.models.sync import Collection, SyncClock, Tombstone
 from foodtrucks.models.trucks import Category, Currency, Truck, TruckStatus
 from foodtrucks.models.users import Role, User
 
 __all__ = [
+    "Address",
+    "AddressImport",
     "AlertLog",
     "Allergen",
     "Appearance",
@@ -34,9 +38,17 @@ __all__ = [
     "OpeningHours",
     "ParticipationState",
     "PushToken",
+    "Report",
+    "ReportReason",
+    "ReportStatus",
+    "ReportTargetType",
     "Role",
+    "Street",
+    "StreetName",
     "SyncClock",
     "Tombstone",
+    "Town",
+    "TownName",
     "Truck",
     "TruckStatus",
     "User",

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.geocoding.views import GeocodeView, NearestPlaceView
+
+urlpatterns = [
+    path("geocode", GeocodeView.as_view()),
+    path("geocode/nearest", NearestPlaceView.as_view()),
+]

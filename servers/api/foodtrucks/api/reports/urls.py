@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.reports.views import ReportsView
+
+urlpatterns = [path("reports", ReportsView.as_view())]
