@@ -44,7 +44,17 @@ function useSearchCriteria(
       hiddenTruckIds,
       translateCategory: category => t(`categories.${category}`),
     }),
-    [filters, lat, lng, radiusKm, today, nowMs, favouriteIds, hiddenTruckIds, t],
+    [
+      filters,
+      lat,
+      lng,
+      radiusKm,
+      today,
+      nowMs,
+      favouriteIds,
+      hiddenTruckIds,
+      t,
+    ],
   );
 }
 

@@ -19,7 +19,10 @@ const townSchema = Type.Object({
 
 const settingsSchema = Type.Object({
   homeTown: Type.Union([townSchema, Type.Null()]),
-  locationMode: Type.Union([Type.Literal('position'), Type.Literal('homeTown')]),
+  locationMode: Type.Union([
+    Type.Literal('position'),
+    Type.Literal('homeTown'),
+  ]),
   radiusKm: Type.Integer({ minimum: MIN_RADIUS_KM, maximum: MAX_RADIUS_KM }),
   themePreference: Type.Union([
     Type.Literal('system'),

@@ -10,7 +10,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Onboarding: undefined;
+  /** Shows onboarding until there is a search location. */
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Filters: undefined;
   /** `browse` shows another town for now, without changing the home town. */

@@ -158,8 +158,9 @@ export function createApiClient({
     }
   }
 
-  const bindMethod = (method: Method) => (template: string, request?: Request) =>
-    sendAuthenticated(method, template, request);
+  const bindMethod =
+    (method: Method) => (template: string, request?: Request) =>
+      sendAuthenticated(method, template, request);
 
   // The OpenAPI file vouches for the response types; they are not checked at run time.
   return {

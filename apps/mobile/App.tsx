@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { AppProviders } from './src/contexts/AppProviders';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import { getServices } from './src/services/getServices';
+import { startServices } from './src/services/startServices';
+import type { Dependencies } from './src/types/dependencies.types';
+
+interface AppProps {
+  dependencies: Dependencies;
+}
+
+export function App({ dependencies }: AppProps) {
+  const services = getServices(dependencies);
+  useEffect(
+    () => startServices(services, dependencies),
+    [services, dependencies],
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppProviders dependencies={dependencies} services={services}>
+          <AppNavigation />
+        </AppProviders>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

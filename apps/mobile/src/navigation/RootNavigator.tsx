@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TYPOGRAPHY } from '../constants/typography.constants';
+import { useTheme } from '../contexts/ThemeContext';
+import { useSearchLocation } from '../hooks/useSearchLocation';
+import { BottomTabNavigator } from './BottomTabNavigator';
+import { RootStack } from './RootStack';
+
+function TabsOrOnboarding() {
+  return useSearchLocation() ? <BottomTabNavigator /> : <View />;
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <RootStack.Navigator
+      screenOptions={{
+        headerBackButtonDisplayMode: 'minimal',
+        headerBackTitle: t('actions.back'),
+        headerShadowVisible: false,
+        headerTintColor: colors.primary,
+        headerTitleAlign: 'center',
+        headerTitleStyle: {
+          color: colors.text,
+          fontSize: TYPOGRAPHY.rowTitle.fontSize,
+          fontWeight: TYPOGRAPHY.rowTitle.fontWeight,
+        },
+      }}
+    >
+      <RootStack.Screen
+        name="Tabs"
+        component={TabsOrOnboarding}
+        options={{ headerShown: false, title: t('appName') }}
+      />
+    </RootStack.Navigator>
+  );
+}

@@ -1,0 +1,29 @@
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { setUpTests } from 'react-native-reanimated';
+
+import { inMemoryApi } from './api/inMemoryApi';
+import { NOW_MS } from './factories';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+axios.defaults.adapter = inMemoryApi.handleRequest;
+
+beforeEach(() => {
+  // Fake timers that also follow real time: the date is fixed, and `findBy…` skips retry delays.
+  jest.useFakeTimers({
+    now: NOW_MS,
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  inMemoryApi.reset();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
