@@ -15,6 +15,7 @@ export const SIZES = {
   touchTarget: 44,
   field: 48,
   button: 50,
+  row: 54,
   chip: 36,
   logo: 56,
 } as const;

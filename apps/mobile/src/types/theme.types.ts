@@ -19,6 +19,7 @@ export interface ThemeColors {
   error: string;
   errorTint: string;
   heart: string;
+  selectedSegment: string;
   switchOn: string;
   track: string;
   thumb: string;

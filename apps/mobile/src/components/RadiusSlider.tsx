@@ -1,0 +1,96 @@
+import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../constants/layout.constants';
+import { useTheme } from '../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const MIN_RADIUS_KM = 1;
+const MAX_RADIUS_KM = 50;
+
+interface RadiusSliderProps {
+  radiusKm: number;
+  /** Called when a drag ends or a step button is pressed. */
+  onChange: (radiusKm: number) => void;
+  labelVariant?: 'section' | 'control';
+}
+
+export function RadiusSlider({
+  radiusKm,
+  onChange,
+  labelVariant = 'section',
+}: RadiusSliderProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [draggedRadiusKm, setDraggedRadiusKm] = useState<number | null>(null);
+  const valueLabel = t('radius.value', {
+    radiusKm: draggedRadiusKm ?? radiusKm,
+  });
+
+  function commitRadius(newRadiusKm: number) {
+    setDraggedRadiusKm(null);
+    onChange(newRadiusKm);
+  }
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <AppText variant={labelVariant}>{t('radius.label')}</AppText>
+        <AppText
+          variant="bodyStrong"
+          color="primary"
+          isTabular
+          aria-live="polite"
+        >
+          {valueLabel}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <IconButton
+          icon={faMinus}
+          label={t('radius.decrease')}
+          variant="filled"
+          isDisabled={radiusKm <= MIN_RADIUS_KM}
+          onPress={() => commitRadius(radiusKm - 1)}
+        />
+        <Slider
+          accessibilityLabel={t('radius.label')}
+          value={radiusKm}
+          minimumValue={MIN_RADIUS_KM}
+          maximumValue={MAX_RADIUS_KM}
+          step={1}
+          tapToSeek
+          onValueChange={setDraggedRadiusKm}
+          onSlidingComplete={commitRadius}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+        <IconButton
+          icon={faPlus}
+          label={t('radius.increase')}
+          variant="filled"
+          isDisabled={radiusKm >= MAX_RADIUS_KM}
+          onPress={() => commitRadius(radiusKm + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  slider: { flex: 1, height: SIZES.touchTarget },
+});

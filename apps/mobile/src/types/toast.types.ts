@@ -1,0 +1,5 @@
+export interface ToastContent {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
