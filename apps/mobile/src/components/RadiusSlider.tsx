@@ -6,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../constants/layout.constants';
+import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '../constants/search.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-const MIN_RADIUS_KM = 1;
-const MAX_RADIUS_KM = 50;
 
 interface RadiusSliderProps {
   radiusKm: number;

@@ -20,6 +20,6 @@ export const SIZES = {
   logo: 56,
 } as const;
 
-export const ICON_SIZES = { xs: 11, sm: 14, md: 16, lg: 20 } as const;
+export const ICON_SIZES = { xs: 11, sm: 14, md: 16, lg: 20, xl: 24 } as const;
 
 export const OPACITIES = { pressed: 0.6, disabled: 0.4 } as const;

@@ -1,9 +1,9 @@
+import type { TSchema } from '@sinclair/typebox';
 import { cloneDeepWith, mapValues, omit, pickBy } from 'es-toolkit';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TSchema } from './typebox';
 import { NO_SUBMIT_ERRORS, useSubmitErrorMapper } from './useSubmitErrorMapper';
 import { validateSchema, type FieldErrors } from './validateSchema';
 

@@ -1,11 +1,8 @@
+import type { TSchema } from '@sinclair/typebox';
+import type { ValueError } from '@sinclair/typebox/value';
 import type { TFunction } from 'i18next';
 
-import {
-  listSchemaErrors,
-  ValueErrorType,
-  type TSchema,
-  type ValueError,
-} from './typebox';
+import { Value, ValueErrorType } from '../../domain/typebox';
 
 /** Messages by field name. */
 export type FieldErrors = Partial<Record<string, string>>;
@@ -44,7 +41,7 @@ export function validateSchema(
   t: TFunction,
 ): FieldErrors {
   const errors: FieldErrors = {};
-  for (const error of listSchemaErrors(schema, values)) {
+  for (const error of Value.Errors(schema, values)) {
     const [, fieldName = ''] = error.path.split('/');
     errors[fieldName] ??= translateSchemaError(error, t);
   }

@@ -40,6 +40,8 @@ export const common: Translation<typeof english> = {
       'Du bist offline. Änderungen kannst du speichern, sobald du wieder online bist.',
   },
   favourite: {
+    following: 'Du folgst',
+    notFollowing: 'Folgen',
     follow: '{{name}} folgen',
     unfollow: '{{name}} nicht mehr folgen',
   },
@@ -67,7 +69,6 @@ export const common: Translation<typeof english> = {
     optionalLabel: '{{label}} (optional)',
     chooseDate: 'Datum wählen',
     chooseTime: 'Uhrzeit wählen',
-    checkFields: 'Prüfe die markierten Felder.',
     discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Deine Eingaben wurden noch nicht gespeichert.',
     discard: 'Verwerfen',

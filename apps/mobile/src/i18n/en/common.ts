@@ -37,6 +37,8 @@ export const common = {
       'You’re offline. Changes can be saved once you’re back online.',
   },
   favourite: {
+    following: 'Following',
+    notFollowing: 'Follow',
     follow: 'Follow {{name}}',
     unfollow: 'Unfollow {{name}}',
   },
@@ -64,7 +66,6 @@ export const common = {
     optionalLabel: '{{label}} (optional)',
     chooseDate: 'Choose a date',
     chooseTime: 'Choose a time',
-    checkFields: 'Check the marked fields.',
     discardTitle: 'Discard changes?',
     discardMessage: 'What you entered has not been saved.',
     discard: 'Discard',

@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { GUTTER, SPACING } from '../constants/layout.constants';
+import { formatStatusLabel } from '../domain/statusLabel';
+import type { Truck } from '../types/api.types';
+import { AppText } from './AppText';
+import { HeartButton } from './HeartButton';
+import { StatusBadge, type StatusBadgeProps } from './StatusBadge';
+import { Touchable } from './Touchable';
+import { TruckLogo, type TruckBranding } from './TruckLogo';
+
+interface TruckRowProps {
+  truck: Pick<Truck, 'id' | 'name'> & TruckBranding;
+  /** Defaults to the truck's categories. */
+  metadata?: string;
+  /** Follows `metadata` and is never truncated, such as a price. */
+  metadataSuffix?: string;
+  /** A cancelled status also strikes the row through. */
+  badge?: StatusBadgeProps;
+  /** Shown beside the badge, such as a distance. */
+  detail?: string;
+  /** Replaces the heart. */
+  trailing?: ReactNode;
+  /** Defaults to opening the truck's profile. */
+  onPress?: () => void;
+}
+
+/** Brings its own horizontal gutter; separate rows with InsetDivider. */
+export function TruckRow({
+  truck,
+  metadata,
+  metadataSuffix,
+  badge,
+  detail,
+  trailing,
+  onPress,
+}: TruckRowProps) {
+  const { t } = useTranslation();
+  const { t: translateStatus } = useTranslation('discovery');
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const metadataText =
+    metadata ??
+    truck.categories.map(category => t(`categories.${category}`)).join(' · ');
+  const isCancelled = badge?.status.kind === 'cancelled';
+  const statusLabel =
+    badge && formatStatusLabel(badge.status, badge, translateStatus);
+  const metadataLineCount = Math.round(fontScale);
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={compact([
+          truck.name,
+          metadataText,
+          metadataSuffix,
+          statusLabel,
+          detail,
+        ]).join(', ')}
+        onPress={
+          onPress ??
+          (() => navigation.navigate('TruckProfile', { truckId: truck.id }))
+        }
+        style={styles.content}
+      >
+        <TruckLogo truck={truck} />
+        <View style={styles.texts}>
+          <AppText
+            variant="rowTitle"
+            numberOfLines={2}
+            isStruckThrough={isCancelled}
+          >
+            {truck.name}
+          </AppText>
+          <View style={styles.metadataRow}>
+            <AppText
+              variant="metadata"
+              numberOfLines={metadataLineCount}
+              isStruckThrough={isCancelled}
+              style={styles.metadata}
+            >
+              {metadataText}
+            </AppText>
+            {metadataSuffix !== undefined && (
+              <AppText
+                variant="metadata"
+                isTabular
+                isStruckThrough={isCancelled}
+              >
+                {metadataSuffix}
+              </AppText>
+            )}
+          </View>
+          {(badge !== undefined || detail !== undefined) && (
+            <View style={styles.statusRow}>
+              {badge && <StatusBadge {...badge} />}
+              {detail !== undefined && (
+                <AppText variant="metadata">{detail}</AppText>
+              )}
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {trailing ?? <HeartButton truck={truck} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: SPACING.xs,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  metadataRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.xs,
+  },
+  metadata: { flexShrink: 1 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+    marginTop: 2,
+  },
+});

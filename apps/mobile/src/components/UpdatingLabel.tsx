@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { AppText } from './AppText';
+
+/** The delay keeps the label from flickering on a fast connection. */
+const ENTERING_ANIMATION = FadeIn.delay(500);
+
+/** Shown beside cached data while a sync runs. */
+export function UpdatingLabel() {
+  const { t } = useTranslation();
+  const { isUpdating } = useSyncStatus();
+
+  if (!isUpdating) {
+    return null;
+  }
+  return (
+    <Animated.View entering={ENTERING_ANIMATION}>
+      <AppText variant="metadata" numberOfLines={1}>
+        {t('updating')}
+      </AppText>
+    </Animated.View>
+  );
+}
