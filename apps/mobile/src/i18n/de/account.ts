@@ -1,4 +1,93 @@
 import type { account as english } from '../en/account';
 import type { Translation } from '../translation.types';
 
-export const account: Translation<typeof english> = {};
+export const account: Translation<typeof english> = {
+  title: 'Konto',
+  menu: {
+    signedOutTitle: 'Nimm deine Favoriten mit',
+    signedOutMessage:
+      'Melde dich an, um Favoriten und Hinweise auf allen Geräten zu haben oder deinen eigenen Truck oder dein Event einzutragen.',
+    signedIn: 'Angemeldet',
+    myTrucks: 'Meine Trucks',
+    myTrucksDescription: 'Termine, Speisekarte und News',
+    myEvents: 'Meine Events',
+    myEventsDescription: 'Markt planen und Trucks einladen',
+    settings: 'Einstellungen',
+    settingsDescription: 'Heimatort, Hinweise und Design',
+  },
+  signIn: {
+    title: 'Anmelden',
+    emailHeading: 'Mit E-Mail anmelden',
+    emailMessage:
+      'Wir schicken dir einen sechsstelligen Code, ein Passwort brauchst du nicht. Neu hier? Derselbe Code erstellt dein Konto.',
+    emailLabel: 'E-Mail-Adresse',
+    emailPlaceholder: 'name@example.com',
+    emailInvalid: 'Gib eine Adresse wie name@example.com ein',
+    sendCode: 'Code senden',
+    usePasskey: 'Mit Passkey anmelden',
+    offline: 'Du bist offline. Zum Anmelden brauchst du Internet.',
+    codeHeading: 'Schau in dein Postfach',
+    codeMessage:
+      'Gib den Code ein, den wir an {{email}} geschickt haben. Er gilt 10 Minuten.',
+    codeLabel: 'Sechsstelliger Code',
+    codeIncomplete: 'Gib alle sechs Ziffern ein',
+    submitCode: 'Anmelden',
+    resendCode: 'Neuen Code senden',
+    resendCountdown: 'Neuer Code in {{seconds}} s',
+    codeResent: 'Ein neuer Code ist unterwegs',
+    changeEmail: 'Andere Adresse verwenden',
+    success: 'Angemeldet als {{email}}',
+    codeIncorrect_one: 'Der Code stimmt nicht. Noch {{count}} Versuch.',
+    codeIncorrect_other: 'Der Code stimmt nicht. Noch {{count}} Versuche.',
+    locked_one:
+      'Zu viele falsche Codes. Versuch es in {{count}} Minute wieder.',
+    locked_other:
+      'Zu viele falsche Codes. Versuch es in {{count}} Minuten wieder.',
+  },
+  sessionExpired:
+    'Du wurdest abgemeldet. Melde dich wieder an, um weiter zu synchronisieren.',
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message:
+      'Deine Favoriten bleiben in deinem Konto und werden von diesem Gerät entfernt.',
+    success: 'Abgemeldet',
+  },
+  deletion: {
+    action: 'Konto löschen',
+    title: 'Dein Konto löschen?',
+    message:
+      'Das gilt sofort und lässt sich nicht rückgängig machen. Profil, Favoriten, Passkeys und Hinweise werden entfernt, und du wirst überall abgemeldet. Trucks, die nur dir gehören, werden gelöscht und deine kommenden Events abgesagt.',
+    success: 'Dein Konto wurde gelöscht',
+  },
+  export: {
+    action: 'Meine Daten exportieren',
+    shareTitle: 'Meine Daten bei Foodtruck Finder',
+  },
+  passkeys: {
+    title: 'Passkeys',
+    description:
+      'Melde dich mit Gesicht, Fingerabdruck oder Displaysperre statt mit einem Code an.',
+    add: 'Passkey hinzufügen',
+    added: 'Passkey hinzugefügt',
+    name: 'Passkey vom {{date}}',
+    lastUsed: 'Zuletzt verwendet: {{date}}',
+    neverUsed: 'Noch nicht verwendet',
+    remove: 'Passkey vom {{date}} entfernen',
+    removeTitle: 'Diesen Passkey entfernen?',
+    removeMessage: 'Du kannst dich weiterhin mit einem Code per E-Mail anmelden.',
+    removed: 'Passkey entfernt',
+    loadFailed: 'Deine Passkeys wurden nicht geladen',
+    creationFailed:
+      'Dieses Gerät konnte keinen Passkey erstellen. Vielleicht hat es schon einen für dein Konto.',
+    signInFailed:
+      'Dieses Gerät konnte keinen Passkey verwenden. Melde dich stattdessen per E-Mail an.',
+  },
+  terms: {
+    title: 'Bevor du veröffentlichst',
+    message:
+      'Was du veröffentlichst, sehen alle. Es muss stimmen, dir gehören und darf niemanden verletzen, sonst wird es entfernt. Wenn du fortfährst, akzeptierst du die Nutzungsbedingungen.',
+    accept: 'Akzeptieren und weiter',
+    read: 'Bedingungen lesen',
+  },
+};

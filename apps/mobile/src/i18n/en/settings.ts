@@ -1,1 +1,47 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  search: {
+    title: 'Search area',
+    homeTown: 'Home town',
+    noHomeTown: 'Not set',
+    radiusDescription: 'The radius applies to the map, the list and alerts.',
+  },
+  theme: {
+    title: 'Appearance',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  cache: {
+    title: 'Storage',
+    size: 'Saved for offline use',
+    kilobytes: '{{size}} KB',
+    megabytes: '{{size}} MB',
+    clear: 'Clear cache',
+    description: 'Clearing keeps your favourites and settings.',
+    offlineTitle: 'Clear the cache while offline?',
+    offlineMessage: 'You won’t see any trucks until you’re back online.',
+    cleared: 'Cache cleared',
+  },
+  hiddenTrucks: {
+    title: 'Hidden trucks',
+    description: 'These trucks don’t appear on this device.',
+    unhide: 'Unhide',
+    unhideTruck: 'Unhide {{name}}',
+  },
+  links: {
+    title: 'About',
+    privacyPolicy: 'Privacy policy',
+    terms: 'Terms of use',
+    imprint: 'Imprint',
+    contact: 'Contact',
+    copied: 'No app could open it, so the address was copied',
+  },
+  credits: {
+    title: 'Credits',
+    geoNames: 'Towns · CC BY 4.0',
+    openStreetMap: 'Addresses · © OpenStreetMap contributors, ODbL',
+    fluentEmoji: 'Illustrations · © Microsoft, MIT',
+    fontAwesome: 'Icons · CC BY 4.0',
+  },
+} as const;
