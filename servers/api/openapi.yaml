@@ -3,6 +3,351 @@ info:
   title: Foodtruck Finder API
   version: 1.0.0
 paths:
+  /account/export:
+    get:
+      operationId: exportAccount
+      description: Returns the personal data stored about the user, without secrets.
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountExport'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/code:
+    post:
+      operationId: sendSignInCode
+      description: |-
+        Emails a six-digit code, whether or not the address has an account.
+
+        Errors: `address_locked` and `too_many_codes` (429), `email_not_sent` (503).
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/passkey/options:
+    post:
+      operationId: beginPasskeySignIn
+      description: 'Begins a sign-in with any discoverable passkey. Error: `passkeys_not_configured`.'
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyCeremony'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/passkey/verify:
+    post:
+      operationId: verifyPasskeySignIn
+      description: |-
+        Completes a sign-in.
+
+        Errors: `challenge_expired`, `passkey_unknown`, `passkey_invalid`, `account_suspended`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyCredentialRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/refresh:
+    post:
+      operationId: refreshAccessToken
+      description: Answers 401 after sign-out or expiry, and for a deleted or suspended
+        account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessToken'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      description: Revokes the refresh token and the device's push token. Can be repeated.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignOutRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      description: |-
+        Signs in, and creates the account if it is new. A code works once, for 10 minutes.
+
+        Errors: `code_incorrect` and `code_expired` (400), `account_suspended` (403), and
+        `address_locked` (429) for 15 minutes after the fifth incorrect code.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerificationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /configuration:
+    get:
+      operationId: getConfiguration
+      description: Returns this deployment's legal and contact addresses; null where
+        one is not set.
+      tags:
+      - configuration
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Configuration'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /favourites:
+    get:
+      operationId: listFavourites
+      description: Lists the trucks that the user follows, oldest first, without deleted
+        ones.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      tags:
+      - favourites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FavouritePage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /favourites/{truck_id}:
+    put:
+      operationId: addFavourite
+      description: 'Follows the truck. Error: `truck_gone` (404) for an unknown or
+        deleted truck.'
+      parameters:
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - favourites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeFavourite
+      description: Unfollows the truck. Succeeds also when it was not followed.
+      parameters:
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - favourites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /geocode:
     get:
       operationId: geocode
@@ -129,6 +474,213 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /passkeys:
+    get:
+      operationId: listPasskeys
+      description: Lists the user's passkeys, oldest first. An account has at most
+        10.
+      tags:
+      - passkeys
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Passkey'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: registerPasskey
+      description: |-
+        Completes a registration. A repeat returns the same passkey.
+
+        Errors: `challenge_expired` and `passkey_invalid`.
+      tags:
+      - passkeys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyCredentialRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /passkeys/{id}:
+    delete:
+      operationId: deletePasskey
+      description: Removes the passkey if it is the user's.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passkeys
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /passkeys/options:
+    post:
+      operationId: beginPasskeyRegistration
+      description: 'Begins a registration. Errors: `passkeys_not_configured`, `too_many_passkeys`.'
+      tags:
+      - passkeys
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyCeremony'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /profile:
+    get:
+      operationId: getProfile
+      description: Returns the signed-in user's account and settings.
+      tags:
+      - profile
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateProfile
+      description: Changes the given settings and leaves the others.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileChangesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /profile/terms-acceptance:
+    put:
+      operationId: acceptTerms
+      description: Accepts the terms of use. Until then, publishing fails with `terms_not_accepted`.
+      tags:
+      - profile
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /reports:
     post:
       operationId: createReport
@@ -163,6 +715,136 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AccessToken:
+      type: object
+      properties:
+        accessToken:
+          type: string
+          description: Valid for 15 minutes.
+      required:
+      - accessToken
+    AccountExport:
+      type: object
+      properties:
+        createdAt:
+          type: string
+          format: date-time
+        profile:
+          $ref: '#/components/schemas/Profile'
+        favourites:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedFavourite'
+        passkeys:
+          type: array
+          items:
+            $ref: '#/components/schemas/Passkey'
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedSession'
+        pushTokens:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedPushToken'
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedAlert'
+        trucks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedListing'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedListing'
+      required:
+      - alerts
+      - createdAt
+      - events
+      - favourites
+      - passkeys
+      - profile
+      - pushTokens
+      - sessions
+      - trucks
+    AlertPoint:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
+    AlertPointRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
+    CodeVerificationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          description: Trimmed and compared without case.
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: Spaces are ignored.
+          pattern: ^\s*([0-9]\s*){6}$
+      required:
+      - code
+      - email
+    Configuration:
+      type: object
+      properties:
+        privacyPolicyUrl:
+          type: string
+          format: uri
+          nullable: true
+        termsUrl:
+          type: string
+          format: uri
+          nullable: true
+        imprintUrl:
+          type: string
+          format: uri
+          nullable: true
+        contactEmail:
+          type: string
+          format: email
+          nullable: true
+        passkeysEnabled:
+          type: boolean
+      required:
+      - contactEmail
+      - imprintUrl
+      - passkeysEnabled
+      - privacyPolicyUrl
+      - termsUrl
     ErrorDetails:
       type: object
       properties:
@@ -171,6 +853,8 @@ components:
           items:
             type: string
             format: date
+        remainingAttempts:
+          type: integer
         retryAfterSeconds:
           type: integer
     ErrorResponse:
@@ -192,6 +876,99 @@ components:
       - code
       - fields
       - message
+    ExportedAlert:
+      type: object
+      properties:
+        appearanceId:
+          type: string
+          format: uuid
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+      required:
+      - appearanceId
+      - sentAt
+    ExportedFavourite:
+      type: object
+      properties:
+        truckId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        truckName:
+          type: string
+          nullable: true
+          description: Null while the truck is not published.
+      required:
+      - createdAt
+      - truckId
+      - truckName
+    ExportedListing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        status:
+          type: string
+      required:
+      - description
+      - id
+      - name
+      - status
+    ExportedPushToken:
+      type: object
+      properties:
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+    ExportedSession:
+      type: object
+      properties:
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - expiresAt
+    Favourite:
+      type: object
+      properties:
+        truckId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - truckId
+    FavouritePage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Favourite'
+      required:
+      - nextCursor
+      - results
     FieldError:
       type: object
       properties:
@@ -242,6 +1019,70 @@ components:
           type: string
       required:
       - status
+    HomeTown:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        countryCode:
+          type: string
+          maxLength: 2
+        placeId:
+          type: string
+          maxLength: 64
+      required:
+      - countryCode
+      - lat
+      - lng
+      - name
+      - placeId
+    HomeTownRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        countryCode:
+          type: string
+          minLength: 1
+          maxLength: 2
+        placeId:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - countryCode
+      - lat
+      - lng
+      - name
+      - placeId
+    Language:
+      enum:
+      - en
+      - de
+      type: string
     MatchType:
       enum:
       - address
@@ -273,6 +1114,157 @@ components:
           nullable: true
       required:
       - result
+    Passkey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - id
+      - lastUsedAt
+    PasskeyCeremony:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+          description: Valid once, for 5 minutes.
+        options:
+          type: object
+          additionalProperties: {}
+          description: In WebAuthn's JSON encoding.
+      required:
+      - challengeId
+      - options
+    PasskeyCredentialRequest:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        credential:
+          type: object
+          additionalProperties: {}
+          description: In WebAuthn's JSON encoding.
+      required:
+      - challengeId
+      - credential
+    PatchedProfileChangesRequest:
+      type: object
+      properties:
+        homeTown:
+          allOf:
+          - $ref: '#/components/schemas/HomeTownRequest'
+          nullable: true
+        radiusKm:
+          type: integer
+          maximum: 50
+          minimum: 1
+        alertsOn:
+          type: boolean
+        alertsFavouritesOnly:
+          type: boolean
+        quietFrom:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        quietTo:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        alertPoint:
+          allOf:
+          - $ref: '#/components/schemas/AlertPointRequest'
+          nullable: true
+          description: Stored only while alertsOn is true, rounded to 0.001°.
+        timezone:
+          type: string
+          minLength: 1
+          description: An IANA name.
+        language:
+          $ref: '#/components/schemas/Language'
+    Profile:
+      type: object
+      properties:
+        homeTown:
+          allOf:
+          - $ref: '#/components/schemas/HomeTown'
+          nullable: true
+        radiusKm:
+          type: integer
+          maximum: 50
+          minimum: 1
+        alertsOn:
+          type: boolean
+        alertsFavouritesOnly:
+          type: boolean
+        quietFrom:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        quietTo:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        alertPoint:
+          allOf:
+          - $ref: '#/components/schemas/AlertPoint'
+          nullable: true
+          description: Stored only while alertsOn is true, rounded to 0.001°.
+        timezone:
+          type: string
+          description: An IANA name.
+        language:
+          $ref: '#/components/schemas/Language'
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+        termsAcceptedAt:
+          type: string
+          format: date-time
+          nullable: true
+        hasSavedSettings:
+          type: boolean
+          description: False while the settings are the defaults of a new account.
+      required:
+      - alertPoint
+      - alertsFavouritesOnly
+      - alertsOn
+      - email
+      - hasSavedSettings
+      - homeTown
+      - id
+      - language
+      - quietFrom
+      - quietTo
+      - radiusKm
+      - roles
+      - termsAcceptedAt
+      - timezone
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+      required:
+      - refreshToken
     ReportReason:
       enum:
       - incorrect
@@ -310,6 +1302,52 @@ components:
       - news
       - event
       type: string
+    Role:
+      enum:
+      - eater
+      - operator
+      - organiser
+      type: string
+    SessionTokens:
+      type: object
+      properties:
+        accessToken:
+          type: string
+          description: Valid for 15 minutes.
+        refreshToken:
+          type: string
+          description: Valid for 180 days, or until sign-out.
+      required:
+      - accessToken
+      - refreshToken
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          description: Trimmed and compared without case.
+          maxLength: 254
+        language:
+          allOf:
+          - $ref: '#/components/schemas/Language'
+          description: 'Of the email. Default: Accept-Language.'
+      required:
+      - email
+    SignOutRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+        pushToken:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 255
+      required:
+      - refreshToken
   securitySchemes:
     jwtAuth:
       type: http

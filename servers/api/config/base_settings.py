@@ -98,6 +98,20 @@ SIMPLE_JWT = {
     "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
 }
 
+# Passkeys are off until PASSKEY_RP_ID names the domain that serves the association files.
+PASSKEY_RP_ID: str = env.str("PASSKEY_RP_ID", default="")
+PASSKEY_WEB_ORIGINS = [f"https://{PASSKEY_RP_ID}"]
+APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", default="")
+# SHA-256 of each signing certificate, as colon-separated hexadecimal bytes.
+ANDROID_CERTIFICATE_FINGERPRINTS: list[str] = env.list(
+    "ANDROID_CERTIFICATE_FINGERPRINTS", default=[]
+)
+
+PRIVACY_POLICY_URL: str = env.str("PRIVACY_POLICY_URL", default="")
+TERMS_URL: str = env.str("TERMS_URL", default="")
+IMPRINT_URL: str = env.str("IMPRINT_URL", default="")
+CONTACT_EMAIL: str = env.str("CONTACT_EMAIL", default="")
+
 LANGUAGE_CODE = "en"
 LANGUAGES = [("en", "English"), ("de", "Deutsch")]
 TIME_ZONE = "UTC"
@@ -132,6 +146,9 @@ REST_FRAMEWORK: dict[str, Any] = {
         "foodtrucks.api.common.throttles.ScopedThrottle",
     ],
     "DEFAULT_THROTTLE_RATES": {
+        # Per client address, with room for 20 sign-ins a minute from one office or festival.
+        "email_code": "30/min",
+        "sign_in": "60/min",
         "reports": "20/hour",
         "write": "240/min",
     },

@@ -30,7 +30,17 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *base_settings.MIDDLEWARE
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 CORS_EXPOSE_HEADERS = ["Retry-After"]
 
-EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+if "EMAIL_URL" not in env:
+    EMAIL_BACKEND = "dev.mailbox.MailboxBackend"
+
+# Browsers accept localhost as a relying party, but not 127.0.0.1.
+PASSKEY_RP_ID = "localhost"
+PASSKEY_WEB_ORIGINS = [env.str("PREVIEW_URL", default="http://localhost:8081")]
+
+PRIVACY_POLICY_URL = "https://example.com/privacy"
+TERMS_URL = "https://example.com/terms"
+IMPRINT_URL = "https://example.com/imprint"
+CONTACT_EMAIL = "support@example.com"
 
 REDIS_URL = env.str("REDIS_URL", default="")
 if REDIS_URL:

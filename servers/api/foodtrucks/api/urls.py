@@ -12,7 +12,9 @@ urlpatterns = [
     path("", include("foodtrucks.api.images.urls")),
     path("", include("foodtrucks.api.menus.urls")),
     path("", include("foodtrucks.api.news.urls")),
+    path("", include("foodtrucks.api.passkeys.urls")),
     path("", include("foodtrucks.api.reports.urls")),
+    path("", include("foodtrucks.api.sign_in.urls")),
     path("", include("foodtrucks.api.sync.urls")),
     path("", include("foodtrucks.api.trucks.urls")),
 ]

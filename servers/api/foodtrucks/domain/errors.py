@@ -14,6 +14,7 @@ class ErrorDetails(TypedDict, total=False):
     """Values that the app needs to explain an error. Mirrored by ErrorDetailsSerializer."""
 
     conflicting_dates: list[date]
+    remaining_attempts: int
     retry_after_seconds: int
 
 

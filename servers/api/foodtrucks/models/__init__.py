@@ -1,5 +1,11 @@
 from foodtrucks.models.alerts import AlertLog, PushToken
 from foodtrucks.models.appearances import Appearance, AppearanceStatus
+from foodtrucks.models.credentials import (
+    DeviceSession,
+    EmailVerification,
+    Passkey,
+    PasskeyChallenge,
+)
 from foodtrucks.models.events import (
     Event,
     EventParticipation,
@@ -15,7 +21,7 @@ from foodtrucks.models.news import NewsPost
 from foodtrucks.models.reports import Report, ReportReason, ReportStatus, ReportTargetType
 from foodtrucks.models.sync import Collection, SyncClock, Tombstone
 from foodtrucks.models.trucks import Category, Currency, Truck, TruckStatus
-from foodtrucks.models.users import Role, User
+from foodtrucks.models.users import HomeTown, Role, User
 
 __all__ = [
     "Address",
@@ -27,16 +33,21 @@ __all__ = [
     "Category",
     "Collection",
     "Currency",
+    "DeviceSession",
     "DietaryTag",
+    "EmailVerification",
     "Event",
     "EventParticipation",
     "EventStatus",
     "Favourite",
+    "HomeTown",
     "Image",
     "MenuItem",
     "NewsPost",
     "OpeningHours",
     "ParticipationState",
+    "Passkey",
+    "PasskeyChallenge",
     "PushToken",
     "Report",
     "ReportReason",

@@ -1,5 +1,5 @@
 import uuid
-from typing import ClassVar
+from typing import ClassVar, NamedTuple
 
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -8,6 +8,8 @@ from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
 from django.utils import timezone as django_timezone
+
+from foodtrucks.domain.geometry import Position
 
 MIN_RADIUS_KM = 1
 MAX_RADIUS_KM = 50
@@ -18,6 +20,14 @@ class Role(models.TextChoices):
     EATER = "eater"
     OPERATOR = "operator"
     ORGANISER = "organiser"
+
+
+class HomeTown(NamedTuple):
+    name: str
+    lat: float
+    lng: float
+    country_code: str
+    place_id: str
 
 
 class UserManager(BaseUserManager["User"]):
@@ -46,6 +56,7 @@ class User(AbstractBaseUser, PermissionsMixin):
     created_at = models.DateTimeField(default=django_timezone.now, editable=False)
     terms_accepted_at = models.DateTimeField(null=True, blank=True)
 
+    has_saved_settings = models.BooleanField(default=False)
     language = models.CharField(max_length=2, choices=settings.LANGUAGES, default="en")
     timezone = models.CharField(max_length=64, default="UTC")
     radius_km = models.PositiveSmallIntegerField(default=DEFAULT_RADIUS_KM)
@@ -90,6 +101,36 @@ class User(AbstractBaseUser, PermissionsMixin):
                 | Q(alerts_on=True, alert_lat__isnull=False, alert_lng__isnull=False),
             ),
         ]
+
+    @property
+    def home_town(self) -> HomeTown | None:
+        if self.home_town_lat is None or self.home_town_lng is None:
+            return None
+        return HomeTown(
+            name=self.home_town_name,
+            lat=self.home_town_lat,
+            lng=self.home_town_lng,
+            country_code=self.home_town_country_code,
+            place_id=self.home_town_place_id,
+        )
+
+    @home_town.setter
+    def home_town(self, town: HomeTown | None) -> None:
+        self.home_town_name = town.name if town else ""
+        self.home_town_lat = town.lat if town else None
+        self.home_town_lng = town.lng if town else None
+        self.home_town_country_code = town.country_code if town else ""
+        self.home_town_place_id = town.place_id if town else ""
+
+    @property
+    def alert_point(self) -> Position | None:
+        if self.alert_lat is None or self.alert_lng is None:
+            return None
+        return Position(self.alert_lat, self.alert_lng)
+
+    @alert_point.setter
+    def alert_point(self, point: Position | None) -> None:
+        self.alert_lat, self.alert_lng = point or (None, None)
 
     @property
     def roles(self) -> list[Role]:

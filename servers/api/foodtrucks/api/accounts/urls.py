@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.accounts import views
+
+urlpatterns = [
+    path("profile", views.ProfileView.as_view()),
+    path("profile/terms-acceptance", views.TermsAcceptanceView.as_view()),
+    path("account/export", views.AccountExportView.as_view()),
+    path("configuration", views.ConfigurationView.as_view()),
+]

@@ -36,6 +36,7 @@ class FieldErrorSerializer(CamelCaseSerializer):
 
 class ErrorDetailsSerializer(CamelCaseSerializer):
     conflicting_dates = serializers.ListField(child=serializers.DateField(), required=False)
+    remaining_attempts = serializers.IntegerField(required=False)
     retry_after_seconds = serializers.IntegerField(required=False)
 
 

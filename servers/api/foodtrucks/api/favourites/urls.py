@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.favourites import views
+
+urlpatterns = [
+    path("favourites", views.FavouriteListView.as_view()),
+    path("favourites/<uuid:truck_id>", views.FavouriteDetailView.as_view()),
+]

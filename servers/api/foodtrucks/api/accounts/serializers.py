@@ -1,0 +1,88 @@
+from functools import cache
+from typing import Any
+from zoneinfo import available_timezones
+
+from django.conf import settings
+from rest_framework import serializers
+
+from foodtrucks.api.common.fields import ClockTimeField, LatitudeField, LongitudeField
+from foodtrucks.api.common.serializers import CamelCaseSerializer
+from foodtrucks.domain.geometry import Position
+from foodtrucks.models import HomeTown, Role
+from foodtrucks.models.users import MAX_RADIUS_KM, MIN_RADIUS_KM
+
+# available_timezones scans the timezone database's files on each call.
+list_timezones = cache(available_timezones)
+
+
+class HomeTownSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=200)
+    lat = LatitudeField()
+    lng = LongitudeField()
+    country_code = serializers.CharField(max_length=2)
+    place_id = serializers.CharField(max_length=64)
+
+    def validate(self, attrs: dict[str, Any]) -> HomeTown:
+        return HomeTown(**attrs)
+
+
+class AlertPointSerializer(CamelCaseSerializer):
+    lat = LatitudeField()
+    lng = LongitudeField()
+
+    def validate(self, attrs: dict[str, Any]) -> Position:
+        return Position(**attrs)
+
+
+class ProfileSettingsSerializer(CamelCaseSerializer):
+    home_town = HomeTownSerializer(allow_null=True)
+    radius_km = serializers.IntegerField(min_value=MIN_RADIUS_KM, max_value=MAX_RADIUS_KM)
+    alerts_on = serializers.BooleanField()
+    alerts_favourites_only = serializers.BooleanField()
+    quiet_from = ClockTimeField(allow_null=True)
+    quiet_to = ClockTimeField(allow_null=True)
+    alert_point = AlertPointSerializer(
+        allow_null=True, help_text="Stored only while alertsOn is true, rounded to 0.001°."
+    )
+    timezone = serializers.CharField(help_text="An IANA name.")
+    language = serializers.ChoiceField(settings.LANGUAGES)
+
+
+class ProfileSerializer(ProfileSettingsSerializer):
+    id = serializers.UUIDField()
+    email = serializers.EmailField()
+    roles = serializers.ListField(child=serializers.ChoiceField(Role.choices))
+    terms_accepted_at = serializers.DateTimeField(allow_null=True)
+    has_saved_settings = serializers.BooleanField(
+        help_text="False while the settings are the defaults of a new account."
+    )
+
+
+class ProfileChangesSerializer(ProfileSettingsSerializer):
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        # partial=True would also make the fields of homeTown and alertPoint optional.
+        fields = super().get_fields()
+        for field in fields.values():
+            field.required = False
+        return fields
+
+    def validate_timezone(self, timezone: str) -> str:
+        if timezone not in list_timezones():
+            raise serializers.ValidationError("timezone must be an IANA timezone name.")
+        return timezone
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        quiet_bounds = [attrs[name] for name in ("quiet_from", "quiet_to") if name in attrs]
+        if len(quiet_bounds) == 1 or quiet_bounds.count(None) == 1:
+            raise serializers.ValidationError(
+                {"quiet_to": "quietFrom and quietTo must be set or cleared together."}
+            )
+        return attrs
+
+
+class ConfigurationSerializer(CamelCaseSerializer):
+    privacy_policy_url = serializers.URLField(allow_null=True)
+    terms_url = serializers.URLField(allow_null=True)
+    imprint_url = serializers.URLField(allow_null=True)
+    contact_email = serializers.EmailField(allow_null=True)
+    passkeys_enabled = serializers.BooleanField()
