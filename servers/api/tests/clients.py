@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from rest_framework.test import APIClient
 from rest_framework_simplejwt.tokens import AccessToken
 
@@ -22,3 +24,7 @@ def create_signed_in_client(user):
 def get_field_error_codes(response):
     """Return the error code of each refused field in `response`."""
     return {error["field"]: error["code"] for error in response.json()["fields"]}
+
+
+def list_ids(records):
+    return [UUID(record["id"]) for record in records]
