@@ -1,8 +1,12 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
+import path from 'node:path';
 
 import { API_DIRECTORY } from './paths';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function exitWithError(message: string): never {
   console.error(message);
@@ -30,6 +34,22 @@ export function findPythonExecutable(): string {
     );
   }
   return result.stdout.trim();
+}
+
+export function findChromiumExecutable(): string {
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = configuredPath
+    ? [configuredPath]
+    : directories.flatMap(directory =>
+        CHROMIUM_NAMES.map(name => path.join(directory, name)),
+      );
+  return (
+    candidates.find(existsSync) ??
+    exitWithError(
+      'Chromium was not found; install it or set CHROMIUM_PATH to its executable.',
+    )
+  );
 }
 
 export async function requireFreePort(

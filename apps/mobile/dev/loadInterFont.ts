@@ -1,3 +1,5 @@
+/// <reference lib="dom.iterable" />
+
 import latinExtendedUrl from '@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2';
 import latinUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
 import unicodeRanges from '@fontsource-variable/inter/unicode.json';

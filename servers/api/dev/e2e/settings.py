@@ -1,0 +1,6 @@
+"""Adds the test-control routes to the development settings."""
+
+from dev.settings import *  # noqa: F403 - a settings module extends another this way
+
+ROOT_URLCONF = "dev.e2e.urls"
+EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"

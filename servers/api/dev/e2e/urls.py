@@ -1,0 +1,13 @@
+from django.urls import include, path
+
+from dev.e2e import views
+from dev.urls import handler400, handler404, handler500
+
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
+
+urlpatterns = [
+    path("e2e/reset", views.reset_state),
+    path("e2e/clock", views.set_clock),
+    path("e2e/emails", views.list_emails),
+    path("", include("dev.urls")),
+]

@@ -1,0 +1,35 @@
+from datetime import datetime
+
+from django.core import mail
+from django.core.cache import cache
+from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.views.decorators.csrf import csrf_exempt
+from django.views.decorators.http import require_GET, require_POST
+
+from dev.e2e.state import clock, restore_database_snapshot
+
+
+@csrf_exempt
+@require_POST
+def reset_state(request: HttpRequest) -> HttpResponse:
+    restore_database_snapshot()
+    cache.clear()
+    mail.outbox = []
+    return HttpResponse(status=204)
+
+
+@csrf_exempt
+@require_POST
+def set_clock(request: HttpRequest) -> HttpResponse:
+    clock.move_to(datetime.fromisoformat(request.POST["now"]))
+    return HttpResponse(status=204)
+
+
+@require_GET
+def list_emails(request: HttpRequest) -> JsonResponse:
+    emails = [
+        {"subject": message.subject, "body": message.body}
+        for message in mail.outbox
+        if request.GET["recipient"] in message.to
+    ]
+    return JsonResponse(emails, safe=False)
