@@ -21,5 +21,5 @@ export const GRAZ = {
   lat: 47.06733,
   lng: 15.44197,
   countryCode: 'AT',
-  placeId: 'geonames:2778067',
+  placeId: 'town:2778067',
 };
