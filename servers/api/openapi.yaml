@@ -30,6 +30,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /appearances:
+    get:
+      operationId: getDaySchedule
+      description: Returns what overlaps `date`, in its own timezone, and has not
+        ended.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: radiusKm
+        schema:
+          type: number
+          format: double
+          maximum: 60
+          minimum: 1
+        required: true
+      tags:
+      - appearances
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DaySchedule'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/code:
     post:
       operationId: sendSignInCode
@@ -713,6 +773,190 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /sync:
+    get:
+      operationId: sync
+      description: |-
+        Returns a snapshot of an area, or its changes since a cursor.
+
+        A snapshot holds the area's appearances of the next 14 days, its events with their
+        accepted participations, the newest 100 posts of all trucks, and the trucks that these
+        refer to. A cursor from another area or older than 14 days gets a snapshot.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: radiusKm
+        schema:
+          type: number
+          format: double
+          maximum: 60
+          minimum: 1
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+        description: The cursor of the previous response. Omit it for a snapshot.
+      tags:
+      - sync
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /truck-schedules:
+    get:
+      operationId: listTruckSchedules
+      description: Returns the published trucks among `ids` and the next appearances
+        of each, anywhere.
+      parameters:
+      - in: query
+        name: ids
+        schema:
+          type: string
+          maxLength: 100
+        description: Up to 100 comma-separated ids.
+        required: true
+      tags:
+      - truck-schedules
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TruckSchedules'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks:
+    get:
+      operationId: listTrucks
+      description: Lists the published trucks by name.
+      parameters:
+      - in: query
+        name: categories
+        schema:
+          type: string
+          maxLength: 12
+        description: Comma-separated categories, combined with OR.
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: Words to find in names, categories and dishes, ignoring case
+          and accents.
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TruckPage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}:
+    get:
+      operationId: getTruck
+      description: Returns a published truck with its next 100 appearances and newest
+        10 posts.
+      parameters:
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TruckProfile'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     AccessToken:
@@ -801,6 +1045,121 @@ components:
       required:
       - lat
       - lng
+    Allergen:
+      enum:
+      - gluten
+      - crustaceans
+      - eggs
+      - fish
+      - peanuts
+      - soy
+      - milk
+      - nuts
+      - celery
+      - mustard
+      - sesame
+      - sulphites
+      - lupin
+      - molluscs
+      type: string
+    Appearance:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        truckId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        address:
+          type: string
+        placeLabel:
+          type: string
+          nullable: true
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/AppearanceStatus'
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        checkedInAt:
+          type: string
+          format: date-time
+          nullable: true
+        delayMinutes:
+          type: integer
+          nullable: true
+        soldOutAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - cancelledAt
+      - checkedInAt
+      - delayMinutes
+      - end
+      - eventId
+      - id
+      - lat
+      - lng
+      - note
+      - placeLabel
+      - seriesId
+      - soldOutAt
+      - start
+      - status
+      - timezone
+      - truckId
+      - updatedAt
+    AppearanceStatus:
+      enum:
+      - scheduled
+      - cancelled
+      type: string
+    Category:
+      enum:
+      - burger
+      - sandwich
+      - regional
+      - salad
+      - sweets
+      - coffee
+      - vegan
+      - asian
+      - pizza
+      - bbq
+      - drinks
+      - other
+      type: string
     CodeVerificationRequest:
       type: object
       properties:
@@ -845,6 +1204,56 @@ components:
       - passkeysEnabled
       - privacyPolicyUrl
       - termsUrl
+    Currency:
+      enum:
+      - EUR
+      - ALL
+      - BAM
+      - BYN
+      - CHF
+      - CZK
+      - DKK
+      - GBP
+      - HUF
+      - ISK
+      - MDL
+      - MKD
+      - NOK
+      - PLN
+      - RON
+      - RSD
+      - RUB
+      - SEK
+      - TRY
+      - UAH
+      type: string
+    DaySchedule:
+      type: object
+      properties:
+        appearances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appearance'
+        trucks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Truck'
+          description: With empty menus.
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+      required:
+      - appearances
+      - events
+      - trucks
+    DietaryTag:
+      enum:
+      - vegetarian
+      - vegan
+      - glutenFree
+      - halal
+      type: string
     ErrorDetails:
       type: object
       properties:
@@ -876,6 +1285,71 @@ components:
       - code
       - fields
       - message
+    Event:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        address:
+          type: string
+        timezone:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        endsAt:
+          type: string
+          format: date-time
+          description: The midnight after endDate, or that day's closing time when
+            it is later.
+        imageUrl:
+          type: string
+          format: uri
+          nullable: true
+        status:
+          $ref: '#/components/schemas/EventStatus'
+        updatedAt:
+          type: string
+          format: date-time
+        openingHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningHours'
+      required:
+      - address
+      - description
+      - endDate
+      - endsAt
+      - id
+      - imageUrl
+      - lat
+      - lng
+      - name
+      - openingHours
+      - startDate
+      - status
+      - timezone
+      - updatedAt
+    EventStatus:
+      enum:
+      - draft
+      - published
+      - cancelled
+      type: string
     ExportedAlert:
       type: object
       properties:
@@ -1089,6 +1563,37 @@ components:
       - street
       - town
       type: string
+    MenuItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        priceMinor:
+          type: integer
+          description: In minor units of the truck's currency.
+        dietaryTags:
+          type: array
+          items:
+            $ref: '#/components/schemas/DietaryTag'
+        allergens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allergen'
+        isSoldOut:
+          type: boolean
+      required:
+      - allergens
+      - description
+      - dietaryTags
+      - id
+      - isSoldOut
+      - name
+      - priceMinor
     NearestPlaceRequest:
       type: object
       properties:
@@ -1114,6 +1619,73 @@ components:
           nullable: true
       required:
       - result
+    NewsPost:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        truckId:
+          type: string
+          format: uuid
+        body:
+          type: string
+        imageUrl:
+          type: string
+          format: uri
+          nullable: true
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - id
+      - imageUrl
+      - publishedAt
+      - truckId
+    OpeningHours:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        opensAt:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        closesAt:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: On the next day when it is not after opensAt.
+      required:
+      - closesAt
+      - date
+      - opensAt
+    Participation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        truckId:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/ParticipationState'
+      required:
+      - eventId
+      - id
+      - state
+      - truckId
+    ParticipationState:
+      enum:
+      - invited
+      - requested
+      - accepted
+      - declined
+      type: string
     Passkey:
       type: object
       properties:
@@ -1265,6 +1837,40 @@ components:
           minLength: 1
       required:
       - refreshToken
+    RemovedIds:
+      type: object
+      properties:
+        trucks:
+          type: array
+          items:
+            type: string
+            format: uuid
+        appearances:
+          type: array
+          items:
+            type: string
+            format: uuid
+        events:
+          type: array
+          items:
+            type: string
+            format: uuid
+        participations:
+          type: array
+          items:
+            type: string
+            format: uuid
+        news:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - appearances
+      - events
+      - news
+      - participations
+      - trucks
     ReportReason:
       enum:
       - incorrect
@@ -1348,6 +1954,164 @@ components:
           maxLength: 255
       required:
       - refreshToken
+    SyncResponse:
+      type: object
+      properties:
+        cursor:
+          type: string
+          description: Opaque. Send it as `since` in the next request.
+        isFullSnapshot:
+          type: boolean
+          description: When true, the records replace the cache; else they are merged
+            into it.
+        trucks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Truck'
+        appearances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appearance'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        participations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Participation'
+        news:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsPost'
+        removedIds:
+          $ref: '#/components/schemas/RemovedIds'
+      required:
+      - appearances
+      - cursor
+      - events
+      - isFullSnapshot
+      - news
+      - participations
+      - removedIds
+      - trucks
+    Truck:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        slug:
+          type: string
+        description:
+          type: string
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+        coverUrl:
+          type: string
+          format: uri
+          nullable: true
+        priceLevel:
+          type: integer
+          maximum: 3
+          minimum: 1
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+        paymentNote:
+          type: string
+          nullable: true
+        website:
+          type: string
+          nullable: true
+        socials:
+          type: array
+          items:
+            type: string
+        status:
+          $ref: '#/components/schemas/TruckStatus'
+        updatedAt:
+          type: string
+          format: date-time
+        menu:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuItem'
+      required:
+      - categories
+      - coverUrl
+      - currency
+      - description
+      - id
+      - logoUrl
+      - menu
+      - name
+      - paymentNote
+      - priceLevel
+      - slug
+      - socials
+      - status
+      - updatedAt
+      - website
+    TruckPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Truck'
+      required:
+      - nextCursor
+      - results
+    TruckProfile:
+      type: object
+      properties:
+        truck:
+          $ref: '#/components/schemas/Truck'
+        appearances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appearance'
+        news:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsPost'
+      required:
+      - appearances
+      - news
+      - truck
+    TruckSchedules:
+      type: object
+      properties:
+        trucks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Truck'
+        appearances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appearance'
+      required:
+      - appearances
+      - trucks
+    TruckStatus:
+      enum:
+      - draft
+      - published
+      - hidden
+      type: string
   securitySchemes:
     jwtAuth:
       type: http

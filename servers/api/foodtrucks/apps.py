@@ -1,7 +1,7 @@
 from typing import Any
 
 from django.apps import AppConfig
-from django.apps.registry import Apps
+from django.apps import apps as installed_apps
 from django.db.models.signals import post_migrate
 
 
@@ -15,7 +15,7 @@ class FoodtrucksConfig(AppConfig):
 
 def create_sync_clock(sender: AppConfig, using: str, **kwargs: Any) -> None:
     """Create the clock's one row. Unlike a data migration, this also runs after `flush`."""
-    apps: Apps = kwargs.get("apps", sender.apps)
+    apps = kwargs.get("apps", installed_apps)
     try:
         sync_clock_model = apps.get_model(sender.label, "SyncClock")
     except LookupError:

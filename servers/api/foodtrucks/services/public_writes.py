@@ -9,8 +9,8 @@
   public write runs until it commits, in any process.
 - Call `write.save_*` or `write.delete_*` instead of `save`, `update` and `delete`. They insert or
   update, set `updated_at` and derived columns, write tombstones and update child rows.
-- Menu items and opening hours are part of their parent: write them with the ORM, and call
-  `save_truck` (after the menu change) or `save_event` in the same block.
+- Menu items and opening hours are part of their parent: write them with the ORM, and then
+  call `save_truck` or `save_event` in the same block.
 - Trucks, events and posts are never deleted: change `status` or `deleted` and save them.
 - Blocks may be nested, so one service can call another. Open apps are notified after the commit.
 
@@ -21,9 +21,10 @@ rescheduling with one rule.
 
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -31,7 +32,6 @@ from django.utils import timezone
 
 from foodtrucks.domain.geometry import Position
 from foodtrucks.domain.search import build_search_key
-from foodtrucks.domain.timezones import calculate_day_bounds
 from foodtrucks.gateways import live_updates
 from foodtrucks.models import (
     Appearance,
@@ -117,7 +117,7 @@ class PublicWrite:
         participations = public.list_public_participations().filter(event=event.id)
         self._retire_located(Collection.EVENTS, public_version)
         self._retire_participations(participations)
-        _, event.ends_at = calculate_day_bounds(event.end_date, event.timezone)
+        event.ends_at = _calculate_event_end(event)
         self._save(event)
         participations.update(updated_at=self._version)
         self._report_positions(public_version)
@@ -189,3 +189,11 @@ class PublicWrite:
     def _report_positions(self, records: QuerySet[Any], position_prefix: str = "") -> None:
         rows = records.values_list(f"{position_prefix}lat", f"{position_prefix}lng").distinct()
         self.changed_positions.update(Position(lat, lng) for lat, lng in rows)
+
+
+def _calculate_event_end(event: Event) -> datetime:
+    """Return the midnight after the last day, or that day's closing time when it is later."""
+    hours = event.opening_hours.filter(date=event.end_date).first()
+    end_time = hours.closes_at if hours and hours.closes_at <= hours.opens_at else time.min
+    next_day = event.end_date + timedelta(days=1)
+    return datetime.combine(next_day, end_time, ZoneInfo(event.timezone)).astimezone(UTC)

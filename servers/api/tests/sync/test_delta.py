@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, time, timedelta
 from unittest.mock import patch
 from uuid import uuid4
 
@@ -13,6 +13,7 @@ from tests.factories import (
     VIENNA,
     AppearanceFactory,
     NewsPostFactory,
+    OpeningHoursFactory,
     ParticipationFactory,
     TruckFactory,
 )
@@ -178,3 +179,12 @@ def test_write_reports_old_and_new_position_after_commit(db, django_capture_on_c
         update_appearance(appearance, **VIENNA._asdict())
 
     publish.assert_called_once_with({GRAZ, VIENNA})
+
+
+def test_night_market_stays_until_its_closing_time(fetch_sync, now, time_machine):
+    event = OpeningHoursFactory(event__start_date=now.date(), closes_at=time(2)).event
+    with public_write() as write:
+        write.save_event(event)
+    time_machine.move_to(datetime(2027, 6, 7, 23, 59, tzinfo=UTC))
+
+    assert [row["endsAt"] for row in fetch_sync()["events"]] == ["2027-06-08T00:00:00Z"]

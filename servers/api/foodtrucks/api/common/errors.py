@@ -1,6 +1,5 @@
 """Turns every failure into the one error shape."""
 
-import math
 from collections.abc import Iterator
 from http import HTTPStatus
 from typing import Any
@@ -85,8 +84,9 @@ def _convert_to_domain_error(exception: Exception) -> errors.DomainError | None:
             return exception
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
             return errors.UnauthenticatedError("The token is missing, invalid or expired.")
-        case exceptions.Throttled(wait=wait):
-            details = errors.ErrorDetails(retry_after_seconds=math.ceil(wait or 1))
+        case exceptions.Throttled():
+            wait_seconds = getattr(exception, "wait", None) or 1
+            details = errors.ErrorDetails(retry_after_seconds=wait_seconds)
             return errors.RateLimitedError("The rate limit is exceeded.", details=details)
         case Http404():
             return errors.NotFoundError("The record does not exist.")

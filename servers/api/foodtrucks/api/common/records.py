@@ -83,6 +83,9 @@ class EventSerializer(CamelCaseSerializer):
     timezone = serializers.CharField()
     start_date = serializers.DateField()
     end_date = serializers.DateField()
+    ends_at = serializers.DateTimeField(
+        help_text="The midnight after endDate, or that day's closing time when it is later."
+    )
     image_url = ImageUrlField(source="image.file", allow_null=True)
     status = serializers.ChoiceField(EventStatus.choices)
     updated_at = serializers.DateTimeField()
