@@ -149,6 +149,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         # Per client address, with room for 20 sign-ins a minute from one office or festival.
         "email_code": "30/min",
         "sign_in": "60/min",
+        "image_upload": "120/hour",
         "reports": "20/hour",
         "write": "240/min",
     },

@@ -4,6 +4,8 @@ from django.conf import settings
 from django.db import models
 from django.utils import timezone
 
+IMAGE_DIRECTORY = "images"
+
 
 class Image(models.Model):
     """An uploaded logo, cover, news or event image. Its file never changes."""
@@ -12,7 +14,7 @@ class Image(models.Model):
     uploader = models.ForeignKey(
         settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="images"
     )
-    file = models.FileField(upload_to="images")
+    file = models.FileField(upload_to=IMAGE_DIRECTORY)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     def __str__(self) -> str:

@@ -92,6 +92,13 @@ class WebsiteField(OptionalTextField):
         return url if URL_SCHEME.match(url) else f"https://{url}"
 
 
+class DistinctListField(serializers.ListField):
+    """A list that keeps the first of equal items."""
+
+    def to_internal_value(self, data: list[Any]) -> list[Any]:
+        return list(dict.fromkeys(super().to_internal_value(data)))
+
+
 @extend_schema_field(OpenApiTypes.STR)
 class CommaSeparatedField(serializers.ListField):
     """A list in a query parameter, such as `ids=a,b`."""

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.images import views
+
+urlpatterns = [path("images", views.ImagesView.as_view())]

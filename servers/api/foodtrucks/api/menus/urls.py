@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.menus import views
+
+urlpatterns = [
+    path("trucks/<uuid:truck_id>/menu/<uuid:item_id>", views.MenuItemView.as_view()),
+    path("trucks/<uuid:truck_id>/menu-order", views.MenuOrderView.as_view()),
+]

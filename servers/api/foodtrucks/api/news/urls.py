@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.news import views
+
+urlpatterns = [
+    path("news", views.NewsFeedView.as_view()),
+    path("news/<uuid:post_id>", views.NewsPostView.as_view()),
+    path("trucks/<uuid:truck_id>/news", views.OwnedTruckNewsView.as_view()),
+]
