@@ -30,6 +30,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /account/trucks:
+    get:
+      operationId: listOwnedTrucks
+      description: List the user's trucks by name, including drafts and hidden ones.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnedTruckPage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /appearances:
     get:
       operationId: getDaySchedule
@@ -534,6 +568,190 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /images:
+    post:
+      operationId: uploadImage
+      description: |-
+        Store an image as WebP: upright, resized and without EXIF data.
+
+        Send the returned URL with a truck, post or event within 24 hours; unused images are then
+        deleted. Codes: `image_too_large`, `image_too_many_pixels`, `image_format_unsupported`,
+        `image_damaged`, `id_taken`.
+      tags:
+      - images
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedImage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /news:
+    get:
+      operationId: listNews
+      description: List the posts of published trucks, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      - in: query
+        name: truckIds
+        schema:
+          type: string
+          maxLength: 150
+        description: 'Only posts of these trucks: up to 150 comma-separated ids.'
+      tags:
+      - news
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsFeedPage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createNewsPost
+      description: |-
+        Publish a post of an owned truck. The owner's repeat updates that post.
+
+        Codes: `id_taken`, `image_not_found`, `terms_not_accepted`.
+      tags:
+      - news
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewsPostCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsPost'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /news/{post_id}:
+    put:
+      operationId: updateNewsPost
+      description: Replace a post's text and image. Its truck and publication time
+        never change.
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - news
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewsPostUpdateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsPost'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteNewsPost
+      description: Delete a post of an owned truck.
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - news
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /passkeys:
     get:
       operationId: listPasskeys
@@ -921,6 +1139,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createTruck
+      description: |-
+        Create a truck and grant the operator role. The owner's repeat updates that truck.
+
+        Codes: `id_taken`, `image_not_found`, and `terms_not_accepted` when `status` is published.
+      tags:
+      - trucks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TruckCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Truck'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /trucks/{truck_id}:
     get:
       operationId: getTruck
@@ -944,6 +1197,249 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TruckProfile'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: updateTruck
+      description: |-
+        Replace an owned truck's profile. Omitted optional fields are cleared.
+
+        Codes: `image_not_found`, and `terms_not_accepted` or `removed_by_staff` when `status` is
+        published.
+      parameters:
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TruckUpdateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Truck'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteTruck
+      description: Delete an owned truck with its future appearances, menu, news and
+        participations.
+      parameters:
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/menu-order:
+    put:
+      operationId: reorderMenu
+      description: Sort an owned truck's menu. Unknown ids are ignored, and unlisted
+        dishes go last.
+      parameters:
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MenuOrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Truck'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/menu/{item_id}:
+    put:
+      operationId: saveMenuItem
+      description: |-
+        Replace a dish of an owned truck, or append it under a client-generated id.
+
+        Codes: `menu_full` beyond 60 dishes, `id_taken`.
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MenuItemWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Truck'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteMenuItem
+      description: Remove a dish from an owned truck's menu, if it is there.
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Truck'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/news:
+    get:
+      operationId: listOwnedTruckNews
+      description: List an owned truck's posts, newest first, whatever the truck's
+        status.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsPostPage'
           description: ''
         4XX:
           description: Refused.
@@ -1552,6 +2048,30 @@ components:
       - lng
       - name
       - placeId
+    ImageUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/Kind'
+          description: A logo is reduced to 512 pixels on its longer side, a photo
+            to 1600.
+        file:
+          type: string
+          format: binary
+          description: JPEG, PNG or WebP; at most 10 MB and 50 megapixels.
+      required:
+      - file
+      - id
+      - kind
+    Kind:
+      enum:
+      - logo
+      - photo
+      type: string
     Language:
       enum:
       - en
@@ -1594,6 +2114,46 @@ components:
       - isSoldOut
       - name
       - priceMinor
+    MenuItemWriteRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 200
+        priceMinor:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+          description: 'In minor units of the truck''s currency: hundredths, or whole
+            krónur for ISK.'
+        dietaryTags:
+          type: array
+          items:
+            $ref: '#/components/schemas/DietaryTag'
+        allergens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allergen'
+        isSoldOut:
+          type: boolean
+      required:
+      - name
+      - priceMinor
+    MenuOrderRequest:
+      type: object
+      properties:
+        itemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 60
+      required:
+      - itemIds
     NearestPlaceRequest:
       type: object
       properties:
@@ -1619,6 +2179,68 @@ components:
           nullable: true
       required:
       - result
+    NewsAuthor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - categories
+      - id
+      - logoUrl
+      - name
+    NewsFeedItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        truckId:
+          type: string
+          format: uuid
+        body:
+          type: string
+        imageUrl:
+          type: string
+          format: uri
+          nullable: true
+        publishedAt:
+          type: string
+          format: date-time
+        truck:
+          $ref: '#/components/schemas/NewsAuthor'
+      required:
+      - body
+      - id
+      - imageUrl
+      - publishedAt
+      - truck
+      - truckId
+    NewsFeedPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsFeedItem'
+      required:
+      - nextCursor
+      - results
     NewsPost:
       type: object
       properties:
@@ -1643,6 +2265,58 @@ components:
       - imageUrl
       - publishedAt
       - truckId
+    NewsPostCreateRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        imageUrl:
+          type: string
+          nullable: true
+          description: The record's current image, or a URL from POST /images. Null
+            removes it.
+          maxLength: 500
+        id:
+          type: string
+          format: uuid
+        truckId:
+          type: string
+          format: uuid
+      required:
+      - body
+      - id
+      - truckId
+    NewsPostPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsPost'
+      required:
+      - nextCursor
+      - results
+    NewsPostUpdateRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        imageUrl:
+          type: string
+          nullable: true
+          description: The record's current image, or a URL from POST /images. Null
+            removes it.
+          maxLength: 500
+      required:
+      - body
     OpeningHours:
       type: object
       properties:
@@ -1660,6 +2334,98 @@ components:
       - closesAt
       - date
       - opensAt
+    OwnedTruck:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        slug:
+          type: string
+        description:
+          type: string
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+        coverUrl:
+          type: string
+          format: uri
+          nullable: true
+        priceLevel:
+          type: integer
+          maximum: 3
+          minimum: 1
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+        paymentNote:
+          type: string
+          nullable: true
+        website:
+          type: string
+          nullable: true
+        socials:
+          type: array
+          items:
+            type: string
+        status:
+          $ref: '#/components/schemas/TruckStatus'
+        updatedAt:
+          type: string
+          format: date-time
+        menu:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuItem'
+        followerCount:
+          type: integer
+          description: Signed-in users who follow the truck.
+        upcomingAppearanceCount:
+          type: integer
+          description: Appearances that have not ended and are not cancelled.
+        isRemovedByStaff:
+          type: boolean
+          readOnly: true
+      required:
+      - categories
+      - coverUrl
+      - currency
+      - description
+      - followerCount
+      - id
+      - isRemovedByStaff
+      - logoUrl
+      - menu
+      - name
+      - paymentNote
+      - priceLevel
+      - slug
+      - socials
+      - status
+      - upcomingAppearanceCount
+      - updatedAt
+      - website
+    OwnedTruckPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnedTruck'
+      required:
+      - nextCursor
+      - results
     Participation:
       type: object
       properties:
@@ -2061,6 +2827,73 @@ components:
       - status
       - updatedAt
       - website
+    TruckCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+          description: The first one selects the artwork of a truck without images.
+          minItems: 1
+        status:
+          $ref: '#/components/schemas/TruckStatus'
+        description:
+          type: string
+          maxLength: 2000
+        logoUrl:
+          type: string
+          nullable: true
+          description: The record's current image, or a URL from POST /images. Null
+            removes it.
+          maxLength: 500
+        coverUrl:
+          type: string
+          nullable: true
+          description: The record's current image, or a URL from POST /images. Null
+            removes it.
+          maxLength: 500
+        priceLevel:
+          type: integer
+          maximum: 3
+          minimum: 1
+          nullable: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          description: EUR for a new truck; unchanged when omitted. Menu prices keep
+            their numbers.
+        paymentNote:
+          type: string
+          nullable: true
+          maxLength: 200
+        website:
+          nullable: true
+          oneOf:
+          - type: string
+            maxLength: 200
+            format: uri
+          - type: string
+            maxLength: 0
+        socials:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 5
+        id:
+          type: string
+          format: uuid
+      required:
+      - categories
+      - id
+      - name
+      - status
     TruckPage:
       type: object
       properties:
@@ -2112,6 +2945,77 @@ components:
       - published
       - hidden
       type: string
+    TruckUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+          description: The first one selects the artwork of a truck without images.
+          minItems: 1
+        status:
+          $ref: '#/components/schemas/TruckStatus'
+        description:
+          type: string
+          maxLength: 2000
+        logoUrl:
+          type: string
+          nullable: true
+          description: The record's current image, or a URL from POST /images. Null
+            removes it.
+          maxLength: 500
+        coverUrl:
+          type: string
+          nullable: true
+          description: The record's current image, or a URL from POST /images. Null
+            removes it.
+          maxLength: 500
+        priceLevel:
+          type: integer
+          maximum: 3
+          minimum: 1
+          nullable: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          description: EUR for a new truck; unchanged when omitted. Menu prices keep
+            their numbers.
+        paymentNote:
+          type: string
+          nullable: true
+          maxLength: 200
+        website:
+          nullable: true
+          oneOf:
+          - type: string
+            maxLength: 200
+            format: uri
+          - type: string
+            maxLength: 0
+        socials:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 5
+      required:
+      - categories
+      - name
+      - status
+    UploadedImage:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
   securitySchemes:
     jwtAuth:
       type: http
