@@ -1,8 +1,9 @@
-from datetime import timedelta
+from datetime import date, timedelta
 
 from django.db import models
 from django.db.models import F, Q
 
+from foodtrucks.domain.periods import Period, convert_to_local_date
 from foodtrucks.models.base import LocatedModel, SyncedModel, build_position_constraint
 from foodtrucks.models.events import Event
 from foodtrucks.models.trucks import Truck
@@ -65,3 +66,11 @@ class Appearance(SyncedModel, LocatedModel):
 
     def __str__(self) -> str:
         return f"{self.address}, {self.start.isoformat()}"
+
+    @property
+    def period(self) -> Period:
+        return Period(self.start, self.end)
+
+    @property
+    def start_date(self) -> date:
+        return convert_to_local_date(self.start, self.timezone)

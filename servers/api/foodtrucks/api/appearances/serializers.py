@@ -1,0 +1,134 @@
+from dataclasses import fields
+from typing import Any, get_args
+
+from rest_framework import serializers
+
+from foodtrucks.api.common.fields import (
+    CalendarDateField,
+    InstantField,
+    LatitudeField,
+    LongitudeField,
+    OptionalTextField,
+)
+from foodtrucks.api.common.paging import PageQuerySerializer, PageSerializer
+from foodtrucks.api.common.records import AppearanceSerializer
+from foodtrucks.api.common.serializers import CamelCaseSerializer
+from foodtrucks.services.appearances import AppearanceInput
+from foodtrucks.services.live_status import DelayMinutes
+from foodtrucks.services.schedule import SeriesScope
+from foodtrucks.services.series import MAX_WEEK_COUNT
+
+MAX_SKIP_DATE_COUNT = 60
+
+
+class PositionSerializer(CamelCaseSerializer):
+    lat = LatitudeField()
+    lng = LongitudeField()
+
+
+class AppearanceInputSerializer(PositionSerializer):
+    truck_id = serializers.UUIDField()
+    start = InstantField(help_text="At most 365 days ahead.")
+    end = InstantField(help_text="After start, by at most 18 hours of elapsed time.")
+    address = serializers.CharField(max_length=200)
+    place_label = OptionalTextField(max_length=120)
+    note = OptionalTextField(max_length=200)
+    event_id = serializers.UUIDField(
+        allow_null=True, default=None, help_text="Requires an accepted participation."
+    )
+
+
+class ScopeSerializer(CamelCaseSerializer):
+    scope = serializers.ChoiceField(
+        [scope.value for scope in SeriesScope],
+        default=SeriesScope.THIS.value,
+        help_text="`following` includes the later weeks of the appearance's series.",
+    )
+
+
+class SkipDatesSerializer(CamelCaseSerializer):
+    skip_dates = serializers.ListField(
+        child=CalendarDateField(),
+        max_length=MAX_SKIP_DATE_COUNT,
+        default=list,
+        help_text="Local dates to leave out, from details.conflictingDates of a refusal.",
+    )
+
+
+class AppearanceCreateSerializer(AppearanceInputSerializer):
+    id = serializers.UUIDField()
+
+
+class AppearanceUpdateSerializer(AppearanceInputSerializer, ScopeSerializer, SkipDatesSerializer):
+    pass
+
+
+class SeriesCreateSerializer(AppearanceCreateSerializer, SkipDatesSerializer):
+    week_count = serializers.IntegerField(
+        min_value=2, max_value=MAX_WEEK_COUNT, help_text="Includes the first week."
+    )
+
+
+class SeriesWriteResultSerializer(CamelCaseSerializer):
+    appearances = AppearanceSerializer(many=True)
+
+
+class CancellationCreateSerializer(ScopeSerializer):
+    id = serializers.UUIDField()
+    appearance_id = serializers.UUIDField()
+
+
+class HolidayCreateSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    truck_id = serializers.UUIDField()
+    start_date = CalendarDateField()
+    end_date = CalendarDateField(help_text="Inclusive.")
+
+
+class CancellationSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    appearance_count = serializers.IntegerField()
+
+
+class LiveStatusSerializer(CamelCaseSerializer):
+    is_checked_in = serializers.BooleanField(required=False)
+    delay_minutes = serializers.ChoiceField(get_args(DelayMinutes), allow_null=True, required=False)
+    is_sold_out = serializers.BooleanField(required=False)
+    is_ended = serializers.BooleanField(
+        required=False, help_text="True sets end to now; false restores the planned end."
+    )
+
+
+class CalendarQuerySerializer(PageQuerySerializer):
+    ends_after = InstantField(default=None, help_text="Default: now.")
+
+
+class CalendarEntrySerializer(AppearanceSerializer):
+    cancellation_id = serializers.UUIDField(allow_null=True)
+
+
+class CalendarPageSerializer(PageSerializer):
+    results = CalendarEntrySerializer(many=True)
+
+
+class ScheduleSummarySerializer(CamelCaseSerializer):
+    next_appearance = AppearanceSerializer(
+        allow_null=True, help_text="The current scheduled appearance, else the next one."
+    )
+    ending_series = AppearanceSerializer(
+        many=True, help_text="The last appearance of each series that ends within two weeks."
+    )
+
+
+class RecentLocationSerializer(PositionSerializer):
+    address = serializers.CharField()
+    place_label = serializers.CharField(allow_null=True)
+    timezone = serializers.CharField()
+
+
+class TimezoneSerializer(CamelCaseSerializer):
+    timezone = serializers.CharField(help_text="An IANA name, such as Europe/Vienna.")
+
+
+def build_appearance_input(body: dict[str, Any]) -> AppearanceInput:
+    return AppearanceInput(**{field.name: body[field.name] for field in fields(AppearanceInput)})

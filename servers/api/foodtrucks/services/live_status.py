@@ -1,0 +1,77 @@
+"""What an operator reports on the day: arrived, late, sold out or finished early."""
+
+from datetime import datetime, timedelta
+from typing import Literal, TypedDict
+from uuid import UUID
+
+from foodtrucks.domain.errors import ConflictError
+from foodtrucks.models import Appearance, AppearanceStatus, User
+from foodtrucks.selectors.schedule import get_owned_appearance
+from foodtrucks.services.appearances import require_no_overlap
+from foodtrucks.services.public_writes import public_write
+
+DelayMinutes = Literal[15, 30, 60]
+
+# Covers the whole day of the start, including the 25-hour day of a DST change.
+MAX_TIME_BEFORE_START = timedelta(hours=25)
+MIN_DURATION = timedelta(seconds=1)
+
+
+class LiveStatusChanges(TypedDict, total=False):
+    is_checked_in: bool
+    delay_minutes: DelayMinutes | None
+    is_sold_out: bool
+    is_ended: bool
+
+
+def update_live_status(
+    *, user: User, appearance_id: UUID, changes: LiveStatusChanges
+) -> Appearance:
+    """Apply the keys present in `changes`. Repeating a change keeps its first timestamp."""
+    with public_write() as write:
+        now = write.now
+        appearance = get_owned_appearance(user=user, appearance_id=appearance_id)
+        _require_live(appearance, now=now)
+        if "is_checked_in" in changes:
+            checked_in_at = appearance.checked_in_at or now
+            appearance.checked_in_at = checked_in_at if changes["is_checked_in"] else None
+        if "delay_minutes" in changes:
+            appearance.delay_minutes = changes["delay_minutes"]
+        if "is_sold_out" in changes:
+            sold_out_at = appearance.sold_out_at or now
+            appearance.sold_out_at = sold_out_at if changes["is_sold_out"] else None
+        if "is_ended" in changes:
+            if changes["is_ended"]:
+                _end_early(appearance, now=now)
+            else:
+                _resume(appearance)
+        write.save_appearances([appearance])
+    return appearance
+
+
+def _require_live(appearance: Appearance, *, now: datetime) -> None:
+    planned_end = appearance.planned_end or appearance.end
+    is_in_window = appearance.start - MAX_TIME_BEFORE_START <= now < planned_end
+    if appearance.status == AppearanceStatus.CANCELLED or not is_in_window:
+        raise ConflictError(
+            f"Appearance {appearance.id} is cancelled, has ended or starts in over 25 hours.",
+            code="appearance_not_live",
+        )
+
+
+def _end_early(appearance: Appearance, *, now: datetime) -> None:
+    if now < appearance.start:
+        raise ConflictError(
+            f"Appearance {appearance.id} has not started.", code="appearance_not_started"
+        )
+    if appearance.planned_end is None:
+        appearance.planned_end = appearance.end
+        # Forms enter whole minutes, so the next appearance can start at exactly this end.
+        appearance.end = max(now.replace(second=0, microsecond=0), appearance.start + MIN_DURATION)
+
+
+def _resume(appearance: Appearance) -> None:
+    if appearance.planned_end is not None:
+        appearance.end = appearance.planned_end
+        appearance.planned_end = None
+        require_no_overlap([appearance])
