@@ -84,7 +84,7 @@ class LiveStatusView(APIView):
         request=serializers.LiveStatusSerializer,
         responses=AppearanceSerializer,
     )
-    def put(self, request: Request, appearance_id: UUID) -> Response:
+    def patch(self, request: Request, appearance_id: UUID) -> Response:
         """Set the given parts of the live status, from 25 hours before start to the planned end."""
         body = validate_body(serializers.LiveStatusSerializer, request)
         appearance = live_status.update_live_status(
