@@ -124,6 +124,197 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createAppearance
+      description: Create an appearance in the timezone of its position. A repeated
+        `id` updates it.
+      tags:
+      - appearances
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppearanceCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appearance'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /appearances/{appearance_id}:
+    put:
+      operationId: updateAppearance
+      description: |-
+        Replace an appearance. A new start, position or truck resets its live status.
+
+        A cancelled appearance stays cancelled. Moving one to another truck detaches it from
+        its series.
+      parameters:
+      - in: path
+        name: appearance_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appearances
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppearanceUpdateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appearance'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteAppearance
+      description: Delete an appearance. Also succeeds when it is already deleted.
+      parameters:
+      - in: path
+        name: appearance_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - this
+          - following
+          type: string
+          default: this
+          minLength: 1
+        description: '`following` includes the later weeks of the appearance''s series.'
+      tags:
+      - appearances
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /appearances/{appearance_id}/live-status:
+    patch:
+      operationId: updateLiveStatus
+      description: Set the given parts of the live status, from 25 hours before start
+        to the planned end.
+      parameters:
+      - in: path
+        name: appearance_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appearances
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLiveStatusRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appearance'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /appearances/{appearance_id}/restore:
+    post:
+      operationId: restoreAppearance
+      description: Schedule a cancelled appearance again, unless it would overlap
+        another.
+      parameters:
+      - in: path
+        name: appearance_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appearances
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appearance'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/code:
     post:
       operationId: sendSignInCode
@@ -307,6 +498,70 @@ paths:
               schema:
                 $ref: '#/components/schemas/SessionTokens'
           description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /cancellations:
+    post:
+      operationId: createCancellation
+      description: Cancel an appearance. DELETE /cancellations/{id} undoes it.
+      tags:
+      - cancellations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancellationCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Cancellation'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /cancellations/{cancellation_id}:
+    delete:
+      operationId: undoCancellation
+      description: Restore all appearances of a cancellation or holiday, or none if
+        one would overlap.
+      parameters:
+      - in: path
+        name: cancellation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cancellations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused.
           content:
@@ -541,6 +796,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /geocode/timezone:
+    post:
+      operationId: findTimezone
+      description: Return the timezone of an appearance at this position. POST keeps
+        it out of URLs.
+      tags:
+      - geocode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Timezone'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /health:
     get:
       operationId: getHealth
@@ -555,6 +844,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /holidays:
+    post:
+      operationId: createHoliday
+      description: |-
+        Cancel the truck's appearances that start on these local dates and have not ended.
+
+        DELETE /cancellations/{id} undoes it.
+      tags:
+      - holidays
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HolidayCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Cancellation'
           description: ''
         4XX:
           description: Refused.
@@ -991,6 +1316,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /series:
+    post:
+      operationId: createSeries
+      description: |-
+        Create one appearance a week at the same local times, with `id` as their seriesId.
+
+        When a week is refused, nothing is created and details.conflictingDates names the dates.
+      tags:
+      - series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeriesCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeriesWriteResult'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /series/{series_id}/extend:
+    post:
+      operationId: extendSeries
+      description: Repeat the series' last appearance up to 12 weeks from now, and
+        return the new ones.
+      parameters:
+      - in: path
+        name: series_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SkipDatesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeriesWriteResult'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sync:
     get:
       operationId: sync
@@ -1283,6 +1684,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/calendar:
+    get:
+      operationId: listCalendarEntries
+      description: List a truck's appearances by start, including cancelled ones.
+        Owners only.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      - in: query
+        name: endsAfter
+        schema:
+          type: string
+          format: date-time
+        description: 'Default: now.'
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarPage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /trucks/{truck_id}/menu-order:
     put:
       operationId: reorderMenu
@@ -1440,6 +1888,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NewsPostPage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/recent-locations:
+    get:
+      operationId: listRecentLocations
+      description: List up to 8 of a truck's locations, the last used first. Owners
+        only.
+      parameters:
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RecentLocation'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/schedule-summary:
+    get:
+      operationId: getScheduleSummary
+      description: Return what the dashboard shows of a truck's schedule. Owners only.
+      parameters:
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduleSummary'
           description: ''
         4XX:
           description: Refused.
@@ -1636,11 +2155,251 @@ components:
       - timezone
       - truckId
       - updatedAt
+    AppearanceCreateRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        truckId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+          description: At most 365 days ahead.
+        end:
+          type: string
+          format: date-time
+          description: After start, by at most 18 hours of elapsed time.
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        placeLabel:
+          type: string
+          nullable: true
+          maxLength: 120
+        note:
+          type: string
+          nullable: true
+          maxLength: 200
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Requires an accepted participation.
+        id:
+          type: string
+          format: uuid
+      required:
+      - address
+      - end
+      - id
+      - lat
+      - lng
+      - start
+      - truckId
     AppearanceStatus:
       enum:
       - scheduled
       - cancelled
       type: string
+    AppearanceUpdateRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        truckId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+          description: At most 365 days ahead.
+        end:
+          type: string
+          format: date-time
+          description: After start, by at most 18 hours of elapsed time.
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        placeLabel:
+          type: string
+          nullable: true
+          maxLength: 120
+        note:
+          type: string
+          nullable: true
+          maxLength: 200
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Requires an accepted participation.
+        scope:
+          allOf:
+          - $ref: '#/components/schemas/Scope'
+          default: this
+          description: '`following` includes the later weeks of the appearance''s
+            series.'
+        skipDates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: Local dates to leave out, from details.conflictingDates of
+            a refusal.
+          maxItems: 60
+      required:
+      - address
+      - end
+      - lat
+      - lng
+      - start
+      - truckId
+    CalendarEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        truckId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        address:
+          type: string
+        placeLabel:
+          type: string
+          nullable: true
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/AppearanceStatus'
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        checkedInAt:
+          type: string
+          format: date-time
+          nullable: true
+        delayMinutes:
+          type: integer
+          nullable: true
+        soldOutAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        cancellationId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - address
+      - cancellationId
+      - cancelledAt
+      - checkedInAt
+      - delayMinutes
+      - end
+      - eventId
+      - id
+      - lat
+      - lng
+      - note
+      - placeLabel
+      - seriesId
+      - soldOutAt
+      - start
+      - status
+      - timezone
+      - truckId
+      - updatedAt
+    CalendarPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarEntry'
+      required:
+      - nextCursor
+      - results
+    Cancellation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        appearanceCount:
+          type: integer
+      required:
+      - appearanceCount
+      - id
+    CancellationCreateRequest:
+      type: object
+      properties:
+        scope:
+          allOf:
+          - $ref: '#/components/schemas/Scope'
+          default: this
+          description: '`following` includes the later weeks of the appearance''s
+            series.'
+        id:
+          type: string
+          format: uuid
+        appearanceId:
+          type: string
+          format: uuid
+      required:
+      - appearanceId
+      - id
     Category:
       enum:
       - burger
@@ -1743,6 +2502,12 @@ components:
       - appearances
       - events
       - trucks
+    DelayMinutes:
+      enum:
+      - 15
+      - 30
+      - 60
+      type: integer
     DietaryTag:
       enum:
       - vegetarian
@@ -1989,6 +2754,27 @@ components:
           type: string
       required:
       - status
+    HolidayCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        truckId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+      required:
+      - endDate
+      - id
+      - startDate
+      - truckId
     HomeTown:
       type: object
       properties:
@@ -2496,6 +3282,20 @@ components:
       required:
       - challengeId
       - credential
+    PatchedLiveStatusRequest:
+      type: object
+      properties:
+        isCheckedIn:
+          type: boolean
+        delayMinutes:
+          allOf:
+          - $ref: '#/components/schemas/DelayMinutes'
+          nullable: true
+        isSoldOut:
+          type: boolean
+        isEnded:
+          type: boolean
+          description: True sets end to now; false restores the planned end.
     PatchedProfileChangesRequest:
       type: object
       properties:
@@ -2530,6 +3330,22 @@ components:
           description: An IANA name.
         language:
           $ref: '#/components/schemas/Language'
+    PositionRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
     Profile:
       type: object
       properties:
@@ -2594,6 +3410,32 @@ components:
       - radiusKm
       - roles
       - termsAcceptedAt
+      - timezone
+    RecentLocation:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        address:
+          type: string
+        placeLabel:
+          type: string
+          nullable: true
+        timezone:
+          type: string
+      required:
+      - address
+      - lat
+      - lng
+      - placeLabel
       - timezone
     RefreshTokenRequest:
       type: object
@@ -2680,6 +3522,102 @@ components:
       - operator
       - organiser
       type: string
+    ScheduleSummary:
+      type: object
+      properties:
+        nextAppearance:
+          allOf:
+          - $ref: '#/components/schemas/Appearance'
+          nullable: true
+          description: The current scheduled appearance, else the next one.
+        endingSeries:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appearance'
+          description: The last appearance of each series that ends within two weeks.
+      required:
+      - endingSeries
+      - nextAppearance
+    Scope:
+      enum:
+      - this
+      - following
+      type: string
+    SeriesCreateRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        truckId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+          description: At most 365 days ahead.
+        end:
+          type: string
+          format: date-time
+          description: After start, by at most 18 hours of elapsed time.
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        placeLabel:
+          type: string
+          nullable: true
+          maxLength: 120
+        note:
+          type: string
+          nullable: true
+          maxLength: 200
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Requires an accepted participation.
+        id:
+          type: string
+          format: uuid
+        skipDates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: Local dates to leave out, from details.conflictingDates of
+            a refusal.
+          maxItems: 60
+        weekCount:
+          type: integer
+          maximum: 12
+          minimum: 2
+          description: Includes the first week.
+      required:
+      - address
+      - end
+      - id
+      - lat
+      - lng
+      - start
+      - truckId
+      - weekCount
+    SeriesWriteResult:
+      type: object
+      properties:
+        appearances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appearance'
+      required:
+      - appearances
     SessionTokens:
       type: object
       properties:
@@ -2720,6 +3658,17 @@ components:
           maxLength: 255
       required:
       - refreshToken
+    SkipDatesRequest:
+      type: object
+      properties:
+        skipDates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: Local dates to leave out, from details.conflictingDates of
+            a refusal.
+          maxItems: 60
     SyncResponse:
       type: object
       properties:
@@ -2761,6 +3710,14 @@ components:
       - participations
       - removedIds
       - trucks
+    Timezone:
+      type: object
+      properties:
+        timezone:
+          type: string
+          description: An IANA name, such as Europe/Vienna.
+      required:
+      - timezone
     Truck:
       type: object
       properties:

@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date
 
 from django.db import models
 from django.db.models import F, Q
@@ -7,8 +7,6 @@ from foodtrucks.domain.periods import Period, convert_to_local_date
 from foodtrucks.models.base import LocatedModel, SyncedModel, build_position_constraint
 from foodtrucks.models.events import Event
 from foodtrucks.models.trucks import Truck
-
-MAX_APPEARANCE_DURATION = timedelta(hours=18)
 
 
 class AppearanceStatus(models.TextChoices):

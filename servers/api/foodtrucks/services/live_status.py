@@ -1,7 +1,7 @@
 """What an operator reports on the day: arrived, late, sold out or finished early."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Literal, TypedDict
 from uuid import UUID
 
 from foodtrucks.domain.errors import ConflictError
@@ -10,38 +10,41 @@ from foodtrucks.selectors.schedule import get_owned_appearance
 from foodtrucks.services.appearances import require_no_overlap
 from foodtrucks.services.public_writes import public_write
 
-DelayMinutes = Literal[15, 30, 60]
+DELAY_MINUTES_CHOICES = (0, 15, 30, 60)
 
 # Covers the whole day of the start, including the 25-hour day of a DST change.
 MAX_TIME_BEFORE_START = timedelta(hours=25)
 MIN_DURATION = timedelta(seconds=1)
 
 
-class LiveStatusChanges(TypedDict, total=False):
-    is_checked_in: bool
-    delay_minutes: DelayMinutes | None
-    is_sold_out: bool
-    is_ended: bool
+@dataclass(frozen=True, kw_only=True)
+class LiveStatusChanges:
+    """None leaves that part unchanged."""
+
+    is_checked_in: bool | None = None
+    delay_minutes: int | None = None
+    is_sold_out: bool | None = None
+    is_ended: bool | None = None
 
 
 def update_live_status(
     *, user: User, appearance_id: UUID, changes: LiveStatusChanges
 ) -> Appearance:
-    """Apply the keys present in `changes`. Repeating a change keeps its first timestamp."""
+    """Repeating a change keeps its first timestamp."""
     with public_write() as write:
         now = write.now
         appearance = get_owned_appearance(user=user, appearance_id=appearance_id)
         _require_live(appearance, now=now)
-        if "is_checked_in" in changes:
+        if changes.is_checked_in is not None:
             checked_in_at = appearance.checked_in_at or now
-            appearance.checked_in_at = checked_in_at if changes["is_checked_in"] else None
-        if "delay_minutes" in changes:
-            appearance.delay_minutes = changes["delay_minutes"]
-        if "is_sold_out" in changes:
+            appearance.checked_in_at = checked_in_at if changes.is_checked_in else None
+        if changes.delay_minutes is not None:
+            appearance.delay_minutes = changes.delay_minutes or None
+        if changes.is_sold_out is not None:
             sold_out_at = appearance.sold_out_at or now
-            appearance.sold_out_at = sold_out_at if changes["is_sold_out"] else None
-        if "is_ended" in changes:
-            if changes["is_ended"]:
+            appearance.sold_out_at = sold_out_at if changes.is_sold_out else None
+        if changes.is_ended is not None:
+            if changes.is_ended:
                 _end_early(appearance, now=now)
             else:
                 _resume(appearance)

@@ -7,12 +7,12 @@ from uuid import UUID
 
 from foodtrucks.domain.errors import InvalidInputError
 from foodtrucks.models import Appearance, User
-from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.selectors.schedule import (
     get_owned_appearance,
     list_scheduled_appearances,
     list_this_and_following,
 )
+from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.services import appearances, series
 from foodtrucks.services.appearances import AppearanceInput
 from foodtrucks.services.public_writes import public_write

@@ -9,8 +9,8 @@ from foodtrucks.domain.errors import ErrorDetails, InvalidInputError, NotFoundEr
 from foodtrucks.domain.periods import shift_by_weeks, validate_period
 from foodtrucks.domain.timezones import find_timezone
 from foodtrucks.models import Appearance, User
-from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.selectors.schedule import list_this_and_following
+from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.services.appearances import (
     AppearanceInput,
     apply_input,

@@ -9,14 +9,14 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from foodtrucks.api.appearances import serializers
 from foodtrucks.api.common.paging import fetch_page
 from foodtrucks.api.common.serializers import validate_body, validate_query
 from foodtrucks.api.common.views import get_signed_in_user
-from foodtrucks.api.appearances import serializers
 from foodtrucks.domain.geometry import Position
 from foodtrucks.domain.timezones import find_timezone
-from foodtrucks.selectors.ownership import get_owned_truck
 from foodtrucks.selectors.schedule import get_schedule_summary, list_recent_locations
+from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.services import schedule, series
 
 CALENDAR_PAGE_SIZE = 50

@@ -1,5 +1,5 @@
 from dataclasses import fields
-from typing import Any, get_args
+from typing import Any
 
 from rest_framework import serializers
 
@@ -14,7 +14,7 @@ from foodtrucks.api.common.paging import PageQuerySerializer, PageSerializer
 from foodtrucks.api.common.records import AppearanceSerializer
 from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.services.appearances import AppearanceInput
-from foodtrucks.services.live_status import DelayMinutes
+from foodtrucks.services.live_status import DELAY_MINUTES_CHOICES
 from foodtrucks.services.schedule import SeriesScope
 from foodtrucks.services.series import MAX_WEEK_COUNT
 
@@ -92,7 +92,9 @@ class CancellationSerializer(CamelCaseSerializer):
 
 class LiveStatusSerializer(CamelCaseSerializer):
     is_checked_in = serializers.BooleanField(required=False)
-    delay_minutes = serializers.ChoiceField(get_args(DelayMinutes), allow_null=True, required=False)
+    delay_minutes = serializers.ChoiceField(
+        DELAY_MINUTES_CHOICES, required=False, help_text="0 removes the delay."
+    )
     is_sold_out = serializers.BooleanField(required=False)
     is_ended = serializers.BooleanField(
         required=False, help_text="True sets end to now; false restores the planned end."

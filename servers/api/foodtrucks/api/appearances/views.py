@@ -12,10 +12,11 @@ from foodtrucks.api.appearances import serializers
 from foodtrucks.api.common.records import AppearanceSerializer
 from foodtrucks.api.common.serializers import validate_body, validate_query
 from foodtrucks.api.common.views import get_signed_in_user
+from foodtrucks.api.directory.views import AppearanceDayView
 from foodtrucks.services import live_status, schedule
 
 
-class AppearanceListView(APIView):
+class AppearanceListView(AppearanceDayView):
     @extend_schema(
         operation_id="createAppearance",
         request=serializers.AppearanceCreateSerializer,
