@@ -2504,6 +2504,7 @@ components:
       - trucks
     DelayMinutes:
       enum:
+      - 0
       - 15
       - 30
       - 60
@@ -3290,7 +3291,7 @@ components:
         delayMinutes:
           allOf:
           - $ref: '#/components/schemas/DelayMinutes'
-          nullable: true
+          description: 0 removes the delay.
         isSoldOut:
           type: boolean
         isEnded:
