@@ -10,6 +10,7 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 from config.database import build_database_settings
 
@@ -134,6 +135,21 @@ EMAIL_TIMEOUT = 5
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
+CELERY_IMPORTS = ["foodtrucks.tasks.alerts", "foodtrucks.tasks.cleanup"]
+CELERY_BEAT_SCHEDULE = {
+    "send-due-alerts": {
+        "task": "foodtrucks.tasks.alerts.send_due_alerts",
+        "schedule": crontab(),
+        # The next run supersedes one that no worker has started.
+        "options": {"expires": 60},
+    },
+    "delete-expired-data": {
+        "task": "foodtrucks.tasks.cleanup.delete_expired_data",
+        "schedule": crontab(hour="2", minute="10"),
+    },
+}
+
+PUSH_GATEWAY = env.str("PUSH_GATEWAY", default="foodtrucks.gateways.push.ChannelsPushGateway")
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
@@ -146,6 +162,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "foodtrucks.api.common.throttles.ScopedThrottle",
     ],
     "DEFAULT_THROTTLE_RATES": {
+        "alert_schedule": "600/min",
         # Per client address, with room for 20 sign-ins a minute from one office or festival.
         "email_code": "30/min",
         "sign_in": "60/min",

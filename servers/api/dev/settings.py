@@ -42,6 +42,9 @@ TERMS_URL = "https://example.com/terms"
 IMPRINT_URL = "https://example.com/imprint"
 CONTACT_EMAIL = "support@example.com"
 
+PUSH_GATEWAY = "dev.push.FakePushGateway"
+IS_BEAT_ENABLED = True
+
 REDIS_URL = env.str("REDIS_URL", default="")
 if REDIS_URL:
     CACHES = {"default": redis.build_cache_settings(REDIS_URL)}
@@ -49,5 +52,5 @@ if REDIS_URL:
     CELERY_BROKER_URL = REDIS_URL
     CELERY_BROKER_TRANSPORT_OPTIONS = redis.BROKER_TRANSPORT_OPTIONS
 else:
-    CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+    CHANNEL_LAYERS = {"default": {"BACKEND": "dev.channel_layer.ThreadSafeChannelLayer"}}
     CELERY_BROKER_URL = "memory://localhost/"

@@ -4,3 +4,5 @@ from dev.settings import *  # noqa: F403 - a settings module extends another thi
 
 ROOT_URLCONF = "dev.e2e.urls"
 EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
+# Tests queue the periodic tasks themselves, at instants of their choice.
+IS_BEAT_ENABLED = False

@@ -1,5 +1,7 @@
 from datetime import datetime
+from queue import SimpleQueue
 
+from celery.signals import task_postrun
 from django.core import mail
 from django.core.cache import cache
 from django.http import HttpRequest, HttpResponse, JsonResponse
@@ -7,6 +9,9 @@ from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_GET, require_POST
 
 from dev.e2e.state import clock, restore_database_snapshot
+from foodtrucks.tasks.alerts import send_due_alerts
+
+TASK_TIMEOUT_SECONDS = 30
 
 
 @csrf_exempt
@@ -33,3 +38,20 @@ def list_emails(request: HttpRequest) -> JsonResponse:
         if request.GET["recipient"] in message.to
     ]
     return JsonResponse(emails, safe=False)
+
+
+@csrf_exempt
+@require_POST
+def run_alert_task(request: HttpRequest) -> JsonResponse:
+    """Queue the task as beat does, wait for the worker, and return the number of pushes."""
+    results: SimpleQueue[object] = SimpleQueue()
+
+    def record_result(retval: object, **kwargs: object) -> None:
+        results.put(retval)
+
+    task_postrun.connect(record_result, sender=send_due_alerts)
+    try:
+        send_due_alerts.delay()
+        return JsonResponse({"pushCount": results.get(timeout=TASK_TIMEOUT_SECONDS)})
+    finally:
+        task_postrun.disconnect(record_result, sender=send_due_alerts)

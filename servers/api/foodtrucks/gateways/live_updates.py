@@ -1,6 +1,6 @@
 import asyncio
 import logging
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
@@ -19,17 +19,15 @@ def build_area_group_name(grid_cell: int) -> str:
 
 def publish_changed_positions(positions: Iterable[Position]) -> None:
     """Tell the open apps around `positions` to sync. Apps that miss it catch up later."""
-    grid_cells = {calculate_grid_cell(position) for position in positions}
+    group_names = {build_area_group_name(calculate_grid_cell(position)) for position in positions}
     try:
-        async_to_sync(_send_to_area_groups)(grid_cells)
+        async_to_sync(send_to_groups)(group_names, {"type": "area.changed"})
     except (RedisError, OSError) as error:
         logger.warning("The live update was not published: %r", error)
 
 
-async def _send_to_area_groups(grid_cells: set[int]) -> None:
+async def send_to_groups(group_names: Iterable[str], message: Mapping[str, object]) -> None:
     channel_layer = get_channel_layer()
     async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-        for grid_cell in grid_cells:
-            await channel_layer.group_send(
-                build_area_group_name(grid_cell), {"type": "area.changed"}
-            )
+        for group_name in group_names:
+            await channel_layer.group_send(group_name, dict(message))

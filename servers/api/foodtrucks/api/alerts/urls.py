@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.alerts.views import AlertScheduleView, PushTokenView
+
+urlpatterns = [
+    path("alerts/schedule", AlertScheduleView.as_view()),
+    path("push-tokens", PushTokenView.as_view()),
+]

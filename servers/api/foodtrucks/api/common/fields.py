@@ -3,7 +3,9 @@
 import math
 import re
 from datetime import date, datetime
+from functools import cache
 from typing import Any
+from zoneinfo import available_timezones
 
 from django.core.files.storage import default_storage
 from django.core.validators import URLValidator
@@ -16,6 +18,9 @@ from rest_framework import serializers
 SUPPORTED_YEARS = range(2000, 2200)
 YEAR_ERROR_MESSAGES = {"out_of_range": "The year must be between 2000 and 2199."}
 URL_SCHEME = re.compile(r"[a-z][a-z0-9+.-]*:(?!\d+(/|$))", re.IGNORECASE)
+
+# available_timezones scans the timezone database's files on each call.
+_list_timezones = cache(available_timezones)
 
 
 class FiniteFloatField(serializers.FloatField):
@@ -68,6 +73,16 @@ class ClockTimeField(serializers.TimeField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(format="%H:%M", input_formats=["%H:%M"], **kwargs)
+
+
+class TimezoneField(serializers.CharField):
+    default_error_messages = {"invalid": "The value must be an IANA timezone name."}
+
+    def to_internal_value(self, data: Any) -> str:
+        name = super().to_internal_value(data)
+        if name not in _list_timezones():
+            self.fail("invalid")
+        return name
 
 
 class OptionalTextField(serializers.CharField):

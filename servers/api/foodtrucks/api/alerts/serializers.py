@@ -1,0 +1,69 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from foodtrucks.api.common.fields import (
+    ClockTimeField,
+    FiniteFloatField,
+    InstantField,
+    LatitudeField,
+    LongitudeField,
+    TimezoneField,
+)
+from foodtrucks.api.common.serializers import CamelCaseSerializer
+from foodtrucks.models.users import MAX_RADIUS_KM, MIN_RADIUS_KM
+
+MAX_TRUCK_ID_COUNT = 5000
+MAX_PAST_ALERT_COUNT = 100
+
+
+class PastAlertSerializer(CamelCaseSerializer):
+    appearance_id = serializers.UUIDField()
+    event_id = serializers.UUIDField(allow_null=True)
+    sent_at = InstantField()
+
+
+class AlertScheduleSerializer(CamelCaseSerializer):
+    lat = LatitudeField()
+    lng = LongitudeField()
+    radius_km = FiniteFloatField(min_value=MIN_RADIUS_KM, max_value=MAX_RADIUS_KM)
+    timezone = TimezoneField()
+    alerts_favourites_only = serializers.BooleanField()
+    quiet_from = ClockTimeField(allow_null=True)
+    quiet_to = ClockTimeField(allow_null=True)
+    favourite_truck_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_TRUCK_ID_COUNT
+    )
+    hidden_truck_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_TRUCK_ID_COUNT
+    )
+    presented_alerts = serializers.ListField(
+        child=PastAlertSerializer(), max_length=MAX_PAST_ALERT_COUNT
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if (attrs["quiet_from"] is None) != (attrs["quiet_to"] is None):
+            message = "quietFrom and quietTo must both be set or both be null."
+            raise serializers.ValidationError({"quietTo": message})
+        return attrs
+
+
+class AlertSerializer(CamelCaseSerializer):
+    appearance_id = serializers.UUIDField()
+    truck_id = serializers.UUIDField()
+    truck_name = serializers.CharField()
+    event_id = serializers.UUIDField(allow_null=True)
+    event_name = serializers.CharField(allow_null=True)
+    location_name = serializers.CharField()
+    start = serializers.DateTimeField()
+    end = serializers.DateTimeField()
+    timezone = serializers.CharField()
+    send_at = serializers.DateTimeField()
+
+
+class PushTokenSerializer(CamelCaseSerializer):
+    token = serializers.CharField(
+        min_length=32,
+        max_length=255,
+        help_text="Unguessable: a socket that presents it receives the user's alerts.",
+    )
