@@ -64,6 +64,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /alerts/schedule:
+    post:
+      operationId: listUpcomingAlerts
+      description: Returns the alerts of the next 24 hours in order of priority, and
+        stores nothing.
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertScheduleRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Alert'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /appearances:
     get:
       operationId: getDaySchedule
@@ -1284,6 +1320,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /push-tokens:
+    post:
+      operationId: registerPushToken
+      description: Registers this device for the user's alerts. Signing out revokes
+        the token.
+      tags:
+      - push-tokens
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /reports:
     post:
       operationId: createReport
@@ -2028,6 +2094,48 @@ components:
       - pushTokens
       - sessions
       - trucks
+    Alert:
+      type: object
+      properties:
+        appearanceId:
+          type: string
+          format: uuid
+        truckId:
+          type: string
+          format: uuid
+        truckName:
+          type: string
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        eventName:
+          type: string
+          nullable: true
+        locationName:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        sendAt:
+          type: string
+          format: date-time
+      required:
+      - appearanceId
+      - end
+      - eventId
+      - eventName
+      - locationName
+      - sendAt
+      - start
+      - timezone
+      - truckId
+      - truckName
     AlertPoint:
       type: object
       properties:
@@ -2060,6 +2168,65 @@ components:
       required:
       - lat
       - lng
+    AlertScheduleRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusKm:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 1
+        timezone:
+          type: string
+          minLength: 1
+        alertsFavouritesOnly:
+          type: boolean
+        quietFrom:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        quietTo:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        favouriteTruckIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+        hiddenTruckIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+        presentedAlerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PastAlertRequest'
+          maxItems: 100
+      required:
+      - alertsFavouritesOnly
+      - favouriteTruckIds
+      - hiddenTruckIds
+      - lat
+      - lng
+      - presentedAlerts
+      - quietFrom
+      - quietTo
+      - radiusKm
+      - timezone
     Allergen:
       enum:
       - gluten
@@ -3283,6 +3450,23 @@ components:
       required:
       - challengeId
       - credential
+    PastAlertRequest:
+      type: object
+      properties:
+        appearanceId:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+      required:
+      - appearanceId
+      - eventId
+      - sentAt
     PatchedLiveStatusRequest:
       type: object
       properties:
@@ -3412,6 +3596,17 @@ components:
       - roles
       - termsAcceptedAt
       - timezone
+    PushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 32
+          description: 'Unguessable: a socket that presents it receives the user''s
+            alerts.'
+          maxLength: 255
+      required:
+      - token
     RecentLocation:
       type: object
       properties:
