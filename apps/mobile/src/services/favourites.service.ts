@@ -1,26 +1,165 @@
 import type { Static } from '@sinclair/typebox';
-import { xor } from 'es-toolkit/array';
+import { without } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 
+import {
+  applyToggles,
+  enqueueToggles,
+  type FavouriteToggle,
+} from '../domain/favouritesQueue';
 import { Type, Value } from '../domain/typebox';
 import type { KeyValueStorage } from '../types/device.types';
+import type { ApiClient } from './api/client';
+import { hasStatus, ignoreApiError } from './api/errors';
 import { createPersistedStore } from './persistedStore';
+import { serialiseRuns } from './serialiseRuns';
+import type { SessionService, SessionState } from './session.service';
 
-const favouritesSchema = Type.Object({ truckIds: Type.Array(Type.String()) });
+const favouritesSchema = Type.Object({
+  truckIds: Type.Array(Type.String()),
+  /** The owner of `truckIds`; null when they exist on this device only. */
+  accountId: Type.Union([Type.String(), Type.Null()]),
+  /** Unsent toggles by account id, oldest first. A queue outlives a forced sign-out. */
+  queues: Type.Record(
+    Type.String(),
+    Type.Array(
+      Type.Object({ truckId: Type.String(), isFavourite: Type.Boolean() }),
+    ),
+  ),
+});
 
-export function createFavouritesService(deviceStorage: KeyValueStorage) {
+/** Only toggles are uploaded, never the whole list, so a device cannot undo another's removal. */
+export function createFavouritesService(
+  deviceStorage: KeyValueStorage,
+  { api, session }: { api: ApiClient; session: SessionService },
+) {
   const store = createPersistedStore<Static<typeof favouritesSchema>>({
     storage: deviceStorage,
     key: 'favourites',
     formatVersion: 1,
-    initialState: { truckIds: [] },
+    initialState: { truckIds: [], accountId: null, queues: {} },
     isValid: stored => Value.Check(favouritesSchema, stored),
   });
 
-  function toggleFavourite(truckId: string): void {
-    store.setState(({ truckIds }) => ({ truckIds: xor(truckIds, [truckId]) }));
+  function getQueue(accountId: string): FavouriteToggle[] {
+    return store.getState().queues[accountId] ?? [];
   }
 
-  return { store, toggleFavourite };
+  function replaceQueue(accountId: string, queue: FavouriteToggle[]) {
+    const { [accountId]: _replaced, ...otherQueues } = store.getState().queues;
+    return queue.length > 0
+      ? { ...otherQueues, [accountId]: queue }
+      : otherQueues;
+  }
+
+  function releaseFromAccount(accountId: string, shouldKeepQueue: boolean) {
+    const queue = shouldKeepQueue ? getQueue(accountId) : [];
+    store.setState({
+      truckIds: [],
+      accountId: null,
+      queues: replaceQueue(accountId, queue),
+    });
+  }
+
+  function mergeIntoAccount(accountId: string): void {
+    const queue = enqueueToggles(
+      getQueue(accountId),
+      store.getState().truckIds.map(truckId => ({ truckId, isFavourite: true })),
+    );
+    store.setState({
+      truckIds: applyToggles([], queue),
+      accountId,
+      queues: replaceQueue(accountId, queue),
+    });
+  }
+
+  function followSession({ account, endReason }: SessionState): void {
+    const { accountId } = store.getState();
+    if (accountId !== null && accountId !== account?.id) {
+      releaseFromAccount(accountId, endReason === 'expired');
+    }
+    if (account && account.id !== accountId) {
+      mergeIntoAccount(account.id);
+    }
+  }
+
+  async function sendToggle({ truckId, isFavourite }: FavouriteToggle) {
+    const sendRequest = isFavourite ? api.put : api.delete;
+    try {
+      await sendRequest('/favourites/{truckId}', { path: { truckId } });
+    } catch (error) {
+      if (!hasStatus(error, 404) || error.body.code !== 'truck_gone') {
+        throw error;
+      }
+    }
+  }
+
+  async function flushQueue(accountId: string): Promise<void> {
+    let [toggle] = getQueue(accountId);
+    while (toggle && session.isSignedInAs(accountId)) {
+      await sendToggle(toggle);
+      // Removed by identity: a toggle of the same truck made meanwhile stays queued.
+      const queue = without(getQueue(accountId), toggle);
+      store.setState({ queues: replaceQueue(accountId, queue) });
+      [toggle] = queue;
+    }
+  }
+
+  async function fetchTruckIds(cursor?: string): Promise<string[]> {
+    const { results, nextCursor } = await api.get('/favourites', {
+      query: { cursor },
+    });
+    return [
+      ...results.map(({ truckId }) => truckId),
+      ...(nextCursor ? await fetchTruckIds(nextCursor) : []),
+    ];
+  }
+
+  async function syncAccount(accountId: string): Promise<void> {
+    await flushQueue(accountId);
+    const truckIds = applyToggles(await fetchTruckIds(), getQueue(accountId));
+    if (
+      session.isSignedInAs(accountId) &&
+      !isEqual(truckIds, store.getState().truckIds)
+    ) {
+      store.setState({ truckIds });
+    }
+  }
+
+  /** Sends the queue, then loads the account's list. An API failure leaves both as they are. */
+  const syncFavourites = serialiseRuns(async () => {
+    const { accountId } = store.getState();
+    if (accountId !== null) {
+      await syncAccount(accountId).catch(ignoreApiError);
+    }
+  });
+
+  function toggleFavourite(truckId: string): void {
+    const { truckIds, accountId, queues } = store.getState();
+    const toggles = [{ truckId, isFavourite: !truckIds.includes(truckId) }];
+    store.setState({
+      truckIds: applyToggles(truckIds, toggles),
+      queues:
+        accountId === null
+          ? queues
+          : replaceQueue(
+              accountId,
+              enqueueToggles(getQueue(accountId), toggles),
+            ),
+    });
+    void syncFavourites();
+  }
+
+  function countUnsentToggles(): number {
+    const { accountId } = store.getState();
+    return accountId === null ? 0 : getQueue(accountId).length;
+  }
+
+  // The app may have been killed between writing the session and writing the favourites.
+  followSession(session.store.getState());
+  session.subscribeToAccountChange(followSession);
+
+  return { store, countUnsentToggles, syncFavourites, toggleFavourite };
 }
 
 export type FavouritesService = ReturnType<typeof createFavouritesService>;

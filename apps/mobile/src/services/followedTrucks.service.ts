@@ -1,0 +1,97 @@
+import { chunk } from 'es-toolkit/array';
+import { isPlainObject } from 'es-toolkit/predicate';
+import { createStore } from 'zustand/vanilla';
+
+import type { Schemas } from '../types/api.types';
+import type { KeyValueStorage } from '../types/device.types';
+import type { ApiClient } from './api/client';
+import { ignoreApiError } from './api/errors';
+import { isRowList, type CacheService } from './cache.service';
+import type { FavouritesService } from './favourites.service';
+import { createPersistedStore } from './persistedStore';
+import { serialiseRuns } from './serialiseRuns';
+
+const MAX_IDS_PER_REQUEST = 100;
+
+export type FollowedSchedules = Schemas['TruckSchedules'] & {
+  /** An id listed here without a truck belongs to one that is hidden or deleted. */
+  requestedTruckIds: string[];
+  fetchedAtMs: number;
+};
+
+const EMPTY_SCHEDULES: FollowedSchedules = {
+  trucks: [],
+  appearances: [],
+  requestedTruckIds: [],
+  fetchedAtMs: 0,
+};
+
+function isFollowedSchedules(stored: unknown): stored is FollowedSchedules {
+  return (
+    isPlainObject(stored) &&
+    isRowList(stored.trucks, 'menu') &&
+    isRowList(stored.appearances, 'timezone') &&
+    Array.isArray(stored.requestedTruckIds) &&
+    typeof stored.fetchedAtMs === 'number'
+  );
+}
+
+interface FollowedTrucksCollaborators {
+  publicApi: ApiClient;
+  cache: CacheService;
+  favourites: FavouritesService;
+}
+
+/** Caches the followed trucks and their next appearances, also outside the synced area. */
+export function createFollowedTrucksService(
+  cacheStorage: KeyValueStorage,
+  { publicApi, cache, favourites }: FollowedTrucksCollaborators,
+) {
+  const store = createPersistedStore({
+    storage: cacheStorage,
+    key: 'followedTrucks',
+    formatVersion: 1,
+    initialState: EMPTY_SCHEDULES,
+    isValid: isFollowedSchedules,
+    // A cache of another format is fetched again.
+    migrate: () => null,
+  });
+  const failureStore = createStore<{ error: unknown }>(() => ({ error: null }));
+
+  function clearSchedules(): void {
+    store.setState(EMPTY_SCHEDULES);
+  }
+
+  cache.store.subscribe(({ snapshot }) => {
+    if (!snapshot) {
+      clearSchedules();
+    }
+  });
+
+  async function fetchSchedules(truckIds: string[]): Promise<void> {
+    const responses = await Promise.all(
+      chunk(truckIds, MAX_IDS_PER_REQUEST).map(ids =>
+        publicApi.get('/truck-schedules', { query: { ids: ids.join(',') } }),
+      ),
+    );
+    store.setState({
+      trucks: responses.flatMap(({ trucks }) => trucks),
+      appearances: responses.flatMap(({ appearances }) => appearances),
+      requestedTruckIds: truckIds,
+      fetchedAtMs: Date.now(),
+    });
+  }
+
+  /** An API failure keeps the stored schedules and is recorded in `failureStore`. */
+  const syncSchedules = serialiseRuns(async () => {
+    try {
+      await fetchSchedules(favourites.store.getState().truckIds);
+      failureStore.setState({ error: null });
+    } catch (error) {
+      ignoreApiError(error);
+      failureStore.setState({ error });
+    }
+  });
+
+  return { store, failureStore, clearSchedules, syncSchedules };
+}
