@@ -1,5 +1,6 @@
 import type { APIRequestContext } from '@playwright/test';
 
+import type { Schemas } from '../../apps/mobile/src/types/api.types';
 import { API_URL } from './environment';
 
 interface Tokens {
@@ -58,6 +59,7 @@ export class Account {
   static async signIn(
     request: APIRequestContext,
     email: string,
+    { hasAcceptedTerms = true } = {},
   ): Promise<Account> {
     await fetchJson(request, '/auth/code', { method: 'POST', data: { email } });
     const code = await readSignInCode(request, email);
@@ -65,7 +67,16 @@ export class Account {
       method: 'POST',
       data: { email, code },
     });
-    return new Account(request, email, tokens);
+    const account = new Account(request, email, tokens);
+    if (hasAcceptedTerms) {
+      await account.acceptTerms();
+    }
+    return account;
+  }
+
+  /** Accepts the terms of use, which publishing requires. */
+  acceptTerms(): Promise<Schemas['Profile']> {
+    return this.send('PUT', '/profile/terms-acceptance');
   }
 
   /** Throws unless the response has a 2xx status. */

@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Locator, Page, WebSocketRoute } from '@playwright/test';
 
+import type { SessionState } from '../../apps/mobile/src/services/session.service';
 import type { Settings } from '../../apps/mobile/src/services/settings.service';
+import type { Schemas } from '../../apps/mobile/src/types/api.types';
 import type { Account } from './Account';
 import { API_PORT, API_URL, GRAZ } from './environment';
 
@@ -24,6 +28,22 @@ interface LaunchOptions {
   account?: Account;
   /** Changes to the settings of a user whose home town is Graz. */
   settings?: Partial<Settings>;
+}
+
+async function buildSessionItems(account: Account) {
+  const { id, email, termsAcceptedAt } = await account.send<Schemas['Profile']>(
+    'GET',
+    '/profile',
+  );
+  const state: SessionState = {
+    account: { id, email, termsAcceptedAt },
+    endReason: null,
+    pushToken: randomUUID(),
+  };
+  return {
+    'device:session': JSON.stringify({ state, version: 1 }),
+    tokens: JSON.stringify(account.tokens),
+  };
 }
 
 /** One phone: the preview in a browser context of its own. */
@@ -67,7 +87,7 @@ export class Device {
         state: { ...ONBOARDED_SETTINGS, ...settings },
         version: 1,
       }),
-      ...(account && { tokens: JSON.stringify(account.tokens) }),
+      ...(account && (await buildSessionItems(account))),
     });
     await this.relaunch();
   }

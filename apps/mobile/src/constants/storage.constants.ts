@@ -1,7 +1,13 @@
 /** Keys in `Dependencies.deviceStorage`. */
-export type DeviceStorageKey = 'favourites' | 'position' | 'settings';
+export type DeviceStorageKey =
+  | 'configuration'
+  | 'favourites'
+  | 'position'
+  | 'profileSync'
+  | 'session'
+  | 'settings';
 
 /** Keys in `Dependencies.cacheStorage`; "Clear cache" removes them all. */
-export const CACHE_STORAGE_KEYS = ['area'] as const;
+export const CACHE_STORAGE_KEYS = ['area', 'followedTrucks'] as const;
 
 export type CacheStorageKey = (typeof CACHE_STORAGE_KEYS)[number];

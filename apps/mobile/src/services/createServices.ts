@@ -2,15 +2,20 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { SECOND_MS } from '../constants/time.constants';
 import { createFormatter } from '../domain/formatter';
-import { createI18n } from '../i18n';
+import { createI18n, selectLanguage } from '../i18n';
 import type { Dependencies } from '../types/dependencies.types';
+import { createAccountService } from './account.service';
 import { createApiClient } from './api/client';
 import { createCacheService } from './cache.service';
 import { createClockService } from './clock.service';
+import { createConfigurationService } from './configuration.service';
 import { createConnectivityService } from './connectivity.service';
 import { createFavouritesService } from './favourites.service';
 import { createFiltersService } from './filters.service';
+import { createFollowedTrucksService } from './followedTrucks.service';
 import { createLocationService } from './location.service';
+import { createProfileSyncService } from './profileSync.service';
+import { createSessionService } from './session.service';
 import { createSettingsService } from './settings.service';
 import { createSyncService, SYNC_QUERY_KEY } from './sync.service';
 
@@ -18,7 +23,8 @@ const QUERY_STALE_TIME_MS = 15 * SECOND_MS;
 
 /** Builds the object graph and loads stored state. Nothing runs until `startServices`. */
 export function createServices(dependencies: Dependencies) {
-  const { apiBaseUrl, cacheStorage, deviceStorage, locale } = dependencies;
+  const { apiBaseUrl, cacheStorage, deviceStorage, locale, passkeys } =
+    dependencies;
   const languageTags = locale.getLanguageTags();
   const i18n = createI18n(languageTags);
   const formatter = createFormatter(i18n, languageTags);
@@ -26,7 +32,11 @@ export function createServices(dependencies: Dependencies) {
   const apiOptions = { baseUrl: apiBaseUrl, language: i18n.language };
   /** Sends no token. */
   const publicApi = createApiClient(apiOptions);
-  const api = createApiClient(apiOptions);
+  const session = createSessionService(dependencies, { apiOptions, publicApi });
+  const api = createApiClient({
+    ...apiOptions,
+    authenticator: session.authenticator,
+  });
 
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -50,7 +60,21 @@ export function createServices(dependencies: Dependencies) {
   const location = createLocationService(dependencies, settings);
   const filters = createFiltersService();
   const cache = createCacheService(cacheStorage);
-  const favourites = createFavouritesService(deviceStorage);
+  const account = createAccountService({ api, publicApi, passkeys, session });
+  const configuration = createConfigurationService(deviceStorage, publicApi);
+  const favourites = createFavouritesService(deviceStorage, { api, session });
+  const followedTrucks = createFollowedTrucksService(cacheStorage, {
+    publicApi,
+    cache,
+    favourites,
+  });
+  const profileSync = createProfileSyncService(dependencies, {
+    api,
+    language: selectLanguage(languageTags),
+    location,
+    session,
+    settings,
+  });
   const sync = createSyncService({
     publicApi,
     queryClient,
@@ -79,12 +103,17 @@ export function createServices(dependencies: Dependencies) {
     api,
     publicApi,
     queryClient,
+    account,
     cache,
     clock,
+    configuration,
     connectivity,
     favourites,
     filters,
+    followedTrucks,
     location,
+    profileSync,
+    session,
     settings,
     sync,
     refreshData,

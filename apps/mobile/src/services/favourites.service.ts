@@ -64,7 +64,9 @@ export function createFavouritesService(
   function mergeIntoAccount(accountId: string): void {
     const queue = enqueueToggles(
       getQueue(accountId),
-      store.getState().truckIds.map(truckId => ({ truckId, isFavourite: true })),
+      store
+        .getState()
+        .truckIds.map(truckId => ({ truckId, isFavourite: true })),
     );
     store.setState({
       truckIds: applyToggles([], queue),

@@ -42,7 +42,7 @@ interface ProfileSyncCollaborators {
 /** Returns the values of `current` that differ from `previous`. Quiet hours change as a pair. */
 function selectChanges<Values extends SyncedSettings>(
   current: Values,
-  previous: Values,
+  previous: Record<string, unknown>,
 ): Partial<Values> {
   const changes = pickBy(
     current,

@@ -17,7 +17,7 @@ const townSchema = Type.Object({
   placeId: Type.String(),
 });
 
-const settingsSchema = Type.Object({
+export const settingsSchema = Type.Object({
   homeTown: Type.Union([townSchema, Type.Null()]),
   locationMode: Type.Union([
     Type.Literal('position'),

@@ -6,6 +6,7 @@ import type { Dependencies } from '../types/dependencies.types';
 import type { Unsubscribe } from '../types/device.types';
 import { isOffline } from './connectivity.service';
 import type { Services } from './createServices';
+import { startAccountSync } from './startAccountSync';
 
 function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
@@ -64,6 +65,7 @@ export function startServices(
     networkStatus.subscribe(isConnected =>
       connectivity.store.setState({ isConnected }),
     ),
+    ...startAccountSync(services),
     followAppState(services),
   ]);
 }

@@ -12,6 +12,7 @@ import type {
   ResponseOf,
 } from '../../src/services/api/operations.types';
 import type { SyncedRecords } from '../../src/types/records.types';
+import { AccountStore, registerAccountRoutes } from './accountRoutes';
 import { ApiRefusal } from './ApiRefusal';
 import { registerReadRoutes } from './readRoutes';
 
@@ -42,6 +43,7 @@ function createEmptyRecords(): SyncedRecords {
 class InMemoryApi {
   /** What the public read routes serve. */
   records = createEmptyRecords();
+  accounts = new AccountStore();
   requests: RecordedRequest[] = [];
   /** Applies to every request while set. */
   fault: Fault | null = null;
@@ -49,10 +51,12 @@ class InMemoryApi {
 
   reset(): void {
     this.records = createEmptyRecords();
+    this.accounts = new AccountStore();
     this.requests = [];
     this.fault = null;
     this.routes = [];
     registerReadRoutes(this);
+    registerAccountRoutes(this);
   }
 
   /** Adds or overrides a route. A handler that returns nothing answers 204. */

@@ -7,9 +7,16 @@ export const errors: Translation<typeof english> = {
   server: 'Bei uns ist etwas schiefgelaufen. Versuche es gleich noch einmal.',
   unknown: 'Das hat nicht geklappt. Versuche es erneut.',
   codes: {
+    account_suspended:
+      'Dieses Konto ist gesperrt. Kontaktiere uns, wenn du das für einen Fehler hältst.',
     blank: 'Fülle dieses Feld aus',
+    challenge_expired: 'Das hat zu lange gedauert. Versuche es erneut.',
+    code_expired:
+      'Dieser Code ist abgelaufen oder wurde schon verwendet. Fordere einen neuen an.',
     conflict:
       'Das wurde inzwischen geändert. Aktualisiere und versuche es erneut.',
+    email_not_sent:
+      'Wir konnten die E-Mail nicht senden. Prüfe die Adresse oder versuche es in ein paar Minuten erneut.',
     empty: 'Wähle mindestens eine Option aus',
     invalid: 'Prüfe diese Eingabe',
     invalid_choice: 'Wähle eine der Optionen aus',
@@ -22,9 +29,19 @@ export const errors: Translation<typeof english> = {
     not_authenticated: 'Melde dich erneut an, um fortzufahren.',
     not_found: 'Das ist nicht mehr verfügbar.',
     null: 'Fülle dieses Feld aus',
+    passkey_invalid:
+      'Wir konnten diesen Passkey nicht prüfen. Versuche es erneut.',
+    passkey_unknown:
+      'Dieser Passkey gehört zu keinem Konto mehr. Melde dich per E-Mail an.',
     permission_denied: 'Dein Konto darf das nicht.',
     required: 'Fülle dieses Feld aus',
+    terms_not_accepted:
+      'Akzeptiere die Nutzungsbedingungen, bevor du veröffentlichst.',
     throttled: 'Zu viele Versuche. Warte kurz und versuche es erneut.',
+    too_many_codes:
+      'Wir haben schon mehrere Codes an diese Adresse geschickt. Nimm den neuesten oder versuche es in 15 Minuten erneut.',
+    too_many_passkeys:
+      'Du kannst bis zu 10 Passkeys haben. Entferne zuerst einen.',
     unavailable:
       'Das ist gerade nicht verfügbar. Versuche es gleich noch einmal.',
   },

@@ -4,8 +4,14 @@ export const errors = {
   unknown: 'That didn’t work. Try again.',
   /** By the `code` of an API error or of one of its fields, in alphabetical order. */
   codes: {
+    account_suspended:
+      'This account is suspended. Contact us if you think that’s a mistake.',
     blank: 'Fill in this field',
+    challenge_expired: 'That took too long. Try again.',
+    code_expired: 'That code has expired or was already used. Send a new one.',
     conflict: 'This was changed in the meantime. Refresh and try again.',
+    email_not_sent:
+      'We couldn’t send the email. Check the address, or try again in a few minutes.',
     empty: 'Choose at least one',
     invalid: 'Check this entry',
     invalid_choice: 'Choose one of the options',
@@ -18,9 +24,16 @@ export const errors = {
     not_authenticated: 'Sign in again to continue.',
     not_found: 'This is no longer available.',
     null: 'Fill in this field',
+    passkey_invalid: 'We couldn’t verify this passkey. Try again.',
+    passkey_unknown:
+      'This passkey no longer belongs to an account. Sign in with your email.',
     permission_denied: 'Your account isn’t allowed to do this.',
     required: 'Fill in this field',
+    terms_not_accepted: 'Accept the terms of use before you publish.',
     throttled: 'Too many attempts. Wait a moment and try again.',
+    too_many_codes:
+      'We’ve sent several codes to this address. Use the latest one, or try again in 15 minutes.',
+    too_many_passkeys: 'You can have up to 10 passkeys. Remove one first.',
     unavailable: 'This is unavailable right now. Try again in a moment.',
   },
 } as const;

@@ -5,7 +5,7 @@ from foodtrucks.api.passkeys import association_files, views
 urlpatterns = [
     path("passkeys", views.PasskeyListView.as_view()),
     path("passkeys/options", views.RegistrationOptionsView.as_view()),
-    path("passkeys/<uuid:id>", views.PasskeyDetailView.as_view()),
+    path("passkeys/<uuid:passkey_id>", views.PasskeyDetailView.as_view()),
     path("auth/passkey/options", views.AuthenticationOptionsView.as_view()),
     path("auth/passkey/verify", views.PasskeyVerificationView.as_view()),
     path(

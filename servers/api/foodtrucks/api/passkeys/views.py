@@ -41,9 +41,9 @@ class PasskeyListView(APIView):
 
 class PasskeyDetailView(APIView):
     @extend_schema(operation_id="deletePasskey", responses={204: None})
-    def delete(self, request: Request, id: UUID) -> Response:  # noqa: A002 - the path parameter
+    def delete(self, request: Request, passkey_id: UUID) -> Response:
         """Removes the passkey if it is the user's."""
-        passkeys.delete_passkey(user=get_signed_in_user(request), passkey_id=id)
+        passkeys.delete_passkey(user=get_signed_in_user(request), passkey_id=passkey_id)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
