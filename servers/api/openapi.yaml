@@ -1178,13 +1178,13 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
-  /passkeys/{id}:
+  /passkeys/{passkey_id}:
     delete:
       operationId: deletePasskey
       description: Removes the passkey if it is the user's.
       parameters:
       - in: path
-        name: id
+        name: passkey_id
         schema:
           type: string
           format: uuid

@@ -88,7 +88,9 @@ export function createFavouritesService(
   async function sendToggle({ truckId, isFavourite }: FavouriteToggle) {
     const sendRequest = isFavourite ? api.put : api.delete;
     try {
-      await sendRequest('/favourites/{truckId}', { path: { truckId } });
+      await sendRequest('/favourites/{truck_id}', {
+        path: { truck_id: truckId },
+      });
     } catch (error) {
       if (!hasStatus(error, 404) || error.body.code !== 'truck_gone') {
         throw error;

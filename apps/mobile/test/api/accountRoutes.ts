@@ -128,11 +128,11 @@ export function registerAccountRoutes(api: InMemoryApi): void {
     nextCursor: null,
   }));
 
-  api.on('put', '/favourites/{truckId}', ({ authorization, path }) => {
-    accounts.authenticate(authorization).favouriteIds.add(path.truckId);
+  api.on('put', '/favourites/{truck_id}', ({ authorization, path }) => {
+    accounts.authenticate(authorization).favouriteIds.add(path.truck_id);
   });
 
-  api.on('delete', '/favourites/{truckId}', ({ authorization, path }) => {
-    accounts.authenticate(authorization).favouriteIds.delete(path.truckId);
+  api.on('delete', '/favourites/{truck_id}', ({ authorization, path }) => {
+    accounts.authenticate(authorization).favouriteIds.delete(path.truck_id);
   });
 }
