@@ -18,12 +18,22 @@ export const errors: Translation<typeof english> = {
     email_not_sent:
       'Wir konnten die E-Mail nicht senden. Prüfe die Adresse oder versuche es in ein paar Minuten erneut.',
     empty: 'Wähle mindestens eine Option aus',
+    id_taken: 'Das ließ sich nicht speichern. Geh zurück und beginne neu.',
+    image_damaged:
+      'Dieses Foto ist beschädigt oder unvollständig. Wähle ein anderes.',
+    image_format_unsupported: 'Wähle ein Foto im Format JPEG, PNG oder WebP.',
+    image_not_found:
+      'Dieses Foto ist nicht mehr verfügbar. Wähle es erneut aus.',
+    image_too_large: 'Wähle ein Foto mit höchstens 10 MB.',
+    image_too_many_pixels: 'Wähle ein Foto mit höchstens 50 Megapixeln.',
     invalid: 'Prüfe diese Eingabe',
     invalid_choice: 'Wähle eine der Optionen aus',
     invalid_input:
       'Einige Eingaben sind ungültig. Prüfe sie und versuche es erneut.',
     max_length: 'Das ist zu lang',
     max_value: 'Dieser Wert ist zu hoch',
+    menu_full:
+      'Eine Speisekarte hat höchstens 60 Gerichte. Entferne eines, um ein neues hinzuzufügen.',
     min_length: 'Das ist zu kurz',
     min_value: 'Dieser Wert ist zu niedrig',
     not_authenticated: 'Melde dich erneut an, um fortzufahren.',
@@ -34,6 +44,8 @@ export const errors: Translation<typeof english> = {
     passkey_unknown:
       'Dieser Passkey gehört zu keinem Konto mehr. Melde dich per E-Mail an.',
     permission_denied: 'Dein Konto darf das nicht.',
+    removed_by_staff:
+      'Unser Team hat das nach einer Meldung entfernt. Es lässt sich nicht veröffentlichen.',
     required: 'Fülle dieses Feld aus',
     terms_not_accepted:
       'Akzeptiere die Nutzungsbedingungen, bevor du veröffentlichst.',

@@ -13,12 +13,19 @@ export const errors = {
     email_not_sent:
       'We couldn’t send the email. Check the address, or try again in a few minutes.',
     empty: 'Choose at least one',
+    id_taken: 'This couldn’t be saved. Go back and start again.',
+    image_damaged: 'This photo is damaged or incomplete. Choose another one.',
+    image_format_unsupported: 'Choose a JPEG, PNG or WebP photo.',
+    image_not_found: 'This photo is no longer available. Choose it again.',
+    image_too_large: 'Choose a photo of at most 10 MB.',
+    image_too_many_pixels: 'Choose a photo of at most 50 megapixels.',
     invalid: 'Check this entry',
     invalid_choice: 'Choose one of the options',
     invalid_input:
       'Some of what you entered isn’t valid. Check it and try again.',
     max_length: 'This is too long',
     max_value: 'This value is too high',
+    menu_full: 'A menu holds at most 60 dishes. Remove one to add another.',
     min_length: 'This is too short',
     min_value: 'This value is too low',
     not_authenticated: 'Sign in again to continue.',
@@ -28,6 +35,8 @@ export const errors = {
     passkey_unknown:
       'This passkey no longer belongs to an account. Sign in with your email.',
     permission_denied: 'Your account isn’t allowed to do this.',
+    removed_by_staff:
+      'Our team removed this after a report, so it can’t be published.',
     required: 'Fill in this field',
     terms_not_accepted: 'Accept the terms of use before you publish.',
     throttled: 'Too many attempts. Wait a moment and try again.',

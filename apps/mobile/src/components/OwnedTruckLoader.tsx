@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOwnedTruck } from '../hooks/useOwnedTrucks';
+import type { OwnedTruck } from '../types/api.types';
+import { ErrorState } from './ErrorState';
+import { NotFoundState } from './NotFoundState';
+import { Screen, ScrollScreen } from './Screen';
+import { SkeletonRows } from './Skeleton';
+
+interface OwnedTruckLoaderProps {
+  truckId: string;
+  children: (truck: OwnedTruck) => ReactNode;
+}
+
+/** Shows the loading, error and not-found states of a screen that edits an owned truck. */
+export function OwnedTruckLoader({ truckId, children }: OwnedTruckLoaderProps) {
+  const { t } = useTranslation('trucks');
+  const { data: truck, error, refetch } = useOwnedTruck(truckId);
+
+  if (truck) {
+    return children(truck);
+  }
+  if (truck === null) {
+    return (
+      <ScrollScreen>
+        <NotFoundState
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+        />
+      </ScrollScreen>
+    );
+  }
+  if (error) {
+    return (
+      <ScrollScreen>
+        <ErrorState error={error} onRetry={() => void refetch()} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen>
+      <SkeletonRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { useServices } from '../contexts/ServicesContext';
+import type { ApiClient } from '../services/api/client';
+import type { OwnedTruck, Truck } from '../types/api.types';
+
+async function fetchOwnedTrucks(api: ApiClient): Promise<OwnedTruck[]> {
+  const trucks: OwnedTruck[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api.get('/account/trucks', { query: { cursor } });
+    trucks.push(...page.results);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return trucks;
+}
+
+function createOwnedTrucksQuery(api: ApiClient) {
+  return queryOptions({
+    queryKey: ['account', 'trucks'],
+    queryFn: () => fetchOwnedTrucks(api),
+  });
+}
+
+/** The signed-in user's trucks by name, including drafts and hidden ones. */
+export function useOwnedTrucks() {
+  return useQuery(createOwnedTrucksQuery(useServices().api));
+}
+
+/** `data` is null when the user does not own `truckId`. */
+export function useOwnedTruck(truckId: string) {
+  return useQuery({
+    ...createOwnedTrucksQuery(useServices().api),
+    select: trucks => trucks.find(({ id }) => id === truckId) ?? null,
+  });
+}
+
+/** Applies a write's result at once, so that the previous screen does not wait for the refetch. */
+export function useOwnedTrucksCache() {
+  const { api, queryClient } = useServices();
+  const { queryKey } = createOwnedTrucksQuery(api);
+
+  function storeTruck(truck: Truck): void {
+    queryClient.setQueryData(queryKey, (trucks = []) =>
+      trucks.some(({ id }) => id === truck.id)
+        ? trucks.map(owned =>
+            owned.id === truck.id ? { ...owned, ...truck } : owned,
+          )
+        : [
+            ...trucks,
+            {
+              ...truck,
+              followerCount: 0,
+              upcomingAppearanceCount: 0,
+              isRemovedByStaff: false,
+            },
+          ],
+    );
+  }
+
+  function removeTruck(truckId: string): void {
+    queryClient.setQueryData(queryKey, trucks =>
+      trucks?.filter(({ id }) => id !== truckId),
+    );
+  }
+
+  return { storeTruck, removeTruck };
+}
