@@ -36,7 +36,7 @@ export default defineConfig({
     {
       name: 'api',
       command: `poetry -C servers/api run python -m dev.e2e ${API_PORT}`,
-      env: { E2E_START_TIME: START_TIME },
+      env: { E2E_START_TIME: START_TIME, PREVIEW_URL },
       url: `${API_URL}/health`,
       timeout: SERVER_START_TIMEOUT_MS,
       gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },

@@ -48,12 +48,16 @@ async function main(): Promise<void> {
     });
   }
 
-  console.log(`\nPreview   ${PREVIEW_URL}\nAPI docs  ${API_URL}/docs\n`);
+  console.log(`
+Preview        ${PREVIEW_URL}
+Sign-in codes  ${API_URL}/dev/mailbox
+API docs       ${API_URL}/docs
+`);
   const { result } = concurrently(
     [
       {
         name: 'api',
-        command: `"${python}" -m uvicorn dev.asgi:application --host ${BIND_ADDRESS} --port ${API_PORT} --no-proxy-headers --reload --reload-dir config --reload-dir dev --reload-dir foodtrucks --timeout-graceful-shutdown 2`,
+        command: `"${python}" -m uvicorn dev.asgi:application --host ${BIND_ADDRESS} --port ${API_PORT} --no-proxy-headers --log-level warning --reload --reload-dir config --reload-dir dev --reload-dir foodtrucks --timeout-graceful-shutdown 2`,
         cwd: API_DIRECTORY,
         env: API_ENVIRONMENT,
       },

@@ -1,13 +1,5 @@
+import { assertHasChallenge } from '../../src/domain/webAuthn';
 import type { Passkeys, WebAuthnJson } from '../../src/types/device.types';
-
-/** The browser validates every other member when it parses the options. */
-function assertHasChallenge<Options>(
-  options: WebAuthnJson,
-): asserts options is WebAuthnJson & Options {
-  if (typeof options.challenge !== 'string') {
-    throw new TypeError('options.challenge must be a base64url string.');
-  }
-}
 
 async function resolveCredentialJson(
   ceremony: Promise<Credential | null>,

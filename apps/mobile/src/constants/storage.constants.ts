@@ -2,6 +2,7 @@
 export type DeviceStorageKey =
   | 'configuration'
   | 'favourites'
+  | 'hasKeychainTokens'
   | 'position'
   | 'profileSync'
   | 'session'

@@ -9,6 +9,5 @@ urlpatterns = [
     path("e2e/reset", views.reset_state),
     path("e2e/clock", views.set_clock),
     path("e2e/alert-task", views.run_alert_task),
-    path("e2e/emails", views.list_emails),
     path("", include("dev.urls")),
 ]

@@ -1,12 +1,13 @@
+import shutil
 from datetime import datetime
 from queue import SimpleQueue
 
 from celery.signals import task_postrun
-from django.core import mail
+from django.conf import settings
 from django.core.cache import cache
-from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.http import HttpRequest, HttpResponse
 from django.views.decorators.csrf import csrf_exempt
-from django.views.decorators.http import require_GET, require_POST
+from django.views.decorators.http import require_POST
 
 from dev.e2e.state import clock, restore_database_snapshot
 from foodtrucks.tasks.alerts import send_due_alerts
@@ -19,7 +20,7 @@ TASK_TIMEOUT_SECONDS = 30
 def reset_state(request: HttpRequest) -> HttpResponse:
     restore_database_snapshot()
     cache.clear()
-    mail.outbox = []
+    shutil.rmtree(settings.DATA_DIRECTORY / "mailbox", ignore_errors=True)
     return HttpResponse(status=204)
 
 
@@ -28,16 +29,6 @@ def reset_state(request: HttpRequest) -> HttpResponse:
 def set_clock(request: HttpRequest) -> HttpResponse:
     clock.move_to(datetime.fromisoformat(request.POST["now"]))
     return HttpResponse(status=204)
-
-
-@require_GET
-def list_emails(request: HttpRequest) -> JsonResponse:
-    emails = [
-        {"subject": message.subject, "body": message.body}
-        for message in mail.outbox
-        if request.GET["recipient"] in message.to
-    ]
-    return JsonResponse(emails, safe=False)
 
 
 @csrf_exempt
