@@ -61,9 +61,11 @@ export class Account {
     email: string,
     { hasAcceptedTerms = true } = {},
   ): Promise<Account> {
-    const tokens = await fetchJson<Tokens>(request, '/dev/sessions', {
+    await fetchJson(request, '/auth/code', { method: 'POST', data: { email } });
+    const code = await readSignInCode(request, email);
+    const tokens = await fetchJson<Tokens>(request, '/auth/verify', {
       method: 'POST',
-      data: { email },
+      data: { email, code },
     });
     const account = new Account(request, email, tokens);
     if (hasAcceptedTerms) {

@@ -10,7 +10,7 @@ interface Fixtures {
   /** The device whose screen is `page`. */
   device: Device;
   secondDevice: Device;
-  /** Signs in without a code. A new address gets an account that has accepted the terms. */
+  /** Signs in through the API with an emailed code; a new address gets a new account. */
   signIn: (email: string) => Promise<Account>;
   operator: Account;
 }
