@@ -3,6 +3,81 @@ info:
   title: Foodtruck Finder API
   version: 1.0.0
 paths:
+  /account/events:
+    get:
+      operationId: listOrganisedEvents
+      description: List the user's upcoming events, soonest first, or ended ones,
+        latest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      - in: query
+        name: hasEnded
+        schema:
+          type: boolean
+          default: false
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganisedEventPage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /account/events/{event_id}:
+    get:
+      operationId: getOrganisedEvent
+      description: Return an event in any status with each truck's state. Organiser
+        only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventRoster'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /account/export:
     get:
       operationId: exportAccount
@@ -625,6 +700,403 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Configuration'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events:
+    get:
+      operationId: listEvents
+      description: List the published events that have not ended, everywhere, by start
+        date.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPreviewPage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createEvent
+      description: Create an event. Publishing needs accepted terms. A repeated id
+        updates the event.
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events/{event_id}:
+    get:
+      operationId: getEvent
+      description: Return a published or cancelled event with its accepted trucks.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: updateEvent
+      description: |-
+        Edit an event. Organiser only.
+
+        A new place or time carries over to the linked appearances that have not ended, and their
+        operators get an email. Dates that remain keep their appearances; those of removed dates
+        move to the added dates in order. An appearance that is left over, or that would overlap
+        another of its truck, is cancelled.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventUpdateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteDraftEvent
+      description: Delete a draft. A published event is cancelled instead. Organiser
+        only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events/{event_id}/cancel:
+    post:
+      operationId: cancelEvent
+      description: Cancel an event and its appearances for good, and email the trucks.
+        Organiser only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events/{event_id}/invitations:
+    post:
+      operationId: inviteTrucks
+      description: |-
+        Invite published trucks and email their owners. Organiser only.
+
+        A truck that is already invited, accepted or asking to join keeps its state.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events/{event_id}/participations/{truck_id}/accept:
+    post:
+      operationId: acceptRequest
+      description: Accept a truck's request, which creates its appearances. Organiser
+        only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events/{event_id}/participations/{truck_id}/decline:
+    post:
+      operationId: declineRequest
+      description: Decline a truck's request. Organiser only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events/{event_id}/participations/{truck_id}/withdraw:
+    post:
+      operationId: withdrawInvitation
+      description: Take back an invitation, or remove a truck and cancel its appearances.
+        Organiser only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events/{event_id}/publish:
+    post:
+      operationId: publishEvent
+      description: Publish a draft. Needs accepted terms. Organiser only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
           description: ''
         4XX:
           description: Refused.
@@ -1967,6 +2439,248 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/participations:
+    get:
+      operationId: listTruckParticipations
+      description: List a truck's participations in events that have not ended, by
+        date. Owners only.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: nextCursor of the previous page.
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TruckParticipationPage'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/participations/{event_id}/accept:
+    post:
+      operationId: acceptInvitation
+      description: |-
+        Accept an invitation, which creates an appearance per date. Owners only.
+
+        For an accepted participation this changes the days: appearances on the other days are
+        cancelled.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DaySelectionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/participations/{event_id}/availability:
+    get:
+      operationId: getEventAvailability
+      description: Return the event's remaining days with the truck's conflicts on
+        each. Owners only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventAvailability'
+          description: ''
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/participations/{event_id}/decline:
+    post:
+      operationId: declineInvitation
+      description: Decline an invitation. Owners only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/participations/{event_id}/request:
+    post:
+      operationId: requestParticipation
+      description: Ask to join an event. The schedule changes when the organiser accepts.
+        Owners only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DaySelectionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /trucks/{truck_id}/participations/{event_id}/withdraw:
+    post:
+      operationId: withdrawTruck
+      description: Take back a request, or leave an event and cancel the appearances
+        there. Owners only.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: truck_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trucks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /trucks/{truck_id}/recent-locations:
     get:
       operationId: listRecentLocations
@@ -2649,6 +3363,23 @@ components:
       - TRY
       - UAH
       type: string
+    DayAvailability:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        isBooked:
+          type: boolean
+          readOnly: true
+        conflicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appearance'
+      required:
+      - conflicts
+      - date
+      - isBooked
     DaySchedule:
       type: object
       properties:
@@ -2669,6 +3400,25 @@ components:
       - appearances
       - events
       - trucks
+    DaySelectionRequest:
+      type: object
+      properties:
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: Defaults to every day that has not ended.
+          maxItems: 60
+          minItems: 1
+        replacedAppearanceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The truck's appearances to cancel where they overlap one of
+            dates.
+          maxItems: 500
     DelayMinutes:
       enum:
       - 0
@@ -2773,12 +3523,230 @@ components:
       - status
       - timezone
       - updatedAt
+    EventAvailability:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/Event'
+        state:
+          allOf:
+          - $ref: '#/components/schemas/ParticipationState'
+          nullable: true
+        requestedDates:
+          type: array
+          items:
+            type: string
+            format: date
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayAvailability'
+          description: The days that have not ended.
+      required:
+      - days
+      - event
+      - requestedDates
+      - state
+    EventCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 120
+        description:
+          type: string
+          default: ''
+          maxLength: 2000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        openingHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningHoursInputRequest'
+          description: In the timezone of lat and lng. The event is closed on dates
+            without an entry.
+          maxItems: 60
+          minItems: 1
+        imageUrl:
+          type: string
+          nullable: true
+          description: A URL from POST /images.
+          maxLength: 500
+        id:
+          type: string
+          format: uuid
+        status:
+          allOf:
+          - $ref: '#/components/schemas/InitialEventStatus'
+          default: draft
+      required:
+      - address
+      - endDate
+      - id
+      - lat
+      - lng
+      - name
+      - openingHours
+      - startDate
+    EventDetail:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/Event'
+        lineup:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineupEntry'
+          description: At most 200 accepted trucks, by name.
+      required:
+      - event
+      - lineup
+    EventPreview:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/Event'
+        truckCount:
+          type: integer
+        trucks:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventTruck'
+          description: The first 4, by name.
+      required:
+      - event
+      - truckCount
+      - trucks
+    EventPreviewPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventPreview'
+      required:
+      - nextCursor
+      - results
+    EventRoster:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/Event'
+        moderatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        roster:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterEntry'
+          description: Trucks in every state, by name.
+      required:
+      - event
+      - moderatedAt
+      - roster
     EventStatus:
       enum:
       - draft
       - published
       - cancelled
       type: string
+    EventTruck:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - categories
+      - id
+      - logoUrl
+      - name
+    EventUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 120
+        description:
+          type: string
+          default: ''
+          maxLength: 2000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        openingHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningHoursInputRequest'
+          description: In the timezone of lat and lng. The event is closed on dates
+            without an entry.
+          maxItems: 60
+          minItems: 1
+        imageUrl:
+          type: string
+          nullable: true
+          description: A URL from POST /images.
+          maxLength: 500
+      required:
+      - address
+      - endDate
+      - lat
+      - lng
+      - name
+      - openingHours
+      - startDate
     ExportedAlert:
       type: object
       properties:
@@ -3021,6 +3989,23 @@ components:
       - file
       - id
       - kind
+    InitialEventStatus:
+      enum:
+      - draft
+      - published
+      type: string
+    InvitationsRequest:
+      type: object
+      properties:
+        truckIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+      required:
+      - truckIds
     Kind:
       enum:
       - logo
@@ -3031,6 +4016,19 @@ components:
       - en
       - de
       type: string
+    LineupEntry:
+      type: object
+      properties:
+        truck:
+          $ref: '#/components/schemas/Truck'
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+      required:
+      - dates
+      - truck
     MatchType:
       enum:
       - address
@@ -3288,6 +4286,47 @@ components:
       - closesAt
       - date
       - opensAt
+    OpeningHoursInputRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        opensAt:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        closesAt:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: On the next day when it is not after opensAt.
+      required:
+      - closesAt
+      - date
+      - opensAt
+    OrganisedEvent:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/Event'
+        counts:
+          $ref: '#/components/schemas/ParticipationCounts'
+      required:
+      - counts
+      - event
+    OrganisedEventPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrganisedEvent'
+      required:
+      - nextCursor
+      - results
     OwnedTruck:
       type: object
       properties:
@@ -3399,6 +4438,27 @@ components:
       - id
       - state
       - truckId
+    ParticipationCounts:
+      type: object
+      properties:
+        invited:
+          type: integer
+        requested:
+          type: integer
+        accepted:
+          type: integer
+        declined:
+          type: integer
+      required:
+      - accepted
+      - declined
+      - invited
+      - requested
+    ParticipationSide:
+      enum:
+      - organiser
+      - operator
+      type: string
     ParticipationState:
       enum:
       - invited
@@ -3718,6 +4778,28 @@ components:
       - operator
       - organiser
       type: string
+    RosterEntry:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/ParticipationState'
+        declinedBy:
+          allOf:
+          - $ref: '#/components/schemas/ParticipationSide'
+          nullable: true
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: The days that the truck attends or asks for.
+        truck:
+          $ref: '#/components/schemas/EventTruck'
+      required:
+      - dates
+      - declinedBy
+      - state
+      - truck
     ScheduleSummary:
       type: object
       properties:
@@ -4059,6 +5141,46 @@ components:
           items:
             $ref: '#/components/schemas/Truck'
       required:
+      - nextCursor
+      - results
+    TruckParticipation:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/ParticipationState'
+        declinedBy:
+          allOf:
+          - $ref: '#/components/schemas/ParticipationSide'
+          nullable: true
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: The days that the truck attends or asks for.
+        event:
+          $ref: '#/components/schemas/Event'
+      required:
+      - dates
+      - declinedBy
+      - event
+      - state
+    TruckParticipationPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TruckParticipation'
+        invitationCount:
+          type: integer
+          description: Unanswered, on all pages.
+      required:
+      - invitationCount
       - nextCursor
       - results
     TruckProfile:

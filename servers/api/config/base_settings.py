@@ -135,7 +135,7 @@ EMAIL_TIMEOUT = 5
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
-CELERY_IMPORTS = ["foodtrucks.tasks.alerts", "foodtrucks.tasks.cleanup"]
+CELERY_IMPORTS = ["foodtrucks.tasks.alerts", "foodtrucks.tasks.cleanup", "foodtrucks.tasks.events"]
 CELERY_BEAT_SCHEDULE = {
     "send-due-alerts": {
         "task": "foodtrucks.tasks.alerts.send_due_alerts",
@@ -166,6 +166,8 @@ REST_FRAMEWORK: dict[str, Any] = {
         # Per client address, with room for 20 sign-ins a minute from one office or festival.
         "email_code": "30/min",
         "sign_in": "60/min",
+        # Invitations and requests to join, each of which sends email.
+        "event_proposals": "120/hour",
         "image_upload": "120/hour",
         "reports": "20/hour",
         "write": "240/min",
@@ -188,6 +190,9 @@ SPECTACULAR_SETTINGS = {
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "InitialEventStatus": "foodtrucks.api.events.serializers.INITIAL_STATUS_CHOICES",
+    }
+    | {
         name: f"foodtrucks.models.{name}"
         for name in (
             "Allergen",
@@ -196,6 +201,7 @@ SPECTACULAR_SETTINGS = {
             "Currency",
             "DietaryTag",
             "EventStatus",
+            "ParticipationSide",
             "ParticipationState",
             "ReportReason",
             "ReportTargetType",

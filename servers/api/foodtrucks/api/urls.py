@@ -12,6 +12,7 @@ urlpatterns = [
     path("", include("foodtrucks.api.images.urls")),
     path("", include("foodtrucks.api.menus.urls")),
     path("", include("foodtrucks.api.news.urls")),
+    path("", include("foodtrucks.api.participations.urls")),
     path("", include("foodtrucks.api.passkeys.urls")),
     path("", include("foodtrucks.api.reports.urls")),
     path("", include("foodtrucks.api.sign_in.urls")),

@@ -11,6 +11,7 @@ from foodtrucks.models.events import (
     EventParticipation,
     EventStatus,
     OpeningHours,
+    ParticipationSide,
     ParticipationState,
 )
 from foodtrucks.models.favourites import Favourite
@@ -45,6 +46,7 @@ __all__ = [
     "MenuItem",
     "NewsPost",
     "OpeningHours",
+    "ParticipationSide",
     "ParticipationState",
     "Passkey",
     "PasskeyChallenge",

@@ -1,7 +1,12 @@
+import datetime
+from collections.abc import Iterable
+
 from django.conf import settings
 from django.db import models
 from django.db.models import F, Q
 
+from foodtrucks.domain.event_days import EventDay
+from foodtrucks.domain.periods import build_local_period
 from foodtrucks.models.base import LocatedModel, SyncedModel, build_position_constraint
 from foodtrucks.models.images import Image
 from foodtrucks.models.trucks import Truck
@@ -20,6 +25,11 @@ class ParticipationState(models.TextChoices):
     DECLINED = "declined"
 
 
+class ParticipationSide(models.TextChoices):
+    ORGANISER = "organiser"
+    OPERATOR = "operator"
+
+
 class Event(SyncedModel, LocatedModel):
     """Public exactly when `status` is published; a moderated event cannot be."""
 
@@ -36,7 +46,7 @@ class Event(SyncedModel, LocatedModel):
     status = models.CharField(max_length=16, choices=EventStatus, default=EventStatus.DRAFT)
     moderated_at = models.DateTimeField(null=True, blank=True)
 
-    # Derived by PublicWrite.save_event: the midnight that ends `end_date` in `timezone`.
+    # Derived by PublicWrite.save_event: the midnight after `end_date`, or a later closing time.
     ends_at = models.DateTimeField(editable=False)
 
     class Meta:
@@ -61,6 +71,9 @@ class Event(SyncedModel, LocatedModel):
     def __str__(self) -> str:
         return self.name
 
+    def list_days(self) -> list[EventDay]:
+        return [hours.build_day(self.timezone) for hours in self.opening_hours.all()]
+
 
 class OpeningHours(models.Model):
     """One day of an event in local time. `closes_at` <= `opens_at` means the next day.
@@ -83,11 +96,23 @@ class OpeningHours(models.Model):
     def __str__(self) -> str:
         return f"{self.date} {self.opens_at:%H:%M}-{self.closes_at:%H:%M}"
 
+    def build_day(self, timezone: str) -> EventDay:
+        period = build_local_period(
+            self.date, start_time=self.opens_at, end_time=self.closes_at, timezone=timezone
+        )
+        return EventDay(self.date, period)
+
 
 class EventParticipation(SyncedModel):
     event = models.ForeignKey(Event, models.CASCADE, related_name="participations")
     truck = models.ForeignKey(Truck, models.CASCADE, related_name="participations")
     state = models.CharField(max_length=16, choices=ParticipationState)
+    declined_by = models.CharField(max_length=16, choices=ParticipationSide, null=True, blank=True)
+
+    # The operator's choices while the state is requested: ISO dates, and the ids of their own
+    # appearances that accepting may cancel. Once accepted, the linked appearances are the days.
+    requested_dates = models.JSONField(default=list, blank=True)
+    replaced_appearance_ids = models.JSONField(default=list, blank=True)
 
     class Meta:
         constraints = [
@@ -99,3 +124,18 @@ class EventParticipation(SyncedModel):
 
     def __str__(self) -> str:
         return f"Truck {self.truck_id} at event {self.event_id}: {self.state}"
+
+    def set_state(
+        self, state: ParticipationState, *, declined_by: ParticipationSide | None = None
+    ) -> None:
+        """Set `state` and clear the columns that belonged to the previous one."""
+        self.state = state
+        self.declined_by = declined_by
+        self.requested_dates = []
+        self.replaced_appearance_ids = []
+
+    def list_requested_dates(self) -> list[datetime.date]:
+        return [datetime.date.fromisoformat(text) for text in self.requested_dates]
+
+    def set_requested_dates(self, dates: Iterable[datetime.date]) -> None:
+        self.requested_dates = sorted(day.isoformat() for day in dates)

@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foodtrucks.api.events import views
+
+urlpatterns = [
+    path("events", views.EventListView.as_view()),
+    path("events/<uuid:event_id>", views.EventView.as_view()),
+    path("events/<uuid:event_id>/publish", views.PublishEventView.as_view()),
+    path("events/<uuid:event_id>/cancel", views.CancelEventView.as_view()),
+    path("account/events", views.OrganisedEventListView.as_view()),
+    path("account/events/<uuid:event_id>", views.OrganisedEventView.as_view()),
+]
