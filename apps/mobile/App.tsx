@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { ToastHost } from './src/components/ToastHost';
 import { AppProviders } from './src/contexts/AppProviders';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { getServices } from './src/services/getServices';
@@ -28,6 +29,7 @@ export function App({ dependencies }: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppProviders dependencies={dependencies} services={services}>
           <AppNavigation />
+          <ToastHost />
         </AppProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -119,6 +119,7 @@ export function createEvent(overrides: Partial<FoodEvent> = {}): FoodEvent {
     timezone: 'Europe/Vienna',
     startDate: TODAY,
     endDate: TODAY,
+    endsAt: '2027-01-13T00:00:00+01:00',
     openingHours: [{ date: TODAY, opensAt: '11:00', closesAt: '22:00' }],
     imageUrl: null,
     status: 'published',
@@ -186,6 +187,25 @@ export function createSyncResponse(
       participations: [],
       news: [],
     },
+    ...overrides,
+  };
+}
+
+/** Due at 12:30 today, for an appearance at 13:00. */
+export function createAlert(
+  overrides: Partial<Schemas['Alert']> = {},
+): Schemas['Alert'] {
+  return {
+    appearanceId: createId(),
+    truckId: createId(),
+    truckName: 'Murburger',
+    eventId: null,
+    eventName: null,
+    locationName: 'Hauptplatz',
+    start: '2027-01-12T13:00:00+01:00',
+    end: '2027-01-12T15:00:00+01:00',
+    timezone: 'Europe/Vienna',
+    sendAt: '2027-01-12T12:30:00+01:00',
     ...overrides,
   };
 }

@@ -4,6 +4,7 @@ import { setUpTests } from 'react-native-reanimated';
 
 import { inMemoryApi } from './api/inMemoryApi';
 import { NOW_MS } from './factories';
+import { FakeWebSocket } from './FakeWebSocket';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -13,6 +14,7 @@ jest.mock(
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 axios.defaults.adapter = inMemoryApi.handleRequest;
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 beforeEach(() => {
   // Fake timers that also follow real time: the date is fixed, and `findBy…` skips retry delays.
@@ -22,6 +24,7 @@ beforeEach(() => {
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
   inMemoryApi.reset();
+  FakeWebSocket.instances = [];
 });
 
 afterEach(() => {

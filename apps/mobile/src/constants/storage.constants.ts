@@ -1,5 +1,6 @@
 /** Keys in `Dependencies.deviceStorage`. */
 export type DeviceStorageKey =
+  | 'alerts'
   | 'configuration'
   | 'favourites'
   | 'hasKeychainTokens'

@@ -1,6 +1,6 @@
 import type { Schemas } from '../types/api.types';
 import type { SyncedRecords } from '../types/records.types';
-import { addDays, toLocalDate } from './time';
+import { isVisibleToEaters } from './appearanceStatus';
 
 const MAX_NEWS_COUNT = 100;
 
@@ -26,12 +26,11 @@ function mergeCollection<Row extends { id: string }>(
 
 /** Drops what has ended or is no longer referred to; the server reports neither. */
 function pruneRecords(records: SyncedRecords, nowMs: number): SyncedRecords {
-  const appearances = records.appearances.filter(
-    appearance => Date.parse(appearance.end) > nowMs,
+  const appearances = records.appearances.filter(appearance =>
+    isVisibleToEaters(appearance, nowMs),
   );
   const events = records.events.filter(
-    // The opening hours of the last day may run past midnight.
-    event => addDays(event.endDate, 1) >= toLocalDate(nowMs, event.timezone),
+    event => Date.parse(event.endsAt) > nowMs,
   );
   const eventIds = new Set(events.map(event => event.id));
   const participations = records.participations.filter(participation =>

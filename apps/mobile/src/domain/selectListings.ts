@@ -21,6 +21,8 @@ import {
 } from './search';
 import { addDays, getDayInterval } from './time';
 
+type TranslateCategory = (category: Category) => string;
+
 export interface SearchCriteria {
   filters: Filters;
   circle: Circle;
@@ -28,7 +30,7 @@ export interface SearchCriteria {
   nowMs: number;
   favouriteTruckIds: ReadonlySet<string>;
   hiddenTruckIds: ReadonlySet<string>;
-  translateCategory: (category: Category) => string;
+  translateCategory: TranslateCategory;
 }
 
 const getTruckSearchKey = memoizeByIdentity((truck: Truck) =>
@@ -60,19 +62,36 @@ function createDatePredicate({ filters, today, nowMs }: SearchCriteria) {
   };
 }
 
-function createQueryPredicate({ filters, translateCategory }: SearchCriteria) {
-  const terms = splitQuery(filters.query);
+function createTruckKeyLister(translateCategory: TranslateCategory) {
   const getCategorySearchKey = memoize((category: Category) =>
     toSearchKey(translateCategory(category)),
   );
+  return (truck: Truck): string[] => [
+    getTruckSearchKey(truck),
+    ...truck.categories.map(getCategorySearchKey),
+  ];
+}
+
+function createQueryPredicate({ filters, translateCategory }: SearchCriteria) {
+  const terms = splitQuery(filters.query);
+  const listTruckKeys = createTruckKeyLister(translateCategory);
   return ({ truck, appearance, event }: Listing): boolean =>
     terms.length === 0 ||
     matchesAllTerms(terms, [
-      getTruckSearchKey(truck),
+      ...listTruckKeys(truck),
       getLocationSearchKey(appearance),
       event ? getEventSearchKey(event) : '',
-      ...truck.categories.map(getCategorySearchKey),
     ]);
+}
+
+export function selectTrucksByQuery(
+  trucks: readonly Truck[],
+  query: string,
+  translateCategory: TranslateCategory,
+): Truck[] {
+  const terms = splitQuery(query);
+  const listTruckKeys = createTruckKeyLister(translateCategory);
+  return trucks.filter(truck => matchesAllTerms(terms, listTruckKeys(truck)));
 }
 
 function matchesFilters(

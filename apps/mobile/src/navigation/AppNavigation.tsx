@@ -3,8 +3,10 @@ import {
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 
+import { useDependencies } from '../contexts/DependenciesContext';
 import { useTheme } from '../contexts/ThemeContext';
 import type { Theme } from '../types/theme.types';
 import { linking } from './linking';
@@ -28,11 +30,23 @@ function toNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {
 
 export function AppNavigation() {
   const theme = useTheme();
+  const { notifications } = useDependencies();
+  const [isReady, setIsReady] = useState(false);
+
+  // A tap that launched the app is reported on subscribing, which must wait for the navigator.
+  useEffect(() => {
+    if (isReady) {
+      return notifications.subscribeToPresses(truckId =>
+        navigationRef.navigate('TruckProfile', { truckId }),
+      );
+    }
+  }, [isReady, notifications]);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onReady={() => setIsReady(true)}
       theme={toNavigationTheme(theme)}
     >
       <StatusBar

@@ -5,6 +5,7 @@ import { createFormatter } from '../domain/formatter';
 import { createI18n, selectLanguage } from '../i18n';
 import type { Dependencies } from '../types/dependencies.types';
 import { createAccountService } from './account.service';
+import { createAlertsService } from './alerts.service';
 import { createApiClient } from './api/client';
 import { createCacheService } from './cache.service';
 import { createClockService } from './clock.service';
@@ -75,6 +76,15 @@ export function createServices(dependencies: Dependencies) {
     session,
     settings,
   });
+  const alerts = createAlertsService(dependencies, {
+    publicApi,
+    i18n,
+    formatter,
+    cache,
+    favourites,
+    location,
+    settings,
+  });
   const sync = createSyncService({
     publicApi,
     queryClient,
@@ -104,6 +114,7 @@ export function createServices(dependencies: Dependencies) {
     publicApi,
     queryClient,
     account,
+    alerts,
     cache,
     clock,
     configuration,

@@ -122,6 +122,7 @@ export function createLocationService(
     store,
     positionStore,
     getAlertPoint,
+    getOwnLocation,
     refreshPosition,
     selectPosition,
     selectHomeTown,

@@ -4,13 +4,11 @@ import { AppState } from 'react-native';
 import { MINUTE_MS } from '../constants/time.constants';
 import type { Dependencies } from '../types/dependencies.types';
 import type { Unsubscribe } from '../types/device.types';
+import { combineSubscriptions } from './combineSubscriptions';
 import { isOffline } from './connectivity.service';
 import type { Services } from './createServices';
 import { startAccountSync } from './startAccountSync';
-
-function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
-}
+import { startLiveUpdates } from './startLiveUpdates';
 
 function startPositionUpdates({ location }: Services): Unsubscribe {
   void location.refreshPosition();
@@ -19,26 +17,30 @@ function startPositionUpdates({ location }: Services): Unsubscribe {
 }
 
 /** Work that must stop in the background. */
-function startForegroundWork(services: Services): Unsubscribe {
+function startForegroundWork(
+  services: Services,
+  apiBaseUrl: string,
+): Unsubscribe {
   return combineSubscriptions([
     services.clock.startClock(),
     startPositionUpdates(services),
     services.sync.startSyncing(),
+    startLiveUpdates(services, apiBaseUrl),
   ]);
 }
 
-function followAppState(services: Services): Unsubscribe {
-  let stopForegroundWork: Unsubscribe | null = null;
+function runWhileInForeground(startWork: () => Unsubscribe): Unsubscribe {
+  let stopWork: Unsubscribe | null = null;
 
   function handleAppStateChange(): void {
     // iOS reports `inactive` while a system dialog covers the app, which still counts as open.
     const isInForeground = AppState.currentState !== 'background';
     focusManager.setFocused(isInForeground);
     if (isInForeground) {
-      stopForegroundWork ??= startForegroundWork(services);
+      stopWork ??= startWork();
     } else {
-      stopForegroundWork?.();
-      stopForegroundWork = null;
+      stopWork?.();
+      stopWork = null;
     }
   }
 
@@ -49,13 +51,13 @@ function followAppState(services: Services): Unsubscribe {
   );
   return () => {
     subscription.remove();
-    stopForegroundWork?.();
+    stopWork?.();
   };
 }
 
 export function startServices(
   services: Services,
-  { networkStatus }: Dependencies,
+  { apiBaseUrl, networkStatus }: Dependencies,
 ): Unsubscribe {
   const { connectivity } = services;
   return combineSubscriptions([
@@ -66,6 +68,7 @@ export function startServices(
       connectivity.store.setState({ isConnected }),
     ),
     ...startAccountSync(services),
-    followAppState(services),
+    services.alerts.startAlerts(),
+    runWhileInForeground(() => startForegroundWork(services, apiBaseUrl)),
   ]);
 }

@@ -8,9 +8,10 @@ import { toLocalDate } from '../domain/time';
 import type { Locale, Unsubscribe } from '../types/device.types';
 import type { Circle } from '../types/geo.types';
 import type { ApiClient } from './api/client';
-import { ignoreApiError } from './api/errors';
+import { hasStatus, ignoreApiError } from './api/errors';
 import type { CacheService } from './cache.service';
 import type { ClockService } from './clock.service';
+import { combineSubscriptions } from './combineSubscriptions';
 import { isOffline, type ConnectivityService } from './connectivity.service';
 import type { FiltersService } from './filters.service';
 import type { LocationService } from './location.service';
@@ -61,6 +62,18 @@ export function createSyncService({
     );
   }
 
+  async function fetchChanges(area: Circle, since: string | undefined) {
+    try {
+      return await publicApi.get('/sync', { query: { ...area, since } });
+    } catch (error) {
+      const isCursorRefused = since !== undefined && hasStatus(error, 400);
+      if (!isCursorRefused) {
+        throw error;
+      }
+      return publicApi.get('/sync', { query: area });
+    }
+  }
+
   async function syncArea(area: Circle): Promise<void> {
     const { snapshot } = cache.store.getState();
     const base = snapshot?.area === area ? snapshot : null;
@@ -69,9 +82,7 @@ export function createSyncService({
       const today = toLocalDate(Date.now(), locale.getTimezone());
       await queryClient.fetchQuery(createDayQuery(publicApi, area, today));
     }
-    const response = await publicApi.get('/sync', {
-      query: { ...area, since: base?.cursor },
-    });
+    const response = await fetchChanges(area, base?.cursor);
     const nowMs = Date.now();
     const records = mergeSyncResponse(
       base?.records ?? EMPTY_RECORDS,
@@ -130,7 +141,8 @@ export function createSyncService({
       }
     }
 
-    const subscriptions = [
+    void requestSync();
+    return combineSubscriptions([
       location.store.subscribe(syncIfAreaChanged),
       settings.store.subscribe(syncIfAreaChanged),
       filters.store.subscribe(syncIfAreaChanged),
@@ -141,13 +153,8 @@ export function createSyncService({
           void requestSync();
         }
       }),
-    ];
-    void requestSync();
-
-    return () => {
-      clearTimeout(pollTimer);
-      subscriptions.forEach(unsubscribe => unsubscribe());
-    };
+      () => clearTimeout(pollTimer),
+    ]);
   }
 
   return { syncQuery, requestSync, startSyncing };

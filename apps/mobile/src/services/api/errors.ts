@@ -1,6 +1,6 @@
 import type { Schemas } from '../../types/api.types';
 
-export type ErrorBody = Schemas['Error'];
+export type ErrorBody = Schemas['ErrorResponse'];
 
 /** The API did not answer: no connection, a timeout, or a reply from something else, such as a captive portal. */
 export class NetworkError extends Error {
