@@ -8,7 +8,7 @@ from pathlib import Path
 import osmium
 import shapely
 from osmium.filter import KeyFilter, TagFilter
-from osmium.osm import Area, Node, NodeRefList, OSMObject, Way
+from osmium.osm import Area, Node, NodeRefList, Way
 
 from foodtrucks.domain.geometry import Position
 from foodtrucks.domain.place_names import split_house_numbers
@@ -122,7 +122,7 @@ def _build_records(
     return [AddressRecord(street_name, number, town_name, position) for number in house_numbers]
 
 
-def _get_tag(entity: OSMObject[object], key: str) -> str:
+def _get_tag(entity: Node | Way | Area, key: str) -> str:
     return " ".join((entity.tags.get(key) or "").split())
 
 

@@ -52,8 +52,8 @@ def find_nearest_address(*, position: Position) -> Address | None:
 def _list_street_spans(tokens: Tokens) -> list[slice]:
     """Return the ranges of tokens that may be the street's name, the most likely first."""
     spans = list_spans(tokens)
-    if not spans:
-        return []
+    if len(spans) <= 1:
+        return spans
     # The name may be the first phrase ("Hauptpl 1, Graz") or the last ("Graz, Hauptpl 1").
     phrases = list_phrases(tokens)
     partly_typed_spans = [span for span in spans if tokens[span] in (phrases[0], phrases[-1])]
@@ -73,9 +73,9 @@ def _rank_streets(
     query: GeocodeQuery, street_span: slice, house_number_keys: list[str], position: Position | None
 ) -> list[Street]:
     street_key = join_key(query.tokens[street_span])
-    if len(street_key) < MIN_PREFIX_LENGTH:
-        return []
     names = StreetName.objects.filter(key__key_prefix=street_key)
+    if len(street_key) < MIN_PREFIX_LENGTH or not names.exists():
+        return []
     streets = Street.objects.filter(
         id__in=names.values("street_id"), address_import__is_complete=True
     )

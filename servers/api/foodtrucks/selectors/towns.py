@@ -9,7 +9,8 @@ from foodtrucks.domain.geocode_query import (
     list_phrases,
 )
 from foodtrucks.domain.geometry import Position, calculate_distance_km
-from foodtrucks.models.gazetteer import Town
+from foodtrucks.domain.search import build_search_key
+from foodtrucks.models.gazetteer import Town, TownName
 from foodtrucks.selectors.proximity import build_distance_order, build_square_filter
 
 MAX_RESULT_COUNT = 10
@@ -26,7 +27,7 @@ def list_towns_by_prefix(
 ) -> list[Town]:
     if not key:
         return []
-    return _rank_towns(Q(names__key__key_prefix=key), [key], country_code, position)
+    return _rank_towns(Q(key__key_prefix=key), [key], country_code, position)
 
 
 def list_towns_named_in(
@@ -34,9 +35,9 @@ def list_towns_named_in(
 ) -> list[Town]:
     """Return the towns that some of tokens name exactly; the other tokens are ignored."""
     for keys in _list_candidate_keys(tokens):
-        towns = _rank_towns(Q(names__key__in=keys), keys, country_code, position)
+        towns = _rank_towns(Q(key__in=keys), keys, country_code, position)
         if towns:
-            return towns
+            return sorted(towns, key=lambda town: not _is_region_named(town, tokens))
     return []
 
 
@@ -74,6 +75,12 @@ def select_town_at(*, position: Position, candidates: list[Town]) -> Town | None
     return min(candidates, key=distances_km.__getitem__, default=None)
 
 
+def _is_region_named(town: Town, tokens: Tokens) -> bool:
+    """Detect the "Hesse" of "Münster, Hesse"."""
+    region_key = build_search_key(town.region)
+    return bool(region_key) and region_key in join_key(tokens[1:])
+
+
 def _list_candidate_keys(tokens: Tokens) -> list[list[str]]:
     """Return groups of keys that may name a town, the most likely group first."""
     phrases = list_phrases(tokens)
@@ -106,18 +113,17 @@ def _list_suffixes(phrase: Tokens) -> list[Tokens]:
 def _rank_towns(
     name_filter: Q, exact_keys: list[str], country_code: str | None, position: Position | None
 ) -> list[Town]:
-    score = Max(
-        F("names__weight") * _build_factor(Q(names__key__in=exact_keys), EXACT_MATCH_FACTOR)
-    )
-    towns = Town.objects.filter(name_filter)
+    names = TownName.objects.filter(name_filter)
     if country_code:
-        towns = towns.filter(country_code=country_code)
+        names = names.filter(town__country_code=country_code)
+    score = F("weight") * _build_factor(Q(key__in=exact_keys), EXACT_MATCH_FACTOR)
     if position:
-        is_nearby = build_square_filter(position, NEARBY_RADIUS_KM)
-        towns = towns.alias(score=score * _build_factor(is_nearby, NEARBY_FACTOR))
-    else:
-        towns = towns.alias(score=score)
-    return list(towns.order_by("-score", "id")[:MAX_RESULT_COUNT])
+        is_nearby = build_square_filter(position, NEARBY_RADIUS_KM, prefix="town__")
+        score *= _build_factor(is_nearby, NEARBY_FACTOR)
+    ranking = names.values("town_id").annotate(score=Max(score)).order_by("-score", "town_id")
+    town_ids = [row["town_id"] for row in ranking[:MAX_RESULT_COUNT]]
+    towns_by_id = Town.objects.in_bulk(town_ids)
+    return [towns_by_id[town_id] for town_id in town_ids]
 
 
 def _build_factor(condition: Q, factor: float) -> Case:

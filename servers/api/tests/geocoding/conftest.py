@@ -16,6 +16,7 @@ TOWNS = [
     ("Sankt Pölten", [], "Lower Austria", "AT", 48.2, 15.63333, 22_000),
     ("Łódź", [], "Łódź Voivodeship", "PL", 51.77058, 19.47395, 660_000),
     ("Münster", [], "North Rhine-Westphalia", "DE", 51.96236, 7.62571, 310_000),
+    ("Münster", [], "Hesse", "DE", 49.92278, 8.86778, 14_000),
     ("München", ["Munich"], "Bavaria", "DE", 48.13743, 11.57549, 1_500_000),
     ("Münchenstein", [], "Basel-Landschaft", "CH", 47.51848, 7.60966, 11_000),
     ("İstanbul", [], "Istanbul", "TR", 41.01384, 28.94966, 15_700_000),

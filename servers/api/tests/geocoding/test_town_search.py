@@ -50,6 +50,10 @@ def test_geocode_keeps_to_a_named_country(geocode):
     assert [result["countryCode"] for result in geocode("Halle, Belgien")] == ["BE"]
 
 
+def test_geocode_prefers_the_namesake_in_a_named_region(geocode):
+    assert geocode("Münster, Hesse")[0]["region"] == "Hesse"
+
+
 def test_geocode_prefers_the_namesake_near_the_position(geocode):
     assert geocode("Halle", lat=50.8, lng=4.4)[0]["countryCode"] == "BE"
 
