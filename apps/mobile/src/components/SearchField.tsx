@@ -18,7 +18,7 @@ import { IconButton } from './IconButton';
 
 const MAX_QUERY_LENGTH = 100;
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   value: string;
   onChange: (value: string) => void;
   /** Also the accessibility label. */

@@ -12,7 +12,7 @@ import type { Tone } from '../types/theme.types';
 import { Badge } from './Badge';
 import type { IconDefinition } from './Icon';
 
-export const STATUS_STYLES: Record<
+const STATUS_STYLES: Record<
   AppearanceStatus['kind'],
   { tone: Tone; icon: IconDefinition }
 > = {

@@ -126,3 +126,19 @@ export const EVENT_ARTWORK: readonly [Artwork, ...Artwork[]] = [
     sideIllustrations: ['taco', 'softIceCream'],
   },
 ];
+
+/** The drawn town on the onboarding screen. */
+export const MAP_ARTWORK_COLORS = {
+  light: {
+    land: '#F1EFE8',
+    street: '#FFFFFF',
+    water: '#B7DBF5',
+    park: '#D2EBC8',
+  },
+  dark: {
+    land: '#24262B',
+    street: '#34373D',
+    water: '#1B3550',
+    park: '#21392A',
+  },
+} as const;

@@ -12,6 +12,7 @@ export const TYPOGRAPHY = {
   label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   metadata: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  pinCaption: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
   overline: { fontSize: 10, lineHeight: 13, fontWeight: '700' },
 } as const satisfies Record<string, TextStyle>;
 

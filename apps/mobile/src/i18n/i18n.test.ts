@@ -6,7 +6,7 @@ import { en } from './en';
 
 function listPlaceholdersByKey(texts) {
   return mapValues(flattenObject(texts), text =>
-    [...new Set(text.match(/{{\w+/g))].sort(),
+    [...new Set(String(text).match(/{{\w+/g))].sort(),
   );
 }
 

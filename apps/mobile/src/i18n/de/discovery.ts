@@ -98,6 +98,7 @@ export const discovery: Translation<typeof english> = {
     placeholder: 'Name, Küche oder Gericht',
     emptyTitle: 'Noch keine Trucks angemeldet',
     noMatches: 'Kein Truck passt zu „{{query}}“',
+    showAll: 'Alle Trucks anzeigen',
     savedOnly:
       'Es werden nur Trucks angezeigt, die auf diesem Handy gespeichert sind.',
   },
@@ -105,10 +106,9 @@ export const discovery: Translation<typeof english> = {
     label: 'Karte der Foodtrucks',
     showPosition: 'Meinen Standort anzeigen',
     position: 'Dein Standort',
-    sheet: 'Trucks auf der Karte',
+    runningLate: 'Verspätet',
+    truckPin: '{{name}}: {{status}}',
     openNearYou: '{{count}} offen in der Nähe',
-    trucksLater_one: '{{count}} Truck heute',
-    trucksLater_other: '{{count}} Trucks heute',
     trucksAt_one: '{{count}} Truck · {{location}}',
     trucksAt_other: '{{count}} Trucks · {{location}}',
     cluster_one: '{{count}} Truck in dieser Gegend, vergrößern',
@@ -116,6 +116,5 @@ export const discovery: Translation<typeof english> = {
     event: 'Event',
     eventDetails: 'Zum Event',
     noEventTrucks: 'Für diesen Tag sind noch keine Trucks angekündigt.',
-    viewTruck: 'Zum Truck',
   },
 };

@@ -1,6 +1,7 @@
 import { account } from './account';
 import { alerts } from './alerts';
 import { common } from './common';
+import { countries } from './countries';
 import { discovery } from './discovery';
 import { errors } from './errors';
 import { events } from './events';
@@ -18,6 +19,7 @@ export const de = {
   account,
   alerts,
   common,
+  countries,
   discovery,
   errors,
   events,

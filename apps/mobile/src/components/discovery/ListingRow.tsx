@@ -1,0 +1,60 @@
+import { compact } from 'es-toolkit';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  deriveAppearanceStatus,
+  type StatusClock,
+} from '../../domain/appearanceStatus';
+import { selectFeaturedDish } from '../../domain/listings';
+import { getLocationName } from '../../domain/locationName';
+import { useDistanceLabel } from '../../hooks/useDistanceLabel';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Filters, NearbyListing } from '../../types/listing.types';
+import { TruckRow } from '../TruckRow';
+
+interface ListingRowProps {
+  listing: NearbyListing;
+  statusClock: StatusClock;
+  /** Decides which dish the row features. */
+  filters: Filters;
+  /** For a row below a heading that names its location: shows the hours instead. */
+  isLocationKnown?: boolean;
+}
+
+export const ListingRow = memo(function ListingRow({
+  listing,
+  statusClock,
+  filters,
+  isLocationKnown = false,
+}: ListingRowProps) {
+  const { t } = useTranslation();
+  const { formatPrice, formatTimeRange } = useFormatter();
+  const formatDistanceLabel = useDistanceLabel();
+  const { appearance, truck, distanceKm } = listing;
+  const status = deriveAppearanceStatus(appearance, statusClock);
+  const isCancelled = status.kind === 'cancelled';
+  const dish = isCancelled ? undefined : selectFeaturedDish(truck, filters);
+  const hours = formatTimeRange(appearance);
+  const categories = truck.categories
+    .map(category => t(`categories.${category}`))
+    .join(', ');
+
+  const metadataParts = isLocationKnown
+    ? [hours, dish?.name ?? categories]
+    : [getLocationName(appearance), dish?.name ?? hours];
+
+  return (
+    <TruckRow
+      truck={truck}
+      metadata={compact(metadataParts).join(' · ')}
+      metadataSuffix={dish && formatPrice(dish.priceMinor, truck.currency)}
+      badge={{
+        status,
+        timezone: appearance.timezone,
+        isShort: isLocationKnown,
+      }}
+      detail={isLocationKnown ? undefined : formatDistanceLabel(distanceKm)}
+    />
+  );
+});

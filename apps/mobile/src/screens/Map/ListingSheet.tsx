@@ -1,0 +1,131 @@
+import BottomSheet, {
+  BottomSheetFlatList,
+  BottomSheetHandle,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
+} from '@gorhom/bottom-sheet';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ListingRow } from '../../components/discovery/ListingRow';
+import { InsetDivider } from '../../components/Divider';
+import { GUTTER, RADII, SPACING } from '../../constants/layout.constants';
+import { SHADOWS } from '../../constants/theme.constants';
+import { useTheme } from '../../contexts/ThemeContext';
+import { sortByAvailability } from '../../domain/sortByAvailability';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import type { DiscoveryResults } from '../../hooks/useDiscoveryResults';
+import type { NearbyListing } from '../../types/listing.types';
+
+// The library's handle and background carry English accessibility labels and no actions.
+function SheetHandle(props: BottomSheetHandleProps) {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetHandle
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+      style={styles.handle}
+      indicatorStyle={[styles.indicator, { backgroundColor: colors.track }]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[style, styles.background, { backgroundColor: colors.card }]}
+    />
+  );
+}
+
+interface ListingSheetProps {
+  /** Ascending heights below the full one. The sheet opens at the first. */
+  heights: readonly (number | string)[];
+  header: ReactNode;
+  listings: readonly NearbyListing[];
+  results: DiscoveryResults;
+  isLocationKnown?: boolean;
+  listHeader?: ReactElement;
+  emptyContent: ReactElement;
+  /** Lets the user drag the sheet closed. */
+  onClose?: () => void;
+}
+
+/** A draggable sheet of listings, with the serving trucks first. */
+export function ListingSheet({
+  heights,
+  header,
+  listings,
+  results: { statusClock, filters },
+  isLocationKnown,
+  listHeader,
+  emptyContent,
+  onClose,
+}: ListingSheetProps) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const snapPoints = useMemo(() => [...heights, '100%'], [heights]);
+  const sortedListings = useMemo(
+    () => sortByAvailability(listings, statusClock.nowMs),
+    [listings, statusClock.nowMs],
+  );
+
+  return (
+    <BottomSheet
+      snapPoints={snapPoints}
+      topInset={insets.top + SPACING.xs}
+      enableDynamicSizing={false}
+      enablePanDownToClose={onClose !== undefined}
+      onClose={onClose}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+      // As one accessible element, the sheet would hide its rows from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <View style={styles.header}>{header}</View>
+      <BottomSheetFlatList<NearbyListing>
+        data={sortedListings}
+        keyExtractor={listing => listing.appearance.id}
+        renderItem={({ item }) => (
+          <ListingRow
+            listing={item}
+            statusClock={statusClock}
+            filters={filters}
+            isLocationKnown={isLocationKnown}
+          />
+        )}
+        ItemSeparatorComponent={InsetDivider}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={emptyContent}
+        initialNumToRender={4}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  indicator: { width: 36, height: 5 },
+  background: {
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    boxShadow: SHADOWS.sheet,
+    pointerEvents: 'none',
+  },
+  header: {
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
+});

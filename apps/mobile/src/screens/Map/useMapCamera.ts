@@ -1,0 +1,82 @@
+import { sortBy } from 'es-toolkit';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { calculateDistanceKm } from '../../domain/distance';
+import {
+  calculateBounds,
+  fitCamera,
+  isInBounds,
+  type MapFrame,
+} from '../../domain/mapCamera';
+import type { Pin } from '../../domain/pins';
+import type { Coordinates } from '../../types/geo.types';
+import type { Filters } from '../../types/listing.types';
+import type { MapCamera, MapHandle } from '../../types/map.types';
+
+const FITTED_PIN_COUNT = 6;
+/** A smaller move of the search centre is GPS drift or a short walk, and leaves the camera alone. */
+const REFIT_DISTANCE_KM = 0.5;
+
+interface MapCameraOptions {
+  center: Coordinates;
+  pins: readonly Pin[];
+  filters: Filters;
+  frame: MapFrame;
+}
+
+function fitNearestPins({ center, pins, frame }: MapCameraOptions): MapCamera {
+  const nearestPins = sortBy(pins, [
+    pin => calculateDistanceKm(center, pin.position),
+  ]).slice(0, FITTED_PIN_COUNT);
+  return fitCamera([center, ...nearestPins.map(pin => pin.position)], frame);
+}
+
+/**
+ * Fits the nearest pins at first, when the search moves, when its first pins arrive, and when new
+ * filters leave no pin in view. Otherwise the camera stays where the user put it.
+ */
+export function useMapCamera(options: MapCameraOptions) {
+  const { center, pins, filters, frame } = options;
+  const isMotionReduced = useReducedMotion();
+  const mapRef = useRef<MapHandle>(null);
+  const [initialCamera] = useState(() => fitNearestPins(options));
+  const [camera, setCamera] = useState(initialCamera);
+  const lastFitRef = useRef({ center, hasPins: pins.length > 0 });
+  const lastFiltersRef = useRef(filters);
+
+  function moveCamera(target: MapCamera) {
+    mapRef.current?.moveCamera(target, { isAnimated: !isMotionReduced });
+  }
+
+  function fitResults() {
+    lastFitRef.current = { center, hasPins: pins.length > 0 };
+    moveCamera(fitNearestPins(options));
+  }
+
+  const refitIfNeeded = useEffectEvent(() => {
+    const lastFit = lastFitRef.current;
+    const haveFiltersChanged = filters !== lastFiltersRef.current;
+    lastFiltersRef.current = filters;
+    const bounds = calculateBounds(camera, frame);
+    const isPinInView = pins.some(pin => isInBounds(pin.position, bounds));
+
+    const hasCenterMoved =
+      calculateDistanceKm(lastFit.center, center) > REFIT_DISTANCE_KM;
+    const needsPinsInView =
+      !lastFit.hasPins || (haveFiltersChanged && !isPinInView);
+    if (hasCenterMoved || (pins.length > 0 && needsPinsInView)) {
+      fitResults();
+    }
+  });
+  useEffect(() => refitIfNeeded(), [center, pins, filters]);
+
+  return {
+    mapRef,
+    initialCamera,
+    camera,
+    onViewportChange: setCamera,
+    moveCamera,
+    fitResults,
+  };
+}
