@@ -5,7 +5,7 @@ import { listDistinctTrucks } from './listings';
 import type { Pin } from './pins';
 
 const TILE_SIZE_POINTS = 256;
-const CLUSTER_RADIUS_POINTS = 48;
+const CLUSTER_RADIUS_POINTS = 56;
 /** From zoom 18 on, two pins 30 m apart no longer overlap. */
 const MAX_CLUSTER_ZOOM = 17;
 

@@ -11,6 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ICON_SIZES } from '../constants/layout.constants';
 import { useTheme } from '../contexts/ThemeContext';
+import { ListScreen } from '../screens/ListScreen';
+import { MapScreen } from '../screens/MapScreen';
 import type { TabParamList } from '../types/navigation.types';
 import { TabBarBackground } from './TabBarBackground';
 
@@ -53,8 +55,8 @@ export function BottomTabNavigator() {
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       })}
     >
-      <Tab.Screen name="Map" component={View} />
-      <Tab.Screen name="List" component={View} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="List" component={ListScreen} />
       <Tab.Screen name="Events" component={View} />
       <Tab.Screen name="News" component={View} />
       <Tab.Screen name="Favourites" component={View} />

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { TYPOGRAPHY } from '../constants/typography.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { useSearchLocation } from '../hooks/useSearchLocation';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { BottomTabNavigator } from './BottomTabNavigator';
+import { renderDiscoveryScreens } from './discoveryScreens';
 import { RootStack } from './RootStack';
 
 function TabsOrOnboarding() {
-  return useSearchLocation() ? <BottomTabNavigator /> : <View />;
+  return useSearchLocation() ? <BottomTabNavigator /> : <OnboardingScreen />;
 }
 
 export function RootNavigator() {
@@ -35,6 +36,7 @@ export function RootNavigator() {
         component={TabsOrOnboarding}
         options={{ headerShown: false, title: t('appName') }}
       />
+      {renderDiscoveryScreens(t)}
     </RootStack.Navigator>
   );
 }

@@ -13,8 +13,8 @@ import { PinnedFooter } from '../components/PinnedFooter';
 import { RadiusSlider } from '../components/RadiusSlider';
 import { Screen } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
+import { DIETARY_TAGS } from '../constants/dietaryTags.constants';
 import { GUTTER, SPACING } from '../constants/layout.constants';
-import { DIETARY_TAGS } from '../constants/menu.constants';
 import { DEFAULT_FILTERS, mergeFilters } from '../domain/filters';
 import { useFilters } from '../hooks/useFilters';
 import { useSearchLocation } from '../hooks/useSearchLocation';
@@ -24,7 +24,7 @@ import type { RootStackScreenProps } from '../types/navigation.types';
 import { ApplyButton } from './Filters/ApplyButton';
 
 export function FiltersScreen({ navigation }: RootStackScreenProps<'Filters'>) {
-  const { t } = useTranslation(['discovery', 'common', 'menu']);
+  const { t } = useTranslation(['discovery', 'common']);
   const { filters, updateFilters } = useFilters();
   const searchLocation = useSearchLocation();
   const defaultRadiusKm = useSettings().radiusKm;
@@ -80,7 +80,7 @@ export function FiltersScreen({ navigation }: RootStackScreenProps<'Filters'>) {
           <MultiChipPicker
             options={DIETARY_TAGS.map(tag => ({
               value: tag,
-              label: t(`menu:dietaryTags.${tag}`),
+              label: t(`common:dietaryTags.${tag}`),
             }))}
             value={draft.dietaryTags}
             onChange={dietaryTags => updateDraft({ dietaryTags })}

@@ -65,6 +65,12 @@ export const common: Translation<typeof english> = {
     drinks: 'Getränke',
     other: 'Sonstiges',
   },
+  dietaryTags: {
+    vegetarian: 'Vegetarisch',
+    vegan: 'Vegan',
+    glutenFree: 'Glutenfrei',
+    halal: 'Halal',
+  },
   form: {
     optionalLabel: '{{label}} (optional)',
     chooseDate: 'Datum wählen',

@@ -62,6 +62,12 @@ export const common = {
     drinks: 'Drinks',
     other: 'Other',
   },
+  dietaryTags: {
+    vegetarian: 'Vegetarian',
+    vegan: 'Vegan',
+    glutenFree: 'Gluten-free',
+    halal: 'Halal',
+  },
   form: {
     optionalLabel: '{{label}} (optional)',
     chooseDate: 'Choose a date',
