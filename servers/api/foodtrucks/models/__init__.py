@@ -20,7 +20,7 @@ from foodtrucks.models.images import Image
 from foodtrucks.models.menus import Allergen, DietaryTag, MenuItem
 from foodtrucks.models.news import NewsPost
 from foodtrucks.models.reports import Report, ReportReason, ReportStatus, ReportTargetType
-from foodtrucks.models.sync import Collection, SyncClock, Tombstone
+from foodtrucks.models.sync import CellVersion, Collection, SyncClock, Tombstone
 from foodtrucks.models.trucks import Category, Currency, Truck, TruckStatus
 from foodtrucks.models.users import HomeTown, Role, User
 
@@ -32,6 +32,7 @@ __all__ = [
     "Appearance",
     "AppearanceStatus",
     "Category",
+    "CellVersion",
     "Collection",
     "Currency",
     "DeviceSession",

@@ -46,7 +46,9 @@ class Appearance(SyncedModel, LocatedModel):
 
     class Meta:
         indexes = [
-            models.Index(name="appearance_area", fields=["grid_cell", "end", "updated_at"]),
+            models.Index(
+                name="appearance_area", fields=["grid_cell", "end", "start", "updated_at"]
+            ),
             models.Index(name="appearance_schedule", fields=["truck", "end"]),
             models.Index(name="appearance_start", fields=["start"]),
         ]

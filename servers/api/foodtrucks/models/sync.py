@@ -29,6 +29,19 @@ class SyncClock(models.Model):
         return self.value.isoformat()
 
 
+class CellVersion(models.Model):
+    """The clock value of the last write that concerns a grid cell. It makes empty deltas cheap."""
+
+    # The key for writes that concern every area, such as news.
+    ALL_CELLS = -1
+
+    grid_cell = models.IntegerField(primary_key=True)
+    version = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Cell {self.grid_cell} at {self.version.isoformat()}"
+
+
 class Tombstone(LocatedModel):
     """States that a public version of a record, at this position, was replaced or removed.
 

@@ -11,6 +11,7 @@ from foodtrucks.domain.geometry import Area
 from foodtrucks.domain.sync_cursor import SyncCursor, build_scope
 from foodtrucks.models import (
     Appearance,
+    CellVersion,
     Collection,
     Event,
     EventParticipation,
@@ -45,6 +46,25 @@ def read_current_cursor(*, area: Area, now: datetime) -> SyncCursor:
     return SyncCursor(version=clock.value, issued_at=now, scope=scope)
 
 
+def list_synced_news() -> QuerySet[NewsPost]:
+    return public.list_public_news()[:SYNCED_NEWS_COUNT]
+
+
+def is_delta_empty(*, area: Area, previous: SyncCursor, current: SyncCursor) -> bool:
+    """Check with two index lookups. False means only that the delta may hold records."""
+    grid_cells = area.list_grid_cells()
+    changed_cells = CellVersion.objects.filter(
+        grid_cell__in=[*grid_cells, CellVersion.ALL_CELLS], version__gt=previous.version
+    )
+    entering_window = Appearance.objects.filter(
+        grid_cell__in=grid_cells,
+        # Implied by `start`, but it selects the index range.
+        end__gt=previous.window_end,
+        start__range=(previous.window_end, current.window_end),
+    )
+    return not changed_cells.exists() and not entering_window.exists()
+
+
 def select_snapshot(*, area: Area, current: SyncCursor) -> SyncSelection:
     in_area = build_area_condition(area)
     events = public.list_public_events(now=current.issued_at).filter(in_area)
@@ -54,7 +74,7 @@ def select_snapshot(*, area: Area, current: SyncCursor) -> SyncSelection:
         ),
         events=events,
         participations=public.list_public_participations().filter(event__in=events),
-        news=public.list_public_news()[:SYNCED_NEWS_COUNT],
+        news=list_synced_news(),
     )
 
 

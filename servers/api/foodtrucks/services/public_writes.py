@@ -30,11 +30,12 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from foodtrucks.domain.geometry import Position
+from foodtrucks.domain.geometry import Position, calculate_grid_cell
 from foodtrucks.domain.search import build_search_key
 from foodtrucks.gateways import live_updates
 from foodtrucks.models import (
     Appearance,
+    CellVersion,
     Collection,
     Event,
     EventParticipation,
@@ -45,7 +46,7 @@ from foodtrucks.models import (
     TruckStatus,
 )
 from foodtrucks.models.base import SyncedModel
-from foodtrucks.selectors import public
+from foodtrucks.selectors import public, sync
 from foodtrucks.services.transactions import write_transaction
 
 CLOCK_RESOLUTION = timedelta(microseconds=1)
@@ -61,18 +62,31 @@ def public_write() -> Iterator["PublicWrite"]:
         clock.save(update_fields=["value"])
         write = PublicWrite(now=now, version=clock.value)
         yield write
-        if write.changed_positions:
-            transaction.on_commit(
-                lambda: live_updates.publish_changed_positions(write.changed_positions),
-                robust=True,
-            )
+        _announce_changes(write)
+
+
+def _announce_changes(write: "PublicWrite") -> None:
+    grid_cells = {calculate_grid_cell(position) for position in write.changed_positions}
+    if write.concerns_all_areas:
+        grid_cells.add(CellVersion.ALL_CELLS)
+    CellVersion.objects.bulk_create(
+        [CellVersion(grid_cell=grid_cell, version=write.version) for grid_cell in grid_cells],
+        update_conflicts=True,
+        unique_fields=["grid_cell"],
+        update_fields=["version"],
+    )
+    if write.changed_positions:
+        transaction.on_commit(
+            lambda: live_updates.publish_changed_positions(write.changed_positions), robust=True
+        )
 
 
 class PublicWrite:
     def __init__(self, *, now: datetime, version: datetime) -> None:
         self.now = now
+        self.version = version
         self.changed_positions: set[Position] = set()
-        self._version = version
+        self.concerns_all_areas = False
 
     def save_appearances(self, appearances: Iterable[Appearance]) -> None:
         appearances = list(appearances)
@@ -108,9 +122,11 @@ class PublicWrite:
         if is_public and not was_public:
             Tombstone.objects.filter(collection=Collection.TRUCKS, record_id=truck.id).delete()
             for children in (appearances, participations, news):
-                children.update(updated_at=self._version)
+                children.update(updated_at=self.version)
         self._report_positions(appearances)
         self._report_positions(participations, "event__")
+        if truck.id in sync.list_synced_news().values_list("truck_id", flat=True):
+            self.concerns_all_areas = True
 
     def save_event(self, event: Event) -> None:
         public_version = public.list_public_events(now=self.now).filter(id=event.id)
@@ -119,7 +135,7 @@ class PublicWrite:
         self._retire_participations(participations)
         event.ends_at = _calculate_event_end(event)
         self._save(event)
-        participations.update(updated_at=self._version)
+        participations.update(updated_at=self.version)
         self._report_positions(public_version)
 
     def save_participation(self, participation: EventParticipation) -> None:
@@ -136,6 +152,7 @@ class PublicWrite:
         public_version = public.list_public_news().filter(id=post.id)
         self._retire_unlocated(Collection.NEWS, public_version.values_list("id", flat=True))
         self._save(post)
+        self.concerns_all_areas = True
         self._report_positions(
             public.list_public_appearances(now=self.now).filter(truck=post.truck_id)
         )
@@ -145,12 +162,12 @@ class PublicWrite:
         return public.list_public_appearances(now=self.now).filter(id__in=ids)
 
     def _save(self, record: SyncedModel) -> None:
-        record.updated_at = self._version
+        record.updated_at = self.version
         record.save()
 
     def _upsert_appearances(self, appearances: list[Appearance]) -> None:
         for appearance in appearances:
-            appearance.updated_at = self._version
+            appearance.updated_at = self.version
         writable_fields = [
             field.name
             for field in Appearance._meta.fields
@@ -173,6 +190,7 @@ class PublicWrite:
 
     def _retire_unlocated(self, collection: Collection, record_ids: Iterable[UUID]) -> None:
         self._create_tombstones(collection, dict.fromkeys(record_ids, NO_POSITION))
+        self.concerns_all_areas = True
 
     def _create_tombstones(self, collection: Collection, positions: dict[UUID, Position]) -> None:
         Tombstone.objects.bulk_create(
@@ -181,7 +199,7 @@ class PublicWrite:
                 record_id=record_id,
                 lat=position.lat,
                 lng=position.lng,
-                created_at=self._version,
+                created_at=self.version,
             )
             for record_id, position in positions.items()
         )

@@ -5,13 +5,15 @@ and instants are left to orjson, which formats them as DRF does.
 """
 
 from collections import defaultdict
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Mapping
 from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
-from django.db.models import QuerySet
-from rest_framework.serializers import ListSerializer
+import orjson
+from django.db.models import QuerySet, TextField
+from django.db.models.functions import Cast
+from rest_framework.serializers import ListField, ListSerializer
 
 from foodtrucks.api.common.fields import ClockTimeField, ImageUrlField
 from foodtrucks.api.common.serializers import CamelCaseSerializer
@@ -23,7 +25,7 @@ Row = dict[str, Any]
 class RowLayout:
     """Each dictionary is keyed by JSON field name."""
 
-    columns: dict[str, str]
+    columns: dict[str, str | Cast]
     converters: dict[str, Callable[[Any], Any]]
     children: dict[str, tuple[str, type[CamelCaseSerializer]]]
 
@@ -52,15 +54,21 @@ def _build_layout(serializer_class: type[CamelCaseSerializer]) -> RowLayout:
         source = "__".join(field.source_attrs)
         if isinstance(field, ListSerializer) and isinstance(field.child, CamelCaseSerializer):
             layout.children[name] = (source, type(field.child))
-            continue
-        layout.columns[name] = source
+        elif isinstance(field, ListField):
+            # orjson parses a JSON column faster than Django's JSONField.
+            layout.columns[name] = Cast(source, TextField())
+            layout.converters[name] = orjson.loads
+        else:
+            layout.columns[name] = source
         if isinstance(field, ClockTimeField | ImageUrlField):
             layout.converters[name] = field.to_representation
     return layout
 
 
 def _fetch_rows(
-    queryset: QuerySet[Any], columns: dict[str, str], converters: dict[str, Callable[[Any], Any]]
+    queryset: QuerySet[Any],
+    columns: Mapping[str, str | Cast],
+    converters: dict[str, Callable[[Any], Any]],
 ) -> list[Row]:
     names = list(columns)
     rows = [

@@ -6,30 +6,35 @@ from foodtrucks.api.common import records
 from foodtrucks.api.common.rows import Row, serialize_rows
 from foodtrucks.domain.geometry import Area
 from foodtrucks.domain.sync_cursor import SyncCursor, encode_cursor
+from foodtrucks.models import Collection
 from foodtrucks.selectors import public, sync
+
+EMPTY_COLLECTIONS = dict.fromkeys(Collection.values, ())
+NO_CHANGES: dict[str, Any] = {**EMPTY_COLLECTIONS, "removedIds": EMPTY_COLLECTIONS}
 
 
 def build_sync_response(*, area: Area, previous: SyncCursor | None) -> dict[str, Any]:
     """Return the shape of SyncResponseSerializer."""
     current = sync.read_current_cursor(area=area, now=timezone.now())
-    if previous is not None and previous.can_advance_to(current):
-        is_full_snapshot = False
-        selection = sync.select_delta(area=area, previous=previous, current=current)
+    if previous is None or not previous.can_advance_to(current):
+        changes = _serialize_selection(sync.select_snapshot(area=area, current=current))
+        return {"cursor": encode_cursor(current), "isFullSnapshot": True, **changes}
+    if sync.is_delta_empty(area=area, previous=previous, current=current):
+        changes = NO_CHANGES
     else:
-        is_full_snapshot = True
-        selection = sync.select_snapshot(area=area, current=current)
+        changes = _serialize_selection(
+            sync.select_delta(area=area, previous=previous, current=current)
+        )
+    return {"cursor": encode_cursor(current), "isFullSnapshot": False, **changes}
 
+
+def _serialize_selection(selection: sync.SyncSelection) -> dict[str, Any]:
     collections = _serialize_collections(selection)
     removed_ids = {
         name: list(selection.retired_ids.get(name, set()) - {row["id"] for row in rows})
         for name, rows in collections.items()
     }
-    return {
-        "cursor": encode_cursor(current),
-        "isFullSnapshot": is_full_snapshot,
-        **collections,
-        "removedIds": removed_ids,
-    }
+    return {**collections, "removedIds": removed_ids}
 
 
 def _serialize_collections(selection: sync.SyncSelection) -> dict[str, list[Row]]:
