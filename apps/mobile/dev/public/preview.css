@@ -38,6 +38,29 @@ textarea:focus {
   outline: none;
 }
 
+/* react-native-web draws an old Material switch and ignores `thumbColor` while it is on. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > :nth-child(1) {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > :nth-child(2) {
+  top: 2px;
+  width: 27px !important;
+  height: 27px !important;
+  margin-left: 2px !important;
+  background: #fff !important;
+}
+
+div:has(> input[role='switch']:checked) > :nth-child(2) {
+  margin-left: -29px !important;
+}
+
 @media (min-width: 600px) {
   html {
     overflow: hidden;

@@ -37,7 +37,7 @@ export function LocationButton({ radiusKm }: LocationButtonProps) {
       return t('location.locating');
     }
     if (radiusKm !== undefined) {
-      return `${town ?? t('location.nearYou')} · ${t('common:radius.value', { radiusKm })}`;
+      return `${town ?? t('location.myPosition')} · ${t('common:radius.value', { radiusKm })}`;
     }
     return town === null
       ? t('location.nearYou')

@@ -83,7 +83,7 @@ export function RadiusSlider({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  container: { gap: SPACING.xs, paddingVertical: SPACING.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

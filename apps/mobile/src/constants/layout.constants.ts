@@ -15,11 +15,11 @@ export const SIZES = {
   touchTarget: 44,
   field: 48,
   button: 50,
-  row: 54,
+  row: 52,
   chip: 36,
   logo: 56,
 } as const;
 
-export const ICON_SIZES = { xs: 11, sm: 14, md: 16, lg: 20, xl: 24 } as const;
+export const ICON_SIZES = { xs: 11, sm: 14, md: 16, lg: 20, xl: 22 } as const;
 
 export const OPACITIES = { pressed: 0.6, disabled: 0.4 } as const;

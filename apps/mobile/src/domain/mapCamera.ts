@@ -4,7 +4,7 @@ import type { Bounds, Coordinates } from '../types/geo.types';
 import type { MapCamera } from '../types/map.types';
 import { RADIANS_PER_DEGREE } from './distance';
 
-const TILE_SIZE_POINTS = 256;
+export const TILE_SIZE_POINTS = 256;
 const MIN_FIT_ZOOM = 8;
 const MAX_FIT_ZOOM = 16;
 /** Shows a town centre. */

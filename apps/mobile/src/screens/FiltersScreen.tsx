@@ -131,9 +131,8 @@ export function FiltersScreen({ navigation }: RootStackScreenProps<'Filters'>) {
 
 const styles = StyleSheet.create({
   content: {
-    gap: SPACING.lg,
+    gap: SPACING.md,
     paddingHorizontal: GUTTER,
-    paddingTop: SPACING.xs,
   },
   section: { gap: SPACING.sm },
 });

@@ -22,9 +22,6 @@ import { useMapCamera } from './Map/useMapCamera';
 import { useMapLayout } from './Map/useMapLayout';
 import { useMapMarkers } from './Map/useMapMarkers';
 
-/** Keeps rounding in the map view from landing just below the zoom level that splits a cluster. */
-const EXPANSION_ZOOM_MARGIN = 0.2;
-
 export function MapScreen() {
   const searchLocation = useSearchLocation();
   return searchLocation && <ResultMap searchLocation={searchLocation} />;
@@ -64,13 +61,7 @@ function ResultMap({ searchLocation }: ResultMapProps) {
     Keyboard.dismiss();
     if (item.kind === 'cluster') {
       clearSelection();
-      moveCamera(
-        centerCamera(
-          item.position,
-          item.expansionZoom + EXPANSION_ZOOM_MARGIN,
-          restingFrame,
-        ),
-      );
+      moveCamera(centerCamera(item.position, item.expansionZoom, restingFrame));
     } else {
       setSelectedPinId(item.id);
       moveCamera(centerCamera(item.position, camera.zoom, getPinFrame(item)));
@@ -136,7 +127,11 @@ function ResultMap({ searchLocation }: ResultMapProps) {
               { bottom: frame.bottomInset + GUTTER },
             ]}
           />
-          <NearbySheet results={results} frame={frame} />
+          <NearbySheet
+            isOtherTown={searchLocation.kind === 'otherTown'}
+            results={results}
+            frame={frame}
+          />
         </>
       )}
     </Screen>

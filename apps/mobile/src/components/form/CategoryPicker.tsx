@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: 2,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 6,
     borderWidth: 2,
     borderRadius: RADII.logo,
   },

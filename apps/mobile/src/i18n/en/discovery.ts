@@ -101,6 +101,7 @@ export const discovery = {
     runningLate: 'Running late',
     truckPin: '{{name}}: {{status}}',
     openNearYou: '{{count}} open near you',
+    openNow: '{{count}} open now',
     trucksAt_one: '{{count}} truck at {{location}}',
     trucksAt_other: '{{count}} trucks at {{location}}',
     cluster_one: '{{count}} truck in this area, zoom in',

@@ -20,10 +20,11 @@ const HALF_HEIGHT_FRACTION = 0.55;
 interface NearbySheetProps {
   results: DiscoveryResults;
   frame: MapFrame;
+  isOtherTown: boolean;
 }
 
 /** The sheet while no pin is selected. */
-export function NearbySheet({ results, frame }: NearbySheetProps) {
+export function NearbySheet({ results, frame, isOtherTown }: NearbySheetProps) {
   const { t } = useTranslation('discovery');
   const { listings, statusClock, circle, date, today } = results;
   const dayTitle = useDayTitle(date, today);
@@ -44,7 +45,9 @@ export function NearbySheet({ results, frame }: NearbySheetProps) {
       <View style={styles.title}>
         <AppText role="heading" variant="section">
           {servingCount > 0
-            ? t('map.openNearYou', { count: servingCount })
+            ? t(isOtherTown ? 'map.openNow' : 'map.openNearYou', {
+                count: servingCount,
+              })
             : dayTitle}
         </AppText>
         <UpdatingLabel />

@@ -1,6 +1,7 @@
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
@@ -74,6 +75,8 @@ export function PinSheet({ pin, results, height, onClose }: PinSheetProps) {
         };
   }
   const { title, destination, destinationLabel } = describePin();
+  const note =
+    pin.listings.length === 1 ? pin.listings[0]?.appearance.note : null;
   const distanceLabel = formatDistanceLabel(
     calculateDistanceKm(results.circle, destination),
     'long',

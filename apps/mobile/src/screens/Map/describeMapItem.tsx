@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import {
@@ -6,7 +7,7 @@ import {
   type StatusClock,
 } from '../../domain/appearanceStatus';
 import { getTruckArtwork } from '../../domain/artwork';
-import { countServingTrucks, listDistinctTrucks } from '../../domain/listings';
+import { countServingTrucks } from '../../domain/listings';
 import { getLocationName } from '../../domain/locationName';
 import type { EventPin as EventPinData, SpotPin } from '../../domain/pins';
 import { sortByAvailability } from '../../domain/sortByAvailability';

@@ -11,7 +11,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 const CONTROLS_HEIGHT = 108;
 const RESTING_SHEET_HEIGHT = 184;
 const EMPTY_SHEET_HEIGHT = 320;
-const PIN_SHEET_HEADER_HEIGHT = 144;
+const PIN_SHEET_HEADER_HEIGHT = 160;
 const ROW_HEIGHT = 92;
 const MAX_COVERED_FRACTION = 0.6;
 
