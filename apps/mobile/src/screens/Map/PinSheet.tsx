@@ -89,10 +89,10 @@ export function PinSheet({ pin, results, height, onClose }: PinSheetProps) {
           <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText
-            variant="metadata"
-            numberOfLines={2}
-          >{`${destination.address} · ${distanceLabel}`}</AppText>
+          <AppText variant="metadata" numberOfLines={2}>
+            {compact([destination.address, note]).join(' · ')}
+          </AppText>
+          <AppText variant="metadata">{distanceLabel}</AppText>
         </View>
         <IconButton
           icon={faXmark}

@@ -81,10 +81,11 @@ function describeGroup(
   pin: SpotPin,
   { isSelected, statusClock, t }: MarkerContext,
 ): MarkerDescription {
-  const [firstCategory = 'other', secondCategory = 'other'] =
-    listDistinctTrucks(sortByAvailability(pin.listings, statusClock.nowMs)).map(
-      truck => truck.categories[0],
-    );
+  const [firstCategory = 'other', secondCategory = firstCategory] = uniq(
+    sortByAvailability(pin.listings, statusClock.nowMs).map(
+      ({ truck }) => truck.categories[0],
+    ),
+  );
   const hasServingTruck =
     countServingTrucks(pin.listings, statusClock.nowMs) > 0;
   const props = {
