@@ -3,11 +3,11 @@
 from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import datetime
-from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
 from foodtrucks.domain.geometry import Area
+from foodtrucks.domain.periods import MAX_APPEARANCE_DURATION
 from foodtrucks.domain.sync_cursor import SyncCursor, build_scope
 from foodtrucks.models import (
     Appearance,
@@ -34,9 +34,9 @@ class SyncSelection:
     events: QuerySet[Event]
     participations: QuerySet[EventParticipation]
     news: QuerySet[NewsPost]
-    changed_truck_ids: set[UUID] = field(default_factory=set)
+    changed_truck_ids: set[str] = field(default_factory=set)
     # Per collection. These records are removed unless the selection holds a newer version.
-    retired_ids: dict[str, set[UUID]] = field(default_factory=dict)
+    retired_ids: dict[str, set[str]] = field(default_factory=dict)
 
 
 def read_current_cursor(*, area: Area, now: datetime) -> SyncCursor:
@@ -58,9 +58,9 @@ def is_delta_empty(*, area: Area, previous: SyncCursor, current: SyncCursor) -> 
     )
     entering_window = Appearance.objects.filter(
         grid_cell__in=grid_cells,
-        # Implied by `start`, but it selects the index range.
-        end__gt=previous.window_end,
         start__range=(previous.window_end, current.window_end),
+        # Implied by the condition on `start`, but it selects the index range.
+        end__range=(previous.window_end, current.window_end + MAX_APPEARANCE_DURATION),
     )
     return not changed_cells.exists() and not entering_window.exists()
 
@@ -97,7 +97,7 @@ def select_delta(*, area: Area, previous: SyncCursor, current: SyncCursor) -> Sy
 
 def _list_retired_ids(
     *, area: Area, previous: SyncCursor, current: SyncCursor
-) -> dict[str, set[UUID]]:
+) -> dict[str, set[str]]:
     tombstones = Tombstone.objects.filter(
         Q(collection__in=[Collection.TRUCKS, Collection.NEWS]) | build_area_condition(area),
         created_at__gt=previous.version,
@@ -105,7 +105,7 @@ def _list_retired_ids(
     )
     retired_ids = defaultdict(set)
     for collection, record_id in tombstones.values_list("collection", "record_id"):
-        retired_ids[collection].add(record_id)
+        retired_ids[collection].add(str(record_id))
     return retired_ids
 
 
@@ -121,11 +121,11 @@ def _select_news_delta(
     )
 
 
-def _list_changed_truck_ids(snapshot: SyncSelection, *, since: datetime) -> set[UUID]:
+def _list_changed_truck_ids(snapshot: SyncSelection, *, since: datetime) -> set[str]:
     is_referenced = (
         Q(id__in=snapshot.appearances.values("truck_id"))
         | Q(id__in=snapshot.participations.values("truck_id"))
         | Q(id__in=snapshot.news.values("truck_id"))
     )
     changed_trucks = Truck.objects.filter(is_referenced, updated_at__gt=since)
-    return set(changed_trucks.values_list("id", flat=True))
+    return set(map(str, changed_trucks.values_list("id", flat=True)))
