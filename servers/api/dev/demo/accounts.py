@@ -1,6 +1,5 @@
-from django.utils import timezone
-
 from foodtrucks.models import User
+from foodtrucks.services.terms import accept_terms
 
 EATER_EMAIL = "eater@example.com"
 OPERATOR_EMAIL = "operator@example.com"
@@ -8,13 +7,16 @@ ORGANISER_EMAIL = "organiser@example.com"
 # Owns the trucks that OPERATOR_EMAIL does not.
 FLEET_EMAIL = "fleet@example.com"
 
+OPERATOR_TRUCK_NAMES = ("Murburger", "Bohnenbus")
+
+
+def get_owner(truck_name: str) -> User:
+    return get_or_create_user(OPERATOR_EMAIL if truck_name in OPERATOR_TRUCK_NAMES else FLEET_EMAIL)
+
 
 def get_or_create_user(email: str) -> User:
     user = User.objects.filter(email=email).first()
     if user is None:
         user = User.objects.create_user(email)
-        user.terms_accepted_at = timezone.now()
-        user.is_operator = email in (OPERATOR_EMAIL, FLEET_EMAIL)
-        user.is_organiser = email == ORGANISER_EMAIL
-        user.save()
+        accept_terms(user=user)
     return user

@@ -1,3 +1,4 @@
+from collections import Counter
 from datetime import timedelta
 
 import pytest
@@ -6,8 +7,9 @@ from django.utils import timezone
 
 from dev.management.commands.load_demo_data import Command
 from foodtrucks.gateways.geonames import TownRecord
-from foodtrucks.models import Appearance, Truck
+from foodtrucks.models import Appearance, EventParticipation, Truck
 from foodtrucks.services.gazetteer import replace_towns
+from foodtrucks.services.trucks import delete_truck
 from tests.factories import GRAZ, AppearanceFactory
 
 
@@ -46,3 +48,19 @@ def test_demo_squares_are_searchable(demo_data, api_client):
     results = api_client.get("/geocode", {"q": "Kaiser-Josef-Platz 8, Graz"}).json()
 
     assert results[0]["matchType"] == "address"
+
+
+def test_later_start_restores_the_line_ups(demo_data):
+    call_command(Command())
+
+    states = Counter(EventParticipation.objects.values_list("state", flat=True))
+    assert states == {"accepted": 25, "invited": 2, "requested": 1}
+
+
+def test_later_start_leaves_out_a_deleted_truck(demo_data):
+    truck = Truck.objects.get(name="Murburger")
+    delete_truck(user=truck.owners.get(), truck_id=truck.id)
+
+    call_command(Command())
+
+    assert not truck.appearances.exists()
