@@ -162,6 +162,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "foodtrucks.api.common.throttles.ScopedThrottle",
     ],
     "DEFAULT_THROTTLE_RATES": {
+        "admin_login": "20/hour",
         "alert_schedule": "600/min",
         # Per client address, with room for 20 sign-ins a minute from one office or festival.
         "email_code": "30/min",

@@ -40,4 +40,4 @@ class Report(models.Model):
     resolved_at = models.DateTimeField(null=True, blank=True)
 
     def __str__(self) -> str:
-        return f"{self.get_reason_display()} {self.target_type}"
+        return f"{self.get_target_type_display()}: {self.target_text[:60]}"
