@@ -1,5 +1,6 @@
 import type { Passkeys, WebAuthnJson } from '../types/device.types';
 import type { ApiClient } from './api/client';
+import { hasStatus } from './api/errors';
 import type { Account, SessionService } from './session.service';
 
 /** The platform's passkey sheet failed for a reason other than a cancellation. */
@@ -73,11 +74,27 @@ export function createAccountService({
     session.updateAccount(await api.put('/profile/terms-acceptance'));
   }
 
+  async function deleteAccount(): Promise<void> {
+    try {
+      await api.delete('/account');
+      void session.endSession('accountDeleted');
+    } catch (error) {
+      // After a lost reply the retry is refused, and the refresh finds the account deleted.
+      const { endReason } = session.store.getState();
+      if (!hasStatus(error, 401) || endReason !== 'accountDeleted') {
+        throw error;
+      }
+    }
+  }
+
   return {
     acceptTerms,
     addPasskey,
+    deleteAccount,
     requestCode,
     signInWithCode,
     signInWithPasskey,
   };
 }
+
+export type AccountService = ReturnType<typeof createAccountService>;

@@ -30,7 +30,6 @@ export const account: Translation<typeof english> = {
     codeMessage:
       'Gib den Code ein, den wir an {{email}} geschickt haben. Er gilt 10 Minuten.',
     codeLabel: 'Sechsstelliger Code',
-    codeIncomplete: 'Gib alle sechs Ziffern ein',
     submitCode: 'Anmelden',
     resendCode: 'Neuen Code senden',
     resendCountdown: 'Neuer Code in {{seconds}} s',
@@ -39,26 +38,31 @@ export const account: Translation<typeof english> = {
     success: 'Angemeldet als {{email}}',
     codeIncorrect_one: 'Der Code stimmt nicht. Noch {{count}} Versuch.',
     codeIncorrect_other: 'Der Code stimmt nicht. Noch {{count}} Versuche.',
-    locked_one:
-      'Zu viele falsche Codes. Versuch es in {{count}} Minute wieder.',
-    locked_other:
-      'Zu viele falsche Codes. Versuch es in {{count}} Minuten wieder.',
+    refusals: {
+      address_locked_one: 'Zu viele falsche Codes. Versuche es in {{count}} Minute erneut.',
+      address_locked_other: 'Zu viele falsche Codes. Versuche es in {{count}} Minuten erneut.',
+      too_many_codes_one: 'Wir haben dir schon mehrere Codes geschickt. Nimm den neuesten oder fordere in {{count}} Minute einen neuen an.',
+      too_many_codes_other: 'Wir haben dir schon mehrere Codes geschickt. Nimm den neuesten oder fordere in {{count}} Minuten einen neuen an.',
+    },
   },
-  sessionExpired:
-    'Du wurdest abgemeldet. Melde dich wieder an, um weiter zu synchronisieren.',
+  sessionEnded: {
+ signedOut: 'Abgemeldet',
+ expired: 'Du wurdest abgemeldet. Melde dich wieder an, um weiter zu synchronisieren.',
+ accountDeleted: 'Dein Konto wurde gelöscht',
+ },
   signOut: {
     action: 'Abmelden',
     title: 'Abmelden?',
     message:
       'Deine Favoriten bleiben in deinem Konto und werden von diesem Gerät entfernt.',
-    success: 'Abgemeldet',
+    unsentMessage_one: '{{count}} Änderung an deinen Favoriten ist noch nicht in deinem Konto und geht verloren.',
+    unsentMessage_other: '{{count}} Änderungen an deinen Favoriten sind noch nicht in deinem Konto und gehen verloren.',
   },
   deletion: {
     action: 'Konto löschen',
     title: 'Dein Konto löschen?',
     message:
       'Das gilt sofort und lässt sich nicht rückgängig machen. Profil, Favoriten, Passkeys und Hinweise werden entfernt, und du wirst überall abgemeldet. Trucks, die nur dir gehören, werden gelöscht und deine kommenden Events abgesagt.',
-    success: 'Dein Konto wurde gelöscht',
   },
   export: {
     action: 'Meine Daten exportieren',

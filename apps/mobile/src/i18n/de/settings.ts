@@ -3,6 +3,7 @@ import type { Translation } from '../translation.types';
 
 export const settings: Translation<typeof english> = {
   title: 'Einstellungen',
+  needsConnection: 'Offline nicht verfügbar',
   search: {
     title: 'Suchgebiet',
     homeTown: 'Heimatort',

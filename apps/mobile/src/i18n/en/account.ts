@@ -26,7 +26,6 @@ export const account = {
     codeHeading: 'Check your email',
     codeMessage: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
     codeLabel: 'Six-digit code',
-    codeIncomplete: 'Enter all six digits',
     submitCode: 'Sign in',
     resendCode: 'Send a new code',
     resendCountdown: 'Send a new code in {{seconds}} s',
@@ -35,23 +34,31 @@ export const account = {
     success: 'Signed in as {{email}}',
     codeIncorrect_one: 'That code isn’t right. {{count}} try left.',
     codeIncorrect_other: 'That code isn’t right. {{count}} tries left.',
-    locked_one: 'Too many wrong codes. Try again in {{count}} minute.',
-    locked_other: 'Too many wrong codes. Try again in {{count}} minutes.',
+    refusals: {
+      address_locked_one: 'Too many wrong codes. Try again in {{count}} minute.',
+      address_locked_other: 'Too many wrong codes. Try again in {{count}} minutes.',
+      too_many_codes_one: 'We’ve already sent you several codes. Use the latest, or ask for a new one in {{count}} minute.',
+      too_many_codes_other: 'We’ve already sent you several codes. Use the latest, or ask for a new one in {{count}} minutes.',
+    },
   },
-  sessionExpired: 'You were signed out. Sign in again to keep syncing.',
+  sessionEnded: {
+ signedOut: 'Signed out',
+ expired: 'You were signed out. Sign in again to keep syncing.',
+ accountDeleted: 'Your account was deleted',
+ },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
     message:
       'Your favourites stay in your account and are removed from this device.',
-    success: 'Signed out',
+    unsentMessage_one: '{{count}} change to your favourites hasn’t reached your account yet and will be lost.',
+    unsentMessage_other: '{{count}} changes to your favourites haven’t reached your account yet and will be lost.',
   },
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
       'This takes effect at once and can’t be undone. Your profile, favourites, passkeys and alerts are removed, and you are signed out everywhere. Trucks that only you own are deleted, and your upcoming events are cancelled.',
-    success: 'Your account was deleted',
   },
   export: {
     action: 'Export my data',

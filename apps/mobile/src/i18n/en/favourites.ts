@@ -1,1 +1,14 @@
-export const favourites = {} as const;
+export const favourites = {
+  emptyTitle: 'Tap the heart on a truck to follow it',
+  emptyMessage: 'You’ll see here where and when it opens next.',
+  browseNearby: 'See trucks near you',
+  signIn: 'Sign in to restore favourites',
+  sections: {
+    today: 'Today',
+    later: 'Coming up',
+    unscheduled: 'No dates yet',
+  },
+  unfollowed: 'You no longer follow {{name}}',
+  notLoaded_one: '{{count}} more truck will appear once it has loaded.',
+  notLoaded_other: '{{count}} more trucks will appear once they have loaded.',
+} as const;

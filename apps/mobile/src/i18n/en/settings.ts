@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  needsConnection: 'Not available offline',
   search: {
     title: 'Search area',
     homeTown: 'Home town',

@@ -1,0 +1,65 @@
+import { compact } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+
+import { HeartButton } from '../../components/HeartButton';
+import { TruckRow } from '../../components/TruckRow';
+import { useServices } from '../../contexts/ServicesContext';
+import { deriveAppearanceStatus } from '../../domain/appearanceStatus';
+import { calculateDistanceKm } from '../../domain/distance';
+import type { FollowedTruck } from '../../domain/followedTrucks';
+import { toLocalDate } from '../../domain/time';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { useSearchLocation } from '../../hooks/useSearchLocation';
+import { useSettings } from '../../hooks/useSettings';
+import { useToast } from '../../hooks/useToast';
+
+export function FollowedTruckRow({
+  truck,
+  nextAppearance: appearance,
+  section,
+  confirmedAtMs,
+}: FollowedTruck) {
+  const { t } = useTranslation('favourites');
+  const { favourites } = useServices();
+  const formatter = useFormatter();
+  const nowMs = useNow();
+  const searchLocation = useSearchLocation();
+  const { radiusKm } = useSettings();
+  const { showUndoToast } = useToast();
+
+  function offerUndo() {
+    showUndoToast(t('unfollowed', { name: truck.name }), () =>
+      favourites.toggleFavourite(truck.id),
+    );
+  }
+
+  const heart = <HeartButton truck={truck} onToggled={offerUndo} />;
+  if (!appearance || !searchLocation) {
+    return <TruckRow truck={truck} trailing={heart} />;
+  }
+
+  const { address, placeLabel, start, timezone } = appearance;
+  const status = deriveAppearanceStatus(appearance, { nowMs, confirmedAtMs });
+  const distanceKm = calculateDistanceKm(searchLocation, appearance);
+  const dateLabel = formatter.formatRelativeDate(
+    toLocalDate(Date.parse(start), timezone),
+    toLocalDate(nowMs, timezone),
+  );
+  const hasBadge = section === 'today' || status.kind === 'cancelled';
+
+  return (
+    <TruckRow
+      truck={truck}
+      // Outside the search area a place's label is ambiguous; the address names the town.
+      metadata={distanceKm > radiusKm ? address : (placeLabel ?? address)}
+      metadataSuffix={`· ${formatter.formatDistance(distanceKm)}`}
+      badge={hasBadge ? { status, timezone, isShort: true } : undefined}
+      detail={compact([
+        section === 'later' && dateLabel,
+        formatter.formatTimeRange(appearance),
+      ]).join(' · ')}
+      trailing={heart}
+    />
+  );
+}
