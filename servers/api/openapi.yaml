@@ -3,6 +3,32 @@ info:
   title: Foodtruck Finder API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: |-
+        Deletes the account at once, with its favourites, tokens, passkeys and alert log.
+
+        Trucks with no other owner are deleted, and events that have not ended are cancelled.
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /account/events:
     get:
       operationId: listOrganisedEvents
@@ -432,6 +458,8 @@ paths:
       description: |-
         Emails a six-digit code, whether or not the address has an account.
 
+        The email is in the language of Accept-Language.
+
         Errors: `address_locked` and `too_many_codes` (429), `email_not_sent` (503).
       tags:
       - auth
@@ -524,8 +552,10 @@ paths:
   /auth/refresh:
     post:
       operationId: refreshAccessToken
-      description: Answers 401 after sign-out or expiry, and for a deleted or suspended
-        account.
+      description: |-
+        Answers 401 after sign-out or expiry, and for a suspended account.
+
+        For a deleted account the 401 has the code `account_deleted`.
       tags:
       - auth
       requestBody:
@@ -4917,10 +4947,6 @@ components:
           minLength: 1
           description: Trimmed and compared without case.
           maxLength: 254
-        language:
-          allOf:
-          - $ref: '#/components/schemas/Language'
-          description: 'Of the email. Default: Accept-Language.'
       required:
       - email
     SignOutRequest:

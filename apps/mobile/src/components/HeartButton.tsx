@@ -9,7 +9,6 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import {
   ICON_SIZES,
@@ -19,6 +18,7 @@ import {
 } from '../constants/layout.constants';
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsFavourite } from '../hooks/useFavourites';
 import type { Truck } from '../types/api.types';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -31,15 +31,14 @@ interface HeartButtonProps {
   truck: Pick<Truck, 'id' | 'name'>;
   /** A pill that reads "Follow" or "Following". */
   hasLabel?: boolean;
+  onToggled?: () => void;
 }
 
-export function HeartButton({ truck, hasLabel }: HeartButtonProps) {
+export function HeartButton({ truck, hasLabel, onToggled }: HeartButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { favourites } = useServices();
-  const isFavourite = useStore(favourites.store, state =>
-    state.truckIds.includes(truck.id),
-  );
+  const isFavourite = useIsFavourite(truck.id);
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
@@ -54,6 +53,7 @@ export function HeartButton({ truck, hasLabel }: HeartButtonProps) {
       ),
     );
     favourites.toggleFavourite(truck.id);
+    onToggled?.();
   }
 
   const outlineColor = hasLabel ? 'text' : 'secondaryText';

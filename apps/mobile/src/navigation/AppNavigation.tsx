@@ -12,6 +12,7 @@ import type { Theme } from '../types/theme.types';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
+import { useSessionEndToast } from './useSessionEndToast';
 
 function toNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {
   return {
@@ -32,6 +33,7 @@ export function AppNavigation() {
   const theme = useTheme();
   const { notifications } = useDependencies();
   const [isReady, setIsReady] = useState(false);
+  useSessionEndToast();
 
   // A tap that launched the app is reported on subscribing, which must wait for the navigator.
   useEffect(() => {

@@ -13,6 +13,7 @@ import { ICON_SIZES } from '../constants/layout.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { ListScreen } from '../screens/ListScreen';
 import { MapScreen } from '../screens/MapScreen';
+import { FavouritesScreen } from '../screens/FavouritesScreen';
 import type { TabParamList } from '../types/navigation.types';
 import { TabBarBackground } from './TabBarBackground';
 
@@ -59,7 +60,7 @@ export function BottomTabNavigator() {
       <Tab.Screen name="List" component={ListScreen} />
       <Tab.Screen name="Events" component={View} />
       <Tab.Screen name="News" component={View} />
-      <Tab.Screen name="Favourites" component={View} />
+      <Tab.Screen name="Favourites" component={FavouritesScreen} />
     </Tab.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import { TYPOGRAPHY } from '../constants/typography.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { useSearchLocation } from '../hooks/useSearchLocation';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { renderAccountScreens } from './accountScreens';
 import { BottomTabNavigator } from './BottomTabNavigator';
 import { renderDiscoveryScreens } from './discoveryScreens';
 import { RootStack } from './RootStack';
@@ -37,6 +38,7 @@ export function RootNavigator() {
         options={{ headerShown: false, title: t('appName') }}
       />
       {renderDiscoveryScreens(t)}
+      {renderAccountScreens(t)}
     </RootStack.Navigator>
   );
 }

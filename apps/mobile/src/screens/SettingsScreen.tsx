@@ -6,6 +6,7 @@ import { SPACING } from '../constants/layout.constants';
 import { useArePasskeysAvailable } from '../hooks/useConfiguration';
 import { useSession } from '../hooks/useSession';
 import { AccountSection } from './Settings/AccountSection';
+import { AlertSettingsSection } from './Settings/AlertSettingsSection';
 import { CacheSection } from './Settings/CacheSection';
 import { CreditsSection } from './Settings/CreditsSection';
 import { HiddenTrucksSection } from './Settings/HiddenTrucksSection';
@@ -22,6 +23,7 @@ export function SettingsScreen() {
     <ScrollScreen contentContainerStyle={styles.content}>
       <OfflineBanner />
       <SearchAreaSection />
+      <AlertSettingsSection />
       <ThemeSection />
       <HiddenTrucksSection />
       <AccountSection />

@@ -9,6 +9,8 @@ export type TabParamList = {
   Favourites: undefined;
 };
 
+export type SignedInRouteName = 'OperatorDashboard' | 'OrganiserEvents';
+
 export type RootStackParamList = {
   /** Shows onboarding until there is a search location. */
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -22,7 +24,8 @@ export type RootStackParamList = {
   Report: { targetType: 'truck' | 'news' | 'event'; targetId: string };
   Account: undefined;
   Settings: undefined;
-  SignIn: undefined;
+  /** `nextRouteName` opens after signing in. */
+  SignIn: { nextRouteName: SignedInRouteName } | undefined;
   OperatorDashboard: undefined;
   EditTruck: { truckId?: string };
   TruckNews: { truckId: string };

@@ -12,6 +12,7 @@ from foodtrucks.domain.errors import ForbiddenError, UnauthenticatedError
 from foodtrucks.models import DeviceSession, PushToken, User
 from foodtrucks.services.code_emails import CodePurpose
 from foodtrucks.services.email_codes import consume_code
+from foodtrucks.services.push_tokens import unregister_push_tokens
 from foodtrucks.services.transactions import write_transaction
 
 
@@ -44,10 +45,13 @@ def create_session(*, user: User) -> SessionTokens:
 
 def refresh_access_token(*, refresh_token: str) -> str:
     token = _decode_refresh_token(refresh_token)
-    active_sessions = DeviceSession.objects.filter(user__is_active=True)
-    if token is None or not active_sessions.filter(id=token["jti"]).exists():
-        raise UnauthenticatedError("refreshToken is invalid, expired or revoked.")
-    return str(token.access_token)
+    if token is None:
+        raise UnauthenticatedError("refreshToken is invalid or expired.")
+    if DeviceSession.objects.filter(id=token["jti"], user__is_active=True).exists():
+        return str(token.access_token)
+    if User.objects.filter(id=token["user_id"]).exists():
+        raise UnauthenticatedError("refreshToken is revoked.")
+    raise UnauthenticatedError("The account was deleted.", code="account_deleted")
 
 
 def end_session(*, refresh_token: str, push_token: str | None) -> None:
@@ -57,7 +61,9 @@ def end_session(*, refresh_token: str, push_token: str | None) -> None:
         return
     with write_transaction():
         DeviceSession.objects.filter(id=token["jti"]).delete()
-        PushToken.objects.filter(user=token["user_id"], token=push_token).delete()
+        unregister_push_tokens(
+            push_tokens=PushToken.objects.filter(user=token["user_id"], token=push_token)
+        )
 
 
 def _decode_refresh_token(encoded_token: str) -> RefreshToken | None:

@@ -39,24 +39,31 @@ export const account: Translation<typeof english> = {
     codeIncorrect_one: 'Der Code stimmt nicht. Noch {{count}} Versuch.',
     codeIncorrect_other: 'Der Code stimmt nicht. Noch {{count}} Versuche.',
     refusals: {
-      address_locked_one: 'Zu viele falsche Codes. Versuche es in {{count}} Minute erneut.',
-      address_locked_other: 'Zu viele falsche Codes. Versuche es in {{count}} Minuten erneut.',
-      too_many_codes_one: 'Wir haben dir schon mehrere Codes geschickt. Nimm den neuesten oder fordere in {{count}} Minute einen neuen an.',
-      too_many_codes_other: 'Wir haben dir schon mehrere Codes geschickt. Nimm den neuesten oder fordere in {{count}} Minuten einen neuen an.',
+      address_locked_one:
+        'Zu viele falsche Codes. Versuche es in {{count}} Minute erneut.',
+      address_locked_other:
+        'Zu viele falsche Codes. Versuche es in {{count}} Minuten erneut.',
+      too_many_codes_one:
+        'Wir haben dir schon mehrere Codes geschickt. Nimm den neuesten oder fordere in {{count}} Minute einen neuen an.',
+      too_many_codes_other:
+        'Wir haben dir schon mehrere Codes geschickt. Nimm den neuesten oder fordere in {{count}} Minuten einen neuen an.',
     },
   },
   sessionEnded: {
- signedOut: 'Abgemeldet',
- expired: 'Du wurdest abgemeldet. Melde dich wieder an, um weiter zu synchronisieren.',
- accountDeleted: 'Dein Konto wurde gelöscht',
- },
+    signedOut: 'Abgemeldet',
+    expired:
+      'Du wurdest abgemeldet. Melde dich wieder an, um weiter zu synchronisieren.',
+    accountDeleted: 'Dein Konto wurde gelöscht',
+  },
   signOut: {
     action: 'Abmelden',
     title: 'Abmelden?',
     message:
       'Deine Favoriten bleiben in deinem Konto und werden von diesem Gerät entfernt.',
-    unsentMessage_one: '{{count}} Änderung an deinen Favoriten ist noch nicht in deinem Konto und geht verloren.',
-    unsentMessage_other: '{{count}} Änderungen an deinen Favoriten sind noch nicht in deinem Konto und gehen verloren.',
+    unsentMessage_one:
+      '{{count}} Änderung an deinen Favoriten ist noch nicht in deinem Konto und geht verloren.',
+    unsentMessage_other:
+      '{{count}} Änderungen an deinen Favoriten sind noch nicht in deinem Konto und gehen verloren.',
   },
   deletion: {
     action: 'Konto löschen',
@@ -79,7 +86,8 @@ export const account: Translation<typeof english> = {
     neverUsed: 'Noch nicht verwendet',
     remove: 'Passkey vom {{date}} entfernen',
     removeTitle: 'Diesen Passkey entfernen?',
-    removeMessage: 'Du kannst dich weiterhin mit einem Code per E-Mail anmelden.',
+    removeMessage:
+      'Du kannst dich weiterhin mit einem Code per E-Mail anmelden.',
     removed: 'Passkey entfernt',
     loadFailed: 'Deine Passkeys wurden nicht geladen',
     creationFailed:

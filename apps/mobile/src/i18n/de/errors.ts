@@ -50,8 +50,6 @@ export const errors: Translation<typeof english> = {
     terms_not_accepted:
       'Akzeptiere die Nutzungsbedingungen, bevor du veröffentlichst.',
     throttled: 'Zu viele Versuche. Warte kurz und versuche es erneut.',
-    too_many_codes:
-      'Wir haben schon mehrere Codes an diese Adresse geschickt. Nimm den neuesten oder versuche es in 15 Minuten erneut.',
     too_many_passkeys:
       'Du kannst bis zu 10 Passkeys haben. Entferne zuerst einen.',
     unavailable:

@@ -13,5 +13,6 @@ export const favourites: Translation<typeof english> = {
   },
   unfollowed: 'Du folgst {{name}} nicht mehr',
   notLoaded_one: '{{count}} weiterer Truck erscheint, sobald er geladen ist.',
-  notLoaded_other: '{{count}} weitere Trucks erscheinen, sobald sie geladen sind.',
+  notLoaded_other:
+    '{{count}} weitere Trucks erscheinen, sobald sie geladen sind.',
 };

@@ -24,7 +24,8 @@ export const account = {
     usePasskey: 'Sign in with a passkey',
     offline: 'You’re offline. Connect to the internet to sign in.',
     codeHeading: 'Check your email',
-    codeMessage: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
+    codeMessage:
+      'Enter the code we sent to {{email}}. It works for 10 minutes.',
     codeLabel: 'Six-digit code',
     submitCode: 'Sign in',
     resendCode: 'Send a new code',
@@ -35,24 +36,30 @@ export const account = {
     codeIncorrect_one: 'That code isn’t right. {{count}} try left.',
     codeIncorrect_other: 'That code isn’t right. {{count}} tries left.',
     refusals: {
-      address_locked_one: 'Too many wrong codes. Try again in {{count}} minute.',
-      address_locked_other: 'Too many wrong codes. Try again in {{count}} minutes.',
-      too_many_codes_one: 'We’ve already sent you several codes. Use the latest, or ask for a new one in {{count}} minute.',
-      too_many_codes_other: 'We’ve already sent you several codes. Use the latest, or ask for a new one in {{count}} minutes.',
+      address_locked_one:
+        'Too many wrong codes. Try again in {{count}} minute.',
+      address_locked_other:
+        'Too many wrong codes. Try again in {{count}} minutes.',
+      too_many_codes_one:
+        'We’ve already sent you several codes. Use the latest, or ask for a new one in {{count}} minute.',
+      too_many_codes_other:
+        'We’ve already sent you several codes. Use the latest, or ask for a new one in {{count}} minutes.',
     },
   },
   sessionEnded: {
- signedOut: 'Signed out',
- expired: 'You were signed out. Sign in again to keep syncing.',
- accountDeleted: 'Your account was deleted',
- },
+    signedOut: 'Signed out',
+    expired: 'You were signed out. Sign in again to keep syncing.',
+    accountDeleted: 'Your account was deleted',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
     message:
       'Your favourites stay in your account and are removed from this device.',
-    unsentMessage_one: '{{count}} change to your favourites hasn’t reached your account yet and will be lost.',
-    unsentMessage_other: '{{count}} changes to your favourites haven’t reached your account yet and will be lost.',
+    unsentMessage_one:
+      '{{count}} change to your favourites hasn’t reached your account yet and will be lost.',
+    unsentMessage_other:
+      '{{count}} changes to your favourites haven’t reached your account yet and will be lost.',
   },
   deletion: {
     action: 'Delete account',

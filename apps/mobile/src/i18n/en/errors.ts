@@ -40,8 +40,6 @@ export const errors = {
     required: 'Fill in this field',
     terms_not_accepted: 'Accept the terms of use before you publish.',
     throttled: 'Too many attempts. Wait a moment and try again.',
-    too_many_codes:
-      'We’ve sent several codes to this address. Use the latest one, or try again in 15 minutes.',
     too_many_passkeys: 'You can have up to 10 passkeys. Remove one first.',
     unavailable: 'This is unavailable right now. Try again in a moment.',
   },

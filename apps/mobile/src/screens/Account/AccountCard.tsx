@@ -21,7 +21,11 @@ export function AccountCard({ email }: AccountCardProps) {
           aria-hidden
           style={[styles.avatar, { backgroundColor: colors.primaryTint }]}
         >
-          <AppText variant="sheetTitle" color="primary" allowFontScaling={false}>
+          <AppText
+            variant="sheetTitle"
+            color="primary"
+            allowFontScaling={false}
+          >
             {email.charAt(0).toUpperCase()}
           </AppText>
         </View>

@@ -7,6 +7,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { deriveAppearanceStatus } from '../../domain/appearanceStatus';
 import { calculateDistanceKm } from '../../domain/distance';
 import type { FollowedTruck } from '../../domain/followedTrucks';
+import { getLocationName } from '../../domain/locationName';
 import { toLocalDate } from '../../domain/time';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
@@ -39,7 +40,7 @@ export function FollowedTruckRow({
     return <TruckRow truck={truck} trailing={heart} />;
   }
 
-  const { address, placeLabel, start, timezone } = appearance;
+  const { address, start, timezone } = appearance;
   const status = deriveAppearanceStatus(appearance, { nowMs, confirmedAtMs });
   const distanceKm = calculateDistanceKm(searchLocation, appearance);
   const dateLabel = formatter.formatRelativeDate(
@@ -52,7 +53,7 @@ export function FollowedTruckRow({
     <TruckRow
       truck={truck}
       // Outside the search area a place's label is ambiguous; the address names the town.
-      metadata={distanceKm > radiusKm ? address : (placeLabel ?? address)}
+      metadata={distanceKm > radiusKm ? address : getLocationName(appearance)}
       metadataSuffix={`· ${formatter.formatDistance(distanceKm)}`}
       badge={hasBadge ? { status, timezone, isShort: true } : undefined}
       detail={compact([

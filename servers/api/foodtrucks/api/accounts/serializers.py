@@ -1,18 +1,18 @@
-from functools import cache
 from typing import Any
-from zoneinfo import available_timezones
 
 from django.conf import settings
 from rest_framework import serializers
 
-from foodtrucks.api.common.fields import ClockTimeField, LatitudeField, LongitudeField
+from foodtrucks.api.common.fields import (
+    ClockTimeField,
+    LatitudeField,
+    LongitudeField,
+    TimezoneField,
+)
 from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.domain.geometry import Position
 from foodtrucks.models import HomeTown, Role
 from foodtrucks.models.users import MAX_RADIUS_KM, MIN_RADIUS_KM
-
-# available_timezones scans the timezone database's files on each call.
-list_timezones = cache(available_timezones)
 
 
 class HomeTownSerializer(CamelCaseSerializer):
@@ -44,7 +44,7 @@ class ProfileSettingsSerializer(CamelCaseSerializer):
     alert_point = AlertPointSerializer(
         allow_null=True, help_text="Stored only while alertsOn is true, rounded to 0.001°."
     )
-    timezone = serializers.CharField(help_text="An IANA name.")
+    timezone = TimezoneField(help_text="An IANA name.")
     language = serializers.ChoiceField(settings.LANGUAGES)
 
 
@@ -65,11 +65,6 @@ class ProfileChangesSerializer(ProfileSettingsSerializer):
         for field in fields.values():
             field.required = False
         return fields
-
-    def validate_timezone(self, timezone: str) -> str:
-        if timezone not in list_timezones():
-            raise serializers.ValidationError("timezone must be an IANA timezone name.")
-        return timezone
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         quiet_bounds = [attrs[name] for name in ("quiet_from", "quiet_to") if name in attrs]

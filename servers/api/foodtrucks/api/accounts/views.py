@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from django.conf import settings
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -13,6 +15,7 @@ from foodtrucks.api.accounts.serializers import (
 from foodtrucks.api.common.serializers import validate_body
 from foodtrucks.api.common.views import PublicAPIView, get_signed_in_user
 from foodtrucks.selectors.account_export import collect_account_data
+from foodtrucks.services.account_deletion import delete_account
 from foodtrucks.services.profiles import update_profile
 from foodtrucks.services.terms import accept_terms
 
@@ -40,6 +43,17 @@ class TermsAcceptanceView(APIView):
         user = get_signed_in_user(request)
         accept_terms(user=user)
         return Response(ProfileSerializer(user).data)
+
+
+class AccountView(APIView):
+    @extend_schema(operation_id="deleteAccount", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """Deletes the account at once, with its favourites, tokens, passkeys and alert log.
+
+        Trucks with no other owner are deleted, and events that have not ended are cancelled.
+        """
+        delete_account(user=get_signed_in_user(request))
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class AccountExportView(APIView):

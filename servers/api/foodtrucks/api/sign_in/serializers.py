@@ -1,7 +1,6 @@
 import re
 from typing import Any
 
-from django.conf import settings
 from rest_framework import serializers
 
 from foodtrucks.api.common.serializers import CamelCaseSerializer
@@ -28,9 +27,6 @@ class OneTimeCodeField(serializers.RegexField):
 
 class SignInCodeSerializer(CamelCaseSerializer):
     email = EmailAddressField()
-    language = serializers.ChoiceField(
-        settings.LANGUAGES, required=False, help_text="Of the email. Default: Accept-Language."
-    )
 
 
 class CodeVerificationSerializer(CamelCaseSerializer):

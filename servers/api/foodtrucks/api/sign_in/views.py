@@ -28,13 +28,15 @@ class SignInCodeView(PublicAPIView):
     def post(self, request: Request) -> Response:
         """Emails a six-digit code, whether or not the address has an account.
 
+        The email is in the language of Accept-Language.
+
         Errors: `address_locked` and `too_many_codes` (429), `email_not_sent` (503).
         """
         body = validate_body(SignInCodeSerializer, request)
         email_codes.send_code(
             email=body["email"],
             purpose=CodePurpose.SIGN_IN,
-            language=body.get("language", get_language()),
+            language=get_language(),
         )
         return Response(status=HTTPStatus.NO_CONTENT)
 
@@ -64,7 +66,10 @@ class TokenRefreshView(PublicAPIView):
         responses=AccessTokenSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Answers 401 after sign-out or expiry, and for a deleted or suspended account."""
+        """Answers 401 after sign-out or expiry, and for a suspended account.
+
+        For a deleted account the 401 has the code `account_deleted`.
+        """
         body = validate_body(RefreshTokenSerializer, request)
         access_token = sessions.refresh_access_token(refresh_token=body["refresh_token"])
         return Response(AccessTokenSerializer({"access_token": access_token}).data)
