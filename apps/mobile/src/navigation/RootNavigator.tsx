@@ -8,6 +8,7 @@ import { renderAccountScreens } from './accountScreens';
 import { BottomTabNavigator } from './BottomTabNavigator';
 import { renderDiscoveryScreens } from './discoveryScreens';
 import { RootStack } from './RootStack';
+import { renderScheduleScreens } from './scheduleScreens';
 
 function TabsOrOnboarding() {
   return useSearchLocation() ? <BottomTabNavigator /> : <OnboardingScreen />;
@@ -39,6 +40,7 @@ export function RootNavigator() {
       />
       {renderDiscoveryScreens(t)}
       {renderAccountScreens(t)}
+      {renderScheduleScreens(t)}
     </RootStack.Navigator>
   );
 }

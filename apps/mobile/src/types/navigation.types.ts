@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Appearance } from './api.types';
+import type { AppearanceFormValues } from './schedule.types';
+
 export type TabParamList = {
   Map: undefined;
   List: undefined;
@@ -32,6 +35,13 @@ export type RootStackParamList = {
   PostNews: { truckId: string; postId?: string };
   TruckMenu: { truckId: string };
   Appearances: { truckId: string };
+  /** Edits `appearance`, or creates one that starts from `draft`. */
+  EditAppearance: {
+    truckId: string;
+    appearance?: Appearance;
+    draft?: Partial<AppearanceFormValues>;
+  };
+  Holiday: { truckId: string };
   TruckInvitations: { truckId: string };
   OrganiserEvents: undefined;
 };

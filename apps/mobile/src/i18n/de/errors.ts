@@ -9,6 +9,11 @@ export const errors: Translation<typeof english> = {
   codes: {
     account_suspended:
       'Dieses Konto ist gesperrt. Kontaktiere uns, wenn du das für einen Fehler hältst.',
+    appearance_not_live:
+      'Dieser Termin ist abgesagt, vorbei oder noch nicht dran.',
+    appearance_not_started: 'Dieser Termin hat noch nicht begonnen.',
+    appearance_overlap: 'Dieser Truck hat zu dieser Zeit schon einen Termin.',
+    appearance_too_long: 'Ein Termin darf höchstens 18 Stunden dauern',
     blank: 'Fülle dieses Feld aus',
     challenge_expired: 'Das hat zu lange gedauert. Versuche es erneut.',
     code_expired:
@@ -18,6 +23,10 @@ export const errors: Translation<typeof english> = {
     email_not_sent:
       'Wir konnten die E-Mail nicht senden. Prüfe die Adresse oder versuche es in ein paar Minuten erneut.',
     empty: 'Wähle mindestens eine Option aus',
+    end_before_start: 'Das Ende muss nach dem Beginn liegen',
+    end_date_before_start_date:
+      'Der letzte Tag darf nicht vor dem ersten liegen',
+    event_not_accepted: 'Dieser Truck nimmt an diesem Event nicht teil.',
     id_taken: 'Das ließ sich nicht speichern. Geh zurück und beginne neu.',
     image_damaged:
       'Dieses Foto ist beschädigt oder unvollständig. Wähle ein anderes.',
@@ -47,6 +56,7 @@ export const errors: Translation<typeof english> = {
     removed_by_staff:
       'Unser Team hat das nach einer Meldung entfernt. Es lässt sich nicht veröffentlichen.',
     required: 'Fülle dieses Feld aus',
+    start_too_far_ahead: 'Wähle ein Datum in den nächsten 365 Tagen',
     terms_not_accepted:
       'Akzeptiere die Nutzungsbedingungen, bevor du veröffentlichst.',
     throttled: 'Zu viele Versuche. Warte kurz und versuche es erneut.',

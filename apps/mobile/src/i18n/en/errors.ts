@@ -6,6 +6,10 @@ export const errors = {
   codes: {
     account_suspended:
       'This account is suspended. Contact us if you think that’s a mistake.',
+    appearance_not_live: 'This appearance is cancelled, over or not due yet.',
+    appearance_not_started: 'This appearance hasn’t started yet.',
+    appearance_overlap: 'This truck already has an appearance at that time.',
+    appearance_too_long: 'An appearance can last 18 hours at most',
     blank: 'Fill in this field',
     challenge_expired: 'That took too long. Try again.',
     code_expired: 'That code has expired or was already used. Send a new one.',
@@ -13,6 +17,9 @@ export const errors = {
     email_not_sent:
       'We couldn’t send the email. Check the address, or try again in a few minutes.',
     empty: 'Choose at least one',
+    end_before_start: 'End must be after start',
+    end_date_before_start_date: 'The last day can’t be before the first',
+    event_not_accepted: 'This truck isn’t taking part in that event.',
     id_taken: 'This couldn’t be saved. Go back and start again.',
     image_damaged: 'This photo is damaged or incomplete. Choose another one.',
     image_format_unsupported: 'Choose a JPEG, PNG or WebP photo.',
@@ -38,6 +45,7 @@ export const errors = {
     removed_by_staff:
       'Our team removed this after a report, so it can’t be published.',
     required: 'Fill in this field',
+    start_too_far_ahead: 'Choose a date within the next 365 days',
     terms_not_accepted: 'Accept the terms of use before you publish.',
     throttled: 'Too many attempts. Wait a moment and try again.',
     too_many_passkeys: 'You can have up to 10 passkeys. Remove one first.',

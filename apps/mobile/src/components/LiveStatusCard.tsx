@@ -1,0 +1,76 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../constants/layout.constants';
+import { useServices } from '../contexts/ServicesContext';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { createScheduleSummaryQuery } from '../services/operatorScheduleQueries';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { AppearanceSummary } from './LiveStatusCard/AppearanceSummary';
+import { ExtensionOffer } from './LiveStatusCard/ExtensionOffer';
+import { LiveActions } from './LiveStatusCard/LiveActions';
+import { Notice } from './Notice';
+import { Skeleton, SkeletonBlock } from './Skeleton';
+
+const SKELETON_HEIGHT = 64;
+
+interface LiveStatusCardProps {
+  truckId: string;
+}
+
+/** A truck's current or next appearance with its one-tap actions. Goes inside a Card. */
+export function LiveStatusCard({ truckId }: LiveStatusCardProps) {
+  const { t } = useTranslation(['schedule', 'common']);
+  const navigation = useNavigation();
+  const { api } = useServices();
+  const isOffline = useIsOffline();
+  const summary = useQuery(createScheduleSummaryQuery(api, truckId));
+
+  if (summary.data === undefined) {
+    return summary.isError ? (
+      <Notice
+        tone="neutral"
+        message={t('live.loadFailed')}
+        action={{
+          label: t('common:actions.retry'),
+          onPress: () => void summary.refetch(),
+        }}
+      />
+    ) : (
+      <Skeleton>
+        <SkeletonBlock height={SKELETON_HEIGHT} borderRadius={RADII.button} />
+      </Skeleton>
+    );
+  }
+
+  const { nextAppearance, endingSeries } = summary.data;
+  return (
+    <View style={styles.content}>
+      {nextAppearance ? (
+        <>
+          <AppearanceSummary appearance={nextAppearance} />
+          <LiveActions appearance={nextAppearance} />
+        </>
+      ) : (
+        <>
+          <AppText color="secondaryText">{t('live.empty')}</AppText>
+          <Button
+            label={t('add')}
+            icon={faPlus}
+            isDisabled={isOffline}
+            onPress={() => navigation.navigate('EditAppearance', { truckId })}
+          />
+        </>
+      )}
+      {!isOffline && <ExtensionOffer lastAppearances={endingSeries} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+});

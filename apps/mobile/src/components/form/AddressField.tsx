@@ -1,0 +1,114 @@
+import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { pick } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Artwork } from '../../constants/artwork.constants';
+import { SPACING } from '../../constants/layout.constants';
+import type { AddressValue, RecentLocation } from '../../types/schedule.types';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { LocationShortcuts } from './AddressField/LocationShortcuts';
+import { PinMap } from './AddressField/PinMap';
+import { SuggestionList } from './AddressField/SuggestionList';
+import { useAddressEntry } from './AddressField/useAddressEntry';
+import { TextField } from './TextField';
+
+interface AddressFieldProps {
+  value: AddressValue;
+  onChange: (value: AddressValue) => void;
+  /** From `validateAddress` or the server. */
+  error?: string;
+  /** Drawn in the pin. */
+  artwork: Artwork;
+  recentLocations?: readonly RecentLocation[];
+  /** Called after `onChange`, for the parts of a recent location that are not its address. */
+  onRecentLocationSelected?: (location: RecentLocation) => void;
+}
+
+/** An address with suggestions, and a map whose pin is the position that is saved. */
+export function AddressField({
+  value,
+  onChange,
+  error,
+  artwork,
+  recentLocations = [],
+  onRecentLocationSelected,
+}: AddressFieldProps) {
+  const { t } = useTranslation('schedule');
+  const [isFocused, setIsFocused] = useState(false);
+  const entry = useAddressEntry(value, onChange);
+  const { problem, nearestAddress } = entry;
+  // While the user types, a partial address is expected to be unresolved.
+  const isProblemVisible = !isFocused || error !== undefined;
+
+  function handleRecentLocationSelected(location: RecentLocation) {
+    entry.selectLocation(location.address, pick(location, ['lat', 'lng']));
+    onRecentLocationSelected?.(location);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        label={t('address.label')}
+        placeholder={t('address.placeholder')}
+        icon={faMagnifyingGlass}
+        value={value.address}
+        error={problem && isProblemVisible ? t(`address.${problem}`) : error}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        onChange={entry.typeAddress}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        onSubmitEditing={entry.selectFirstSuggestion}
+        trailing={
+          value.address !== '' && (
+            <IconButton
+              icon={faCircleXmark}
+              label={t('address.clear')}
+              onPress={() => entry.typeAddress('')}
+              style={styles.clearButton}
+            />
+          )
+        }
+      >
+        <SuggestionList
+          suggestions={entry.suggestions}
+          onSelect={entry.selectSuggestion}
+        />
+      </TextField>
+      <LocationShortcuts
+        recentLocations={recentLocations}
+        onRecentLocationSelected={handleRecentLocationSelected}
+        onPositionFound={entry.selectDevicePosition}
+      />
+      <PinMap
+        position={value.position}
+        townCenter={isFocused ? null : entry.townCenter}
+        fallbackCenter={recentLocations[0]}
+        artwork={artwork}
+        onPinPlaced={entry.placePin}
+      />
+      {nearestAddress !== undefined && (
+        <Notice
+          icon={faLocationDot}
+          message={t('address.nearest', { address: nearestAddress })}
+          action={{
+            label: t('address.useNearest'),
+            onPress: () => onChange({ ...value, address: nearestAddress }),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  clearButton: { marginRight: -SPACING.md },
+});

@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Notice } from '../../components/Notice';
+import { SkeletonRows } from '../../components/Skeleton';
+import { GUTTER } from '../../constants/layout.constants';
+import { useServices } from '../../contexts/ServicesContext';
+import { buildCalendarItems } from '../../domain/calendarWeeks';
+import { getDayInterval } from '../../domain/time';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useAreaTimezone, useToday } from '../../hooks/useToday';
+import { createCalendarQuery } from '../../services/operatorScheduleQueries';
+import type { CalendarEntry } from '../../types/schedule.types';
+import { CalendarRow } from './CalendarRow';
+import { EntryMenu } from './EntryMenu';
+import { useEntryActions } from './useEntryActions';
+import { WeekHeader } from './WeekHeader';
+
+interface CalendarListProps {
+  truckId: string;
+}
+
+export function CalendarList({ truckId }: CalendarListProps) {
+  const { t } = useTranslation(['schedule', 'common']);
+  const { api } = useServices();
+  const pullToRefresh = usePullToRefresh();
+  const actions = useEntryActions();
+  const [menuEntry, setMenuEntry] = useState<CalendarEntry | null>(null);
+  const { startMs } = getDayInterval(useToday(), useAreaTimezone());
+  const calendar = useInfiniteQuery(
+    createCalendarQuery(api, truckId, new Date(startMs).toISOString()),
+  );
+  const entries = calendar.data?.pages.flatMap(page => page.results) ?? [];
+
+  function handleEndReached() {
+    if (calendar.hasNextPage && !calendar.isFetching) {
+      void calendar.fetchNextPage();
+    }
+  }
+
+  function renderEmptyContent() {
+    if (calendar.isPending) {
+      return <SkeletonRows />;
+    }
+    return calendar.isLoadingError ? (
+      <ErrorState
+        error={calendar.error}
+        onRetry={() => void calendar.refetch()}
+      />
+    ) : (
+      <EmptyState
+        illustration="spiralCalendar"
+        title={t('calendar.emptyTitle')}
+        message={t('calendar.emptyMessage')}
+      />
+    );
+  }
+
+  function renderFooter() {
+    if (calendar.isFetchNextPageError) {
+      return (
+        <Notice
+          tone="neutral"
+          message={t('calendar.loadMoreFailed')}
+          action={{
+            label: t('common:actions.retry'),
+            onPress: handleEndReached,
+          }}
+          style={styles.notice}
+        />
+      );
+    }
+    return calendar.hasNextPage ? <SkeletonRows count={1} /> : null;
+  }
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        {...pullToRefresh}
+        data={buildCalendarItems(entries)}
+        keyExtractor={item => item.key}
+        getItemType={item => item.kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) =>
+          item.kind === 'week' ? (
+            <WeekHeader monday={item.monday} />
+          ) : (
+            <CalendarRow
+              entry={item.entry}
+              onPress={() => actions.editEntry(item.entry)}
+              onMenuPress={() => setMenuEntry(item.entry)}
+            />
+          )
+        }
+        onEndReached={handleEndReached}
+        ListEmptyComponent={renderEmptyContent()}
+        ListFooterComponent={renderFooter()}
+      />
+      {menuEntry && (
+        <EntryMenu
+          entry={menuEntry}
+          entries={entries}
+          actions={actions}
+          onClose={() => setMenuEntry(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  notice: { margin: GUTTER },
+});
