@@ -43,13 +43,13 @@ def queue_event_notice(
 
 
 def list_notice_recipients(
-    notice: EventNotice, *, event_id: UUID, truck_ids: Iterable[str]
+    notice: EventNotice, *, event_id: UUID, truck_ids: Sequence[UUID]
 ) -> list[tuple[UUID, UUID]]:
     """Return a (user id, truck id) pair for each email to send."""
     active_users = User.objects.filter(is_active=True)
     if notice in ORGANISER_NOTICES:
         organiser_ids = active_users.filter(events=event_id).values_list("id", flat=True)
-        return [(user_id, UUID(truck_id)) for user_id in organiser_ids for truck_id in truck_ids]
+        return [(user_id, truck_id) for user_id in organiser_ids for truck_id in truck_ids]
     return list(active_users.filter(trucks__in=truck_ids).values_list("id", "trucks"))
 
 

@@ -111,7 +111,7 @@ def accept_invitation(
 
 
 def accept_request(*, user: User, event_id: UUID, truck_id: UUID) -> None:
-    """Accept as the organiser. A day with a conflict that the operator did not settle is skipped."""
+    """Accept as the organiser. A day with an unresolved conflict is skipped."""
     side = ParticipationSide.ORGANISER
     with public_write() as write:
         event = _get_open_event(user, side, event_id, truck_id, write.now)

@@ -14,7 +14,7 @@ def dispatch_event_notice(
 ) -> None:
     """Queue one task per email, so that a retry repeats no email that was delivered."""
     recipients = event_notices.list_notice_recipients(
-        EventNotice(notice), event_id=event_id, truck_ids=list(dropped_dates_by_truck)
+        EventNotice(notice), event_id=event_id, truck_ids=list(map(UUID, dropped_dates_by_truck))
     )
     for user_id, truck_id in recipients:
         send_event_notice.delay(
