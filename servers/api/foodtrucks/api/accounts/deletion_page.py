@@ -2,7 +2,7 @@
 
 from http import HTTPStatus
 
-from django.utils.translation import get_language
+from django.utils.translation import get_language_from_request
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import FormParser
 from rest_framework.renderers import TemplateHTMLRenderer
@@ -29,41 +29,45 @@ class AccountDeletionPageView(PublicAPIView):
     renderer_classes = (TemplateHTMLRenderer,)
     template_name = "accounts/deletion.html"
     throttle_scope = "email_code"
+    submitted_email = ""
 
     def get(self, request: Request) -> Response:
-        return _render_step("email")
+        return self._render_step("email")
 
     def post(self, request: Request) -> Response:
-        if "code" in request.data:
+        self.submitted_email = request.POST.get("email", "")
+        if "code" in request.POST:
             body = validate_body(CodeVerificationSerializer, request)
-            return _render_step("deleted" if delete_account_with_code(**body) else "no_account")
+            return self._render_step(
+                "deleted" if delete_account_with_code(**body) else "no_account"
+            )
         email = validate_body(SignInCodeSerializer, request)["email"]
-        send_code(email=email, purpose=CodePurpose.ACCOUNT_DELETION, language=get_language())
-        return _render_step("code", email=email)
+        send_code(
+            email=email,
+            purpose=CodePurpose.ACCOUNT_DELETION,
+            language=get_language_from_request(request),
+        )
+        return self._render_step("code")
 
     def handle_exception(self, exc: Exception) -> Response:
         error_response = super().handle_exception(exc)
         error_code = error_response.data["code"]
         if error_code == "invalid_input" and error_response.data["fields"]:
             error_code = f"invalid_{error_response.data['fields'][0]['field']}"
-        error_texts = ERROR_TEXTS[get_language()]
-        return _render_step(
+        error_texts = ERROR_TEXTS[get_language_from_request(self.request)]
+        return self._render_step(
             "code" if error_code in CODE_STEP_ERRORS else "email",
-            email=self.request.POST.get("email", ""),
             error=error_texts.get(error_code, error_texts["unknown"]),
             status=error_response.status_code,
         )
 
-
-def _render_step(
-    step: str, *, email: str = "", error: str = "", status: int = HTTPStatus.OK
-) -> Response:
-    language = get_language()
-    context = {
-        "step": step,
-        "email": email,
-        "error": error,
-        "language": language,
-        "texts": PAGE_TEXTS[language],
-    }
-    return Response(context, status=status, headers={"Cache-Control": "no-store"})
+    def _render_step(self, step: str, *, error: str = "", status: int = HTTPStatus.OK) -> Response:
+        language = get_language_from_request(self.request)
+        context = {
+            "step": step,
+            "email": self.submitted_email,
+            "error": error,
+            "language": language,
+            "texts": PAGE_TEXTS[language],
+        }
+        return Response(context, status=status, headers={"Cache-Control": "no-store"})

@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from django.utils.translation import get_language
+from django.utils.translation import get_language_from_request
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -36,7 +36,7 @@ class SignInCodeView(PublicAPIView):
         email_codes.send_code(
             email=body["email"],
             purpose=CodePurpose.SIGN_IN,
-            language=get_language(),
+            language=get_language_from_request(request),
         )
         return Response(status=HTTPStatus.NO_CONTENT)
 
