@@ -54,7 +54,7 @@ class ModerationAdmin(admin.ModelAdmin[ModelT]):
             apply(record)
             # log_change would keep str(record), such as an email address, after its deletion.
             LogEntry.objects.create(
-                user_id=request.user.pk,
+                user_id=str(request.user.pk),
                 content_type=ContentType.objects.get_for_model(record),
                 object_id=str(record.pk),
                 object_repr=f"{self.opts.verbose_name} {record.pk}",

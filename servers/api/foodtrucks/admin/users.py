@@ -7,15 +7,17 @@ from foodtrucks.admin.base import ModerationAdmin
 from foodtrucks.models import User
 from foodtrucks.services import moderation
 
+SUMMARY_FIELDS = ("email", "is_active", "is_operator", "is_organiser", "is_staff", "created_at")
+
 
 class UserAdmin(ModerationAdmin[User]):
     """Shows no home town, alert point or favourites: moderation does not need them."""
 
-    list_display = ["email", "is_active", "is_operator", "is_organiser", "is_staff", "created_at"]
+    list_display = SUMMARY_FIELDS
     list_filter = ["is_active", "is_operator", "is_organiser", "is_staff"]
     search_fields = ["email", "trucks__name", "events__name"]
     ordering = ["email"]
-    fields = [*list_display, "terms_accepted_at", "list_truck_names", "list_event_names"]
+    fields = [*SUMMARY_FIELDS, "terms_accepted_at", "list_truck_names", "list_event_names"]
     actions = ["suspend", "remove_content", "reinstate"]
 
     @admin.display(description="Trucks")
@@ -30,7 +32,7 @@ class UserAdmin(ModerationAdmin[User]):
     def suspend(self, request: HttpRequest, users: QuerySet[User]) -> TemplateResponse | None:
         return self.run_action(
             request,
-            users.exclude(id=request.user.pk),
+            users.exclude(email=request.user.get_username()),
             lambda user: moderation.suspend_user(user_id=user.id),
             consequence=(
                 "These accounts are signed out everywhere and cannot sign in. Their content stays. "

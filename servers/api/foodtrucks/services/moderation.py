@@ -49,8 +49,9 @@ def restore_truck(*, truck_id: UUID) -> None:
 
 def set_truck_owners(*, truck_id: UUID, owner_ids: Collection[UUID]) -> None:
     with public_write():
-        Truck.objects.get(id=truck_id).owners.set(owner_ids)
-        User.objects.filter(id__in=owner_ids).update(is_operator=True)
+        owners = User.objects.filter(id__in=owner_ids)
+        Truck.objects.get(id=truck_id).owners.set(owners)
+        owners.update(is_operator=True)
 
 
 def suspend_user(*, user_id: UUID) -> None:
