@@ -55,6 +55,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "config.read_limit.ReadLimitMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.locale.LocaleMiddleware",
@@ -123,6 +124,7 @@ WHITENOISE_USE_FINDERS = True
 MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media")))
 MEDIA_URL = f"{PUBLIC_URL}/media/"
 
+MAX_CONCURRENT_READS = 2
 MAX_BODY_BYTES = 1024 * 1024
 # Above the 10 MB image limit, so that a merely large photo gets the image route's own error.
 MAX_BODY_BYTES_BY_PATH = {"/images": 25 * 1024 * 1024}
