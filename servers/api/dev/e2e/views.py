@@ -10,7 +10,7 @@ from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_POST
 
 from dev.e2e.state import clock, restore_database_snapshot
-from foodtrucks.tasks.alerts import send_due_alerts
+from foodtrucks.tasks.alerts import SHARD_COUNT, send_due_alerts, send_shard_alerts
 
 TASK_TIMEOUT_SECONDS = 30
 
@@ -35,14 +35,15 @@ def set_clock(request: HttpRequest) -> HttpResponse:
 @require_POST
 def run_alert_task(request: HttpRequest) -> JsonResponse:
     """Queue the task as beat does, wait for the worker, and return the number of pushes."""
-    results: SimpleQueue[object] = SimpleQueue()
+    results: SimpleQueue[int] = SimpleQueue()
 
-    def record_result(retval: object, **kwargs: object) -> None:
+    def record_result(retval: int, **kwargs: object) -> None:
         results.put(retval)
 
-    task_postrun.connect(record_result, sender=send_due_alerts)
+    task_postrun.connect(record_result, sender=send_shard_alerts)
     try:
         send_due_alerts.delay()
-        return JsonResponse({"pushCount": results.get(timeout=TASK_TIMEOUT_SECONDS)})
+        push_count = sum(results.get(timeout=TASK_TIMEOUT_SECONDS) for _ in range(SHARD_COUNT))
+        return JsonResponse({"pushCount": push_count})
     finally:
-        task_postrun.disconnect(record_result, sender=send_due_alerts)
+        task_postrun.disconnect(record_result, sender=send_shard_alerts)

@@ -1,9 +1,11 @@
 from collections import defaultdict
-from collections.abc import Collection, Set
+from collections.abc import Collection, Iterator, Set
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Count, Exists, OuterRef, Q, QuerySet
 from django.db.models.functions import Coalesce
 
 from foodtrucks.domain.alert_selection import (
@@ -13,14 +15,25 @@ from foodtrucks.domain.alert_selection import (
     AlertCandidate,
     AlertPreferences,
     PastAlert,
+    QuietHours,
+    build_quiet_hours,
     select_alerts,
 )
-from foodtrucks.domain.geometry import Position
+from foodtrucks.domain.geometry import Area, Position
 from foodtrucks.models import AlertLog, Appearance, AppearanceStatus, Favourite, PushToken, User
 from foodtrucks.models.base import build_area_condition
 from foodtrucks.selectors.public import list_public_appearances
 
 SCHEDULE_DURATION = timedelta(hours=24)
+UUID_COUNT = 2**128
+
+
+class PushRecipient(NamedTuple):
+    user_id: UUID
+    area: Area
+    timezone: ZoneInfo
+    quiet_hours: QuietHours | None
+    is_favourites_only: bool
 
 
 def _list_alertable_appearances(now: datetime) -> QuerySet[Appearance]:
@@ -83,13 +96,37 @@ def list_upcoming_alerts(
     return [alert for alert in alerts if alert.send_at <= send_by]
 
 
-def list_push_recipients() -> QuerySet[User]:
-    return User.objects.filter(
+def list_push_recipients(*, shard_index: int, shard_count: int) -> Iterator[PushRecipient]:
+    """Yield one of `shard_count` equal ranges of user ids, which are random."""
+    users = User.objects.filter(
         Exists(PushToken.objects.filter(user=OuterRef("id"))),
+        id__range=(
+            UUID(int=UUID_COUNT * shard_index // shard_count),
+            UUID(int=UUID_COUNT * (shard_index + 1) // shard_count - 1),
+        ),
         is_active=True,
         alerts_on=True,
-        alert_lat__isnull=False,
     )
+    for user in users.values(
+        *("id", "alert_lat", "alert_lng", "radius_km", "timezone"),
+        *("quiet_from", "quiet_to", "alerts_favourites_only"),
+    ):
+        if user["alert_lat"] is not None and user["alert_lng"] is not None:
+            yield PushRecipient(
+                user_id=user["id"],
+                area=Area(Position(user["alert_lat"], user["alert_lng"]), user["radius_km"]),
+                timezone=ZoneInfo(user["timezone"]),
+                quiet_hours=build_quiet_hours(user["quiet_from"], user["quiet_to"]),
+                is_favourites_only=user["alerts_favourites_only"],
+            )
+
+
+def lock_users_and_count_alerts(*, user_ids: Collection[UUID]) -> dict[UUID, int]:
+    """Wait for other transactions that hold these users, then count each user's alert logs."""
+    users = User.objects.filter(id__in=user_ids).order_by("id").select_for_update(no_key=True)
+    locked_ids = list(users.values_list("id", flat=True))
+    logs = AlertLog.objects.filter(user__in=locked_ids)
+    return dict.fromkeys(locked_ids, 0) | dict(logs.values_list("user").annotate(Count("id")))
 
 
 def group_followed_truck_ids(*, user_ids: Collection[UUID]) -> defaultdict[UUID, set[UUID]]:

@@ -2,8 +2,8 @@ import logging
 from collections import defaultdict
 from collections.abc import Set
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
@@ -12,13 +12,13 @@ from foodtrucks.domain.alert_selection import (
     Alert,
     AlertCandidate,
     AlertPreferences,
-    build_quiet_hours,
     select_alerts,
 )
-from foodtrucks.domain.geometry import Area, Position, calculate_grid_cell
+from foodtrucks.domain.geometry import Area, calculate_grid_cell
 from foodtrucks.gateways.push import build_alert_payload, get_push_gateway
-from foodtrucks.models import AlertLog, User
+from foodtrucks.models import AlertLog
 from foodtrucks.selectors import alerts as selectors
+from foodtrucks.selectors.alerts import PushRecipient
 from foodtrucks.services.transactions import write_transaction
 
 logger = logging.getLogger(__name__)
@@ -57,88 +57,92 @@ class _CandidateIndex:
         ]
 
 
-def send_due_alerts() -> int:
-    """Push each alert that is due and return the number sent. Safe to run concurrently."""
-    index = _CandidateIndex(timezone.now())
-    alert_areas = selectors.list_push_recipients().values_list(
-        "id", "alert_lat", "alert_lng", "radius_km"
-    )
-    user_ids = [
-        user_id
-        for user_id, lat, lng, radius_km in alert_areas.iterator()
-        if index.list_due(_build_alert_area(lat, lng, radius_km))
-    ]
+class _Selection(NamedTuple):
+    user_id: UUID
+    alerts: list[Alert]
+    past_alert_count: int
 
+
+def send_due_alerts(*, shard_index: int = 0, shard_count: int = 1) -> int:
+    """Push the due alerts of one shard of the users, and return the number sent.
+
+    Safe to repeat and to run concurrently.
+    """
+    index = _CandidateIndex(timezone.now())
+    recipients = [
+        recipient
+        for recipient in selectors.list_push_recipients(
+            shard_index=shard_index, shard_count=shard_count
+        )
+        if index.list_due(recipient.area)
+    ]
     sent_count = 0
-    for offset in range(0, len(user_ids), USER_BATCH_SIZE):
-        for user_id, alert in _record_due_alerts(
-            user_ids[offset : offset + USER_BATCH_SIZE], index
-        ):
+    for offset in range(0, len(recipients), USER_BATCH_SIZE):
+        selections = _select_due_alerts(recipients[offset : offset + USER_BATCH_SIZE], index)
+        for user_id, alert in _record_alerts(selections):
             sent_count += _send_alert(user_id, alert)
     return sent_count
 
 
-def _record_due_alerts(user_ids: list[UUID], index: _CandidateIndex) -> list[tuple[UUID, Alert]]:
-    """Log the alerts before they are sent, so that a crash loses one instead of repeating it."""
+def _select_due_alerts(recipients: list[PushRecipient], index: _CandidateIndex) -> list[_Selection]:
+    user_ids = [recipient.user_id for recipient in recipients]
+    followed_truck_ids = selectors.group_followed_truck_ids(user_ids=user_ids)
+    past_alerts = selectors.group_past_alerts(user_ids=user_ids)
+    now = timezone.now()
+
+    selections = []
+    for user_id, area, user_timezone, quiet_hours, is_favourites_only in recipients:
+        truck_ids = followed_truck_ids[user_id]
+        alerts = select_alerts(
+            candidates=index.list_due(area) + index.list_later(truck_ids),
+            preferences=AlertPreferences(
+                area, user_timezone, quiet_hours, is_favourites_only, truck_ids
+            ),
+            past_alerts=past_alerts[user_id],
+            now=now,
+        )
+        if due_alerts := [alert for alert in alerts if alert.send_at <= now]:
+            selections.append(_Selection(user_id, due_alerts, len(past_alerts[user_id])))
+    return selections
+
+
+def _record_alerts(selections: list[_Selection]) -> list[tuple[UUID, Alert]]:
+    """Log the alerts before they are sent, so that a crash loses one instead of repeating it.
+
+    Leaves out a user for whom another worker has logged an alert since the selection, and an
+    appearance that has been cancelled since.
+    """
+    if not selections:
+        return []
     with write_transaction():
-        # The row locks make a second worker wait and then see this worker's logs.
-        users = list(
-            selectors.list_push_recipients()
-            .filter(id__in=user_ids)
-            .order_by("id")
-            .select_for_update(no_key=True)
+        log_counts = selectors.lock_users_and_count_alerts(
+            user_ids=[selection.user_id for selection in selections]
         )
-        followed_truck_ids = selectors.group_followed_truck_ids(user_ids=user_ids)
-        past_alerts = selectors.group_past_alerts(user_ids=user_ids)
-        now = timezone.now()
-
-        due_alerts: list[tuple[UUID, Alert]] = []
-        for user in users:
-            preferences = _build_preferences(user, followed_truck_ids[user.id])
-            alerts = select_alerts(
-                candidates=index.list_due(preferences.area)
-                + index.list_later(preferences.followed_truck_ids),
-                preferences=preferences,
-                past_alerts=past_alerts[user.id],
-                now=now,
-            )
-            due_alerts += [(user.id, alert) for alert in alerts if alert.send_at <= now]
-
-        # The index is older than this batch; a truck may have cancelled since.
-        current_ids = selectors.filter_alertable_ids(
-            appearance_ids={alert.candidate.appearance_id for _, alert in due_alerts}, now=now
+        alertable_ids = selectors.filter_alertable_ids(
+            appearance_ids={
+                alert.candidate.appearance_id
+                for selection in selections
+                for alert in selection.alerts
+            },
+            now=timezone.now(),
         )
-        due_alerts = [
+        recorded_alerts = [
             (user_id, alert)
-            for user_id, alert in due_alerts
-            if alert.candidate.appearance_id in current_ids
+            for user_id, alerts, past_alert_count in selections
+            if log_counts.get(user_id) == past_alert_count
+            for alert in alerts
+            if alert.candidate.appearance_id in alertable_ids
         ]
         AlertLog.objects.bulk_create(
             AlertLog(
                 user_id=user_id,
                 appearance_id=alert.candidate.appearance_id,
                 event_id=alert.candidate.event_id,
-                sent_at=now,
+                sent_at=alert.send_at,
             )
-            for user_id, alert in due_alerts
+            for user_id, alert in recorded_alerts
         )
-    return due_alerts
-
-
-def _build_preferences(user: User, followed_truck_ids: Set[UUID]) -> AlertPreferences:
-    return AlertPreferences(
-        area=_build_alert_area(user.alert_lat, user.alert_lng, user.radius_km),
-        timezone=ZoneInfo(user.timezone),
-        quiet_hours=build_quiet_hours(user.quiet_from, user.quiet_to),
-        is_favourites_only=user.alerts_favourites_only,
-        followed_truck_ids=followed_truck_ids,
-    )
-
-
-def _build_alert_area(lat: float | None, lng: float | None, radius_km: int) -> Area:
-    if lat is None or lng is None:
-        raise ValueError("A push recipient must have alert_lat and alert_lng.")
-    return Area(Position(lat, lng), radius_km)
+    return recorded_alerts
 
 
 def _send_alert(user_id: UUID, alert: Alert) -> bool:
