@@ -17,8 +17,9 @@ from foodtrucks.consumers import LiveConsumer  # noqa: E402 - it imports models,
 logging.getLogger("uvicorn.access").addFilter(strip_query_strings)
 logging.getLogger("uvicorn.error").addFilter(strip_query_strings)
 
-# The socket uses no cookies, so it needs no origin check.
-socket_application = URLRouter([path("live", LiveConsumer.as_asgi())])
+# The socket uses no cookies, so it needs no origin check. Django's stubs type `path` for
+# HTTP views only.
+socket_application = URLRouter([path("live", LiveConsumer.as_asgi())])  # type: ignore[arg-type, list-item]
 
 application = BodyLimitMiddleware(
     ProtocolTypeRouter({"http": django_application, "websocket": socket_application})

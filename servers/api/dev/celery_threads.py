@@ -2,7 +2,7 @@
 
 import threading
 
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 from celery.worker import WorkController
 
 from config.celery import app
@@ -17,5 +17,5 @@ def start_worker() -> None:
 
 
 def start_beat() -> None:
-    service = Service(app, scheduler_cls="celery.beat:Scheduler")
+    service = Service(app, scheduler_cls=Scheduler)
     threading.Thread(target=service.start, name="celery-beat", daemon=True).start()

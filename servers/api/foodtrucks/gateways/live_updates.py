@@ -3,7 +3,8 @@ import logging
 from collections.abc import Iterable, Mapping
 
 from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from redis import RedisError
 
 from foodtrucks.domain.geometry import Position, calculate_grid_cell
@@ -27,7 +28,7 @@ def publish_changed_positions(positions: Iterable[Position]) -> None:
 
 
 async def send_to_groups(group_names: Iterable[str], message: Mapping[str, object]) -> None:
-    channel_layer = get_channel_layer()
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
         for group_name in group_names:
             await channel_layer.group_send(group_name, dict(message))
