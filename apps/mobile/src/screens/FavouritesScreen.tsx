@@ -56,7 +56,7 @@ export function FavouritesScreen() {
           contentContainerStyle={styles.placeholder}
           refreshControl={<RefreshControl {...pullToRefresh} />}
         >
-          <FavouritesPlaceholder isIncomplete={missingCount > 0} />
+          <FavouritesPlaceholder missingCount={missingCount} />
         </ScrollScreen>
       ) : (
         <FlashList

@@ -10,15 +10,17 @@ import {
 import { Type, Value } from '../domain/typebox';
 import type { KeyValueStorage } from '../types/device.types';
 import type { ApiClient } from './api/client';
-import { hasStatus, ignoreApiError } from './api/errors';
+import { hasStatus } from './api/errors';
+import { createBackgroundSync } from './backgroundSync';
 import { createPersistedStore } from './persistedStore';
-import { serialiseRuns } from './serialiseRuns';
 import type { SessionService, SessionState } from './session.service';
 
 const favouritesSchema = Type.Object({
   truckIds: Type.Array(Type.String()),
   /** The owner of `truckIds`; null when they exist on this device only. */
   accountId: Type.Union([Type.String(), Type.Null()]),
+  /** True from a sign-in until the account's favourites have loaded. */
+  isAwaitingAccountList: Type.Boolean(),
   /** Unsent toggles by account id, oldest first. A queue outlives a forced sign-out. */
   queues: Type.Record(
     Type.String(),
@@ -37,7 +39,7 @@ export function createFavouritesService(
     storage: deviceStorage,
     key: 'favourites',
     formatVersion: 1,
-    initialState: { truckIds: [], accountId: null, queues: {} },
+    initialState: { truckIds: [], accountId: null, isAwaitingAccountList: false, queues: {} },
     isValid: stored => Value.Check(favouritesSchema, stored),
   });
 
@@ -57,6 +59,7 @@ export function createFavouritesService(
     store.setState({
       truckIds: [],
       accountId: null,
+      isAwaitingAccountList: false,
       queues: replaceQueue(accountId, queue),
     });
   }
@@ -71,6 +74,7 @@ export function createFavouritesService(
     store.setState({
       truckIds: applyToggles([], queue),
       accountId,
+      isAwaitingAccountList: true,
       queues: replaceQueue(accountId, queue),
     });
   }
@@ -119,24 +123,22 @@ export function createFavouritesService(
     ];
   }
 
-  async function syncAccount(accountId: string): Promise<void> {
+  /** Sends the queue, then loads the account's list. */
+  async function syncWithAccount(): Promise<void> {
+    const { accountId } = store.getState();
+    if (accountId === null) {
+      return;
+    }
     await flushQueue(accountId);
     const truckIds = applyToggles(await fetchTruckIds(), getQueue(accountId));
-    if (
-      session.isSignedInAs(accountId) &&
-      !isEqual(truckIds, store.getState().truckIds)
-    ) {
-      store.setState({ truckIds });
+    const state = store.getState();
+    const hasChanged = state.isAwaitingAccountList || !isEqual(truckIds, state.truckIds);
+    if (hasChanged && session.isSignedInAs(accountId)) {
+      store.setState({ truckIds, isAwaitingAccountList: false });
     }
   }
 
-  /** Sends the queue, then loads the account's list. An API failure leaves both as they are. */
-  const syncFavourites = serialiseRuns(async () => {
-    const { accountId } = store.getState();
-    if (accountId !== null) {
-      await syncAccount(accountId).catch(ignoreApiError);
-    }
-  });
+  const { failureStore, runSync: syncFavourites } = createBackgroundSync(syncWithAccount);
 
   function toggleFavourite(truckId: string): void {
     const { truckIds, accountId, queues } = store.getState();
@@ -163,7 +165,7 @@ export function createFavouritesService(
   followSession(session.store.getState());
   session.subscribeToAccountChange(followSession);
 
-  return { store, countUnsentToggles, syncFavourites, toggleFavourite };
+  return { store, failureStore, countUnsentToggles, syncFavourites, toggleFavourite };
 }
 
 export type FavouritesService = ReturnType<typeof createFavouritesService>;

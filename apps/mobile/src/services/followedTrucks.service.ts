@@ -1,15 +1,13 @@
 import { chunk } from 'es-toolkit/array';
 import { isPlainObject } from 'es-toolkit/predicate';
-import { createStore } from 'zustand/vanilla';
 
 import type { Schemas } from '../types/api.types';
 import type { KeyValueStorage } from '../types/device.types';
 import type { ApiClient } from './api/client';
-import { ignoreApiError } from './api/errors';
+import { createBackgroundSync } from './backgroundSync';
 import { isRowList, type CacheService } from './cache.service';
 import type { FavouritesService } from './favourites.service';
 import { createPersistedStore } from './persistedStore';
-import { serialiseRuns } from './serialiseRuns';
 
 const MAX_IDS_PER_REQUEST = 100;
 
@@ -56,19 +54,16 @@ export function createFollowedTrucksService(
     // A cache of another format is fetched again.
     migrate: () => null,
   });
-  const failureStore = createStore<{ error: unknown }>(() => ({ error: null }));
 
-  function clearSchedules(): void {
-    store.setState(EMPTY_SCHEDULES);
-  }
-
+  // "Clear cache" removes the snapshot.
   cache.store.subscribe(({ snapshot }) => {
     if (!snapshot) {
-      clearSchedules();
+      store.setState(EMPTY_SCHEDULES);
     }
   });
 
-  async function fetchSchedules(truckIds: string[]): Promise<void> {
+  async function fetchSchedules(): Promise<void> {
+ const { truckIds } = favourites.store.getState();
     const responses = await Promise.all(
       chunk(truckIds, MAX_IDS_PER_REQUEST).map(ids =>
         publicApi.get('/truck-schedules', { query: { ids: ids.join(',') } }),
@@ -82,16 +77,7 @@ export function createFollowedTrucksService(
     });
   }
 
-  /** An API failure keeps the stored schedules and is recorded in `failureStore`. */
-  const syncSchedules = serialiseRuns(async () => {
-    try {
-      await fetchSchedules(favourites.store.getState().truckIds);
-      failureStore.setState({ error: null });
-    } catch (error) {
-      ignoreApiError(error);
-      failureStore.setState({ error });
-    }
-  });
+  const { failureStore, runSync } = createBackgroundSync(fetchSchedules);
 
-  return { store, failureStore, clearSchedules, syncSchedules };
+  return { store, failureStore, syncSchedules: runSync };
 }

@@ -60,6 +60,7 @@ export function createSessionService(
     isValid: stored => Value.Check(sessionSchema, stored),
   });
   const keychainMutex = new Mutex();
+  let isKeychainEmpty = false;
   let activeAuthenticator = store.getState().account
     ? createAuthenticator(() => tokenStorage.load())
     : null;
@@ -98,13 +99,17 @@ export function createSessionService(
   function revokeEndedSession(): Promise<void> {
     return runWithKeychain(async () => {
       const { account, pushToken } = store.getState();
-      const tokens = account ? null : await tokenStorage.load();
+      if (account || isKeychainEmpty) {
+ return;
+ }
+      const tokens = await tokenStorage.load();
       if (tokens) {
         await publicApi.post('/auth/sign-out', {
           body: { refreshToken: tokens.refreshToken, pushToken },
         });
         await tokenStorage.clear();
       }
+      isKeychainEmpty = true;
     }).catch(ignoreApiError);
   }
 
@@ -118,6 +123,7 @@ export function createSessionService(
     await revokeEndedSession();
     await runWithKeychain(async () => {
       await tokenStorage.save(tokens);
+      isKeychainEmpty = false;
       activeAuthenticator = newAuthenticator;
       store.setState({ account, endReason: null });
     });

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../types/device.types';
 import { isOffline } from './connectivity.service';
 import type { Services } from './createServices';
 
-/** Dragging the radius slider changes the settings many times a second. */
+/** Combines quick changes, such as steps of the radius, into one upload. */
 const PROFILE_SYNC_DELAY_MS = 500;
 
 function watchDeviceProfile({
@@ -65,7 +65,6 @@ export function startAccountSync(services: Services): Unsubscribe[] {
         syncAccount();
       } else {
         queryClient.removeQueries({ queryKey: ['account'] });
-        followedTrucks.clearSchedules();
       }
     }),
   ];

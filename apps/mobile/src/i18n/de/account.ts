@@ -6,14 +6,14 @@ export const account: Translation<typeof english> = {
   menu: {
     signedOutTitle: 'Nimm deine Favoriten mit',
     signedOutMessage:
-      'Melde dich an, um Favoriten und Hinweise auf allen Geräten zu haben oder deinen eigenen Truck oder dein Event einzutragen.',
+      'Melde dich an, um Favoriten und Mitteilungen auf allen Geräten zu haben oder deinen eigenen Truck oder dein Event einzutragen.',
     signedIn: 'Angemeldet',
     myTrucks: 'Meine Trucks',
     myTrucksDescription: 'Termine, Speisekarte und News',
     myEvents: 'Meine Events',
     myEventsDescription: 'Markt planen und Trucks einladen',
     settings: 'Einstellungen',
-    settingsDescription: 'Heimatort, Hinweise und Design',
+    settingsDescription: 'Heimatort, Mitteilungen und Design',
   },
   signIn: {
     title: 'Anmelden',
@@ -24,6 +24,7 @@ export const account: Translation<typeof english> = {
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'Gib eine Adresse wie name@example.com ein',
     sendCode: 'Code senden',
+    or: 'oder',
     usePasskey: 'Mit Passkey anmelden',
     offline: 'Du bist offline. Zum Anmelden brauchst du Internet.',
     codeHeading: 'Schau in dein Postfach',
@@ -69,8 +70,9 @@ export const account: Translation<typeof english> = {
     action: 'Konto löschen',
     title: 'Dein Konto löschen?',
     message:
-      'Das gilt sofort und lässt sich nicht rückgängig machen. Profil, Favoriten, Passkeys und Hinweise werden entfernt, und du wirst überall abgemeldet. Trucks, die nur dir gehören, werden gelöscht und deine kommenden Events abgesagt.',
+      'Das gilt sofort und lässt sich nicht rückgängig machen. Profil, Favoriten, Passkeys und Mitteilungen werden entfernt, und du wirst überall abgemeldet. Trucks, die nur dir gehören, werden gelöscht und deine kommenden Events abgesagt.',
   },
+  offlineActions: 'Zum Exportieren und Löschen brauchst du Internet.',
   export: {
     action: 'Meine Daten exportieren',
     shareTitle: 'Meine Daten bei Foodtruck Finder',
@@ -79,6 +81,7 @@ export const account: Translation<typeof english> = {
     title: 'Passkeys',
     description:
       'Melde dich mit Gesicht, Fingerabdruck oder Displaysperre statt mit einem Code an.',
+    offline: 'Zum Verwalten von Passkeys brauchst du Internet.',
     add: 'Passkey hinzufügen',
     added: 'Passkey hinzugefügt',
     name: 'Passkey vom {{date}}',

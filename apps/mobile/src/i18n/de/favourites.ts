@@ -4,6 +4,8 @@ import type { Translation } from '../translation.types';
 export const favourites: Translation<typeof english> = {
   emptyTitle: 'Tippe bei einem Truck auf das Herz, um ihm zu folgen',
   emptyMessage: 'Hier siehst du dann, wo und wann er als Nächstes öffnet.',
+  offlineTitle: 'Deine Favoriten sind noch nicht auf diesem Gerät',
+  offlineMessage: 'Sie erscheinen, sobald du wieder online bist.',
   browseNearby: 'Trucks in der Nähe ansehen',
   signIn: 'Anmelden und Favoriten laden',
   sections: {

@@ -3,12 +3,11 @@ import type { Translation } from '../translation.types';
 
 export const settings: Translation<typeof english> = {
   title: 'Einstellungen',
-  needsConnection: 'Offline nicht verfügbar',
   search: {
     title: 'Suchgebiet',
     homeTown: 'Heimatort',
     noHomeTown: 'Nicht gewählt',
-    radiusDescription: 'Der Umkreis gilt für Karte, Liste und Hinweise.',
+    radiusDescription: 'Der Umkreis gilt für Karte, Liste und Mitteilungen.',
   },
   theme: {
     title: 'Design',

@@ -3,14 +3,14 @@ export const account = {
   menu: {
     signedOutTitle: 'Take your favourites with you',
     signedOutMessage:
-      'Sign in to keep favourites and alerts the same on every device, or to list your own truck or event.',
+      'Sign in to have your favourites and alerts on every device, or to list a truck or event.',
     signedIn: 'Signed in',
     myTrucks: 'My trucks',
     myTrucksDescription: 'Schedule, menu and news',
     myEvents: 'My events',
     myEventsDescription: 'Plan a market and invite trucks',
     settings: 'Settings',
-    settingsDescription: 'Home town, alerts and appearance',
+    settingsDescription: 'Home town, alerts and theme',
   },
   signIn: {
     title: 'Sign in',
@@ -21,6 +21,7 @@ export const account = {
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'Enter an address like name@example.com',
     sendCode: 'Send code',
+    or: 'or',
     usePasskey: 'Sign in with a passkey',
     offline: 'You’re offline. Connect to the internet to sign in.',
     codeHeading: 'Check your email',
@@ -67,6 +68,7 @@ export const account = {
     message:
       'This takes effect at once and can’t be undone. Your profile, favourites, passkeys and alerts are removed, and you are signed out everywhere. Trucks that only you own are deleted, and your upcoming events are cancelled.',
   },
+  offlineActions: 'Exporting and deleting need an internet connection.',
   export: {
     action: 'Export my data',
     shareTitle: 'My Foodtruck Finder data',
@@ -75,6 +77,7 @@ export const account = {
     title: 'Passkeys',
     description:
       'Sign in with your face, fingerprint or screen lock instead of a code.',
+    offline: 'Managing passkeys needs an internet connection.',
     add: 'Add a passkey',
     added: 'Passkey added',
     name: 'Passkey from {{date}}',

@@ -1,6 +1,8 @@
 export const favourites = {
   emptyTitle: 'Tap the heart on a truck to follow it',
   emptyMessage: 'You’ll see here where and when it opens next.',
+  offlineTitle: 'Your favourites aren’t saved on this device yet',
+  offlineMessage: 'They’ll appear as soon as you’re back online.',
   browseNearby: 'See trucks near you',
   signIn: 'Sign in to restore favourites',
   sections: {

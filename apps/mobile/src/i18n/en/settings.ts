@@ -1,6 +1,5 @@
 export const settings = {
   title: 'Settings',
-  needsConnection: 'Not available offline',
   search: {
     title: 'Search area',
     homeTown: 'Home town',
@@ -8,7 +7,7 @@ export const settings = {
     radiusDescription: 'The radius applies to the map, the list and alerts.',
   },
   theme: {
-    title: 'Appearance',
+    title: 'Theme',
     system: 'System',
     light: 'Light',
     dark: 'Dark',

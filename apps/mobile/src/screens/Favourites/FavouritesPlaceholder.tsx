@@ -6,33 +6,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useServices } from '../../contexts/ServicesContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 
-interface FavouritesPlaceholderProps {
-  /** Whether there are followed trucks that have not loaded. */
-  isIncomplete: boolean;
-}
-
-export function FavouritesPlaceholder({
-  isIncomplete,
-}: FavouritesPlaceholderProps) {
+function NoFavourites() {
   const { t } = useTranslation('favourites');
   const navigation = useNavigation();
-  const { followedTrucks } = useServices();
-  const { error } = useStore(followedTrucks.failureStore);
   const { isSignedIn } = useSession();
-
-  if (isIncomplete) {
-    return error ? (
-      <ErrorState
-        error={error}
-        onRetry={() => void followedTrucks.syncSchedules()}
-      />
-    ) : (
-      <SkeletonRows />
-    );
-  }
-
   const browseAction = {
     label: t('browseNearby'),
     onPress: () => navigation.navigate('Tabs', { screen: 'List' }),
@@ -41,6 +21,7 @@ export function FavouritesPlaceholder({
     label: t('signIn'),
     onPress: () => navigation.navigate('SignIn'),
   };
+
   return (
     <EmptyState
       illustration="redHeart"
@@ -48,5 +29,41 @@ export function FavouritesPlaceholder({
       message={t('emptyMessage')}
       actions={isSignedIn ? [browseAction] : [browseAction, signInAction]}
     />
+  );
+}
+
+interface FavouritesPlaceholderProps {
+  /** The number of followed trucks that have not loaded. */
+  missingCount: number;
+}
+
+/** Takes the place of a list without rows. */
+export function FavouritesPlaceholder({
+  missingCount,
+}: FavouritesPlaceholderProps) {
+  const { t } = useTranslation('favourites');
+  const { favourites, followedTrucks, refreshData } = useServices();
+  const { isAwaitingAccountList } = useStore(favourites.store);
+  const listError = useStore(favourites.failureStore).error;
+  const schedulesError = useStore(followedTrucks.failureStore).error;
+  const isOffline = useIsOffline();
+  const error = listError ?? schedulesError;
+
+  if (!isAwaitingAccountList && missingCount === 0) {
+    return <NoFavourites />;
+  }
+  if (isOffline) {
+    return (
+      <EmptyState
+        illustration="satelliteAntenna"
+        title={t('offlineTitle')}
+        message={t('offlineMessage')}
+      />
+    );
+  }
+  return error ? (
+    <ErrorState error={error} onRetry={() => void refreshData()} />
+  ) : (
+    <SkeletonRows />
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupedRow } from '../../components/GroupedRow';
 import { RowGroup } from '../../components/RowGroup';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 import { OnlineActionRow } from './OnlineActionRow';
 import { useAccountActions } from './useAccountActions';
@@ -15,6 +16,7 @@ export function AccountSection() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { account } = useSession();
+  const isOffline = useIsOffline();
   const actions = useAccountActions();
 
   if (!account) {
@@ -29,7 +31,7 @@ export function AccountSection() {
     );
   }
   return (
-    <RowGroup title={t('title')}>
+    <RowGroup title={t('title')} footer={isOffline ? t('offlineActions') : undefined}>
       <GroupedRow
         icon={faUser}
         label={t('menu.signedIn')}

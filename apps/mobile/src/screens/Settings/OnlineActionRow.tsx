@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { GroupedRow } from '../../components/GroupedRow';
@@ -11,16 +10,14 @@ interface OnlineActionRowProps extends RowLabelProps {
   onPress: () => void;
 }
 
-/** A row whose action needs the server. Offline it is disabled and says why. */
+/** A row whose action needs the server. Offline it is disabled, and its group's footer says why. */
 export function OnlineActionRow({ isBusy, ...rowProps }: OnlineActionRowProps) {
-  const { t } = useTranslation('settings');
   const { colors } = useTheme();
   const isOffline = useIsOffline();
 
   return (
     <GroupedRow
       {...rowProps}
-      description={isOffline ? t('needsConnection') : undefined}
       isDisabled={isOffline || isBusy}
       trailing={
         isBusy && <ActivityIndicator aria-hidden color={colors.secondaryText} />

@@ -1,9 +1,11 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { SIZES } from '../../constants/layout.constants';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { hasStatus } from '../../services/api/errors';
@@ -69,16 +71,19 @@ export function CodeStep({
         />
       )}
       <View>
-        {!refusal && (
+        {!refusal && waitSeconds > 0 && (
+          <View style={styles.countdown}>
+            <AppText color="secondaryText" isCentered isTabular>
+              {t('signIn.resendCountdown', { seconds: waitSeconds })}
+            </AppText>
+          </View>
+        )}
+        {waitSeconds === 0 && (
           <Button
             variant="plain"
-            label={
-              waitSeconds > 0
-                ? t('signIn.resendCountdown', { seconds: waitSeconds })
-                : t('signIn.resendCode')
-            }
+            label={t('signIn.resendCode')}
             isBusy={entry.isResending}
-            isDisabled={isOffline || waitSeconds > 0}
+            isDisabled={isOffline}
             onPress={entry.resendCode}
           />
         )}
@@ -91,3 +96,7 @@ export function CodeStep({
     </SignInLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: SIZES.button, justifyContent: 'center' },
+});

@@ -2,6 +2,7 @@ import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
@@ -95,6 +96,8 @@ export function EmailStep({
         onSubmitEditing={form.isSubmitting ? undefined : form.submit}
       />
       {arePasskeysAvailable && (
+<>
+<AppText variant="metadata" isCentered>{t('signIn.or')}</AppText>
         <Button
           variant="secondary"
           icon={faKey}
@@ -102,7 +105,7 @@ export function EmailStep({
           isBusy={passkeySignIn.isPending}
           isDisabled={isOffline}
           onPress={passkeySignIn.mutate}
-        />
+        /></>
       )}
     </SignInLayout>
   );
