@@ -28,21 +28,33 @@ async function leaveSettings(page: Page) {
 }
 
 /** Presses the row called `name`, then the dialog's button called `confirmLabel`. */
-async function confirmAction(page: Page, name: string | RegExp, confirmLabel = name) {
+async function confirmAction(
+  page: Page,
+  name: string | RegExp,
+  confirmLabel = name,
+) {
   await getButton(page, name).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: confirmLabel }).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: confirmLabel })
+    .click();
 }
 
 async function submitEmailAndCode(page: Page, request: APIRequestContext) {
   await page.getByLabel('Email address').fill(EMAIL);
   await getButton(page, 'Send code').click();
   await expect(page.getByText('Check your email')).toBeVisible();
-  await page.getByLabel('Six-digit code').fill(await readSignInCode(request, EMAIL));
+  await page
+    .getByLabel('Six-digit code')
+    .fill(await readSignInCode(request, EMAIL));
   await expect(page.getByText(`Signed in as ${EMAIL}`)).toBeVisible();
 }
 
 async function listFavouriteIds(account: Account): Promise<string[]> {
-  const { results } = await account.send<Schemas['FavouritePage']>('GET', '/favourites');
+  const { results } = await account.send<Schemas['FavouritePage']>(
+    'GET',
+    '/favourites',
+  );
   return results.map(({ truckId }) => truckId);
 }
 
@@ -73,7 +85,11 @@ async function signOutAndUsePasskey(page: Page) {
 }
 
 test('acceptance check 7: a favourite added offline appears on another device', async ({
-  page, device, secondDevice, operator, signIn,
+  page,
+  device,
+  secondDevice,
+  operator,
+  signIn,
 }) => {
   const truck = await publishOpenTruck(operator);
   const account = await signIn(EMAIL);
@@ -88,11 +104,17 @@ test('acceptance check 7: a favourite added offline appears on another device', 
   await expect.poll(() => listFavouriteIds(account)).toEqual([truck.id]);
   await secondDevice.launch({ account: await signIn(EMAIL) });
   await openTab(secondDevice.page, 'Favourites');
-  await expect(getButton(secondDevice.page, 'Unfollow Murburger')).toBeVisible();
+  await expect(
+    getButton(secondDevice.page, 'Unfollow Murburger'),
+  ).toBeVisible();
 });
 
 test('acceptance check 12: deleting the account signs out and the next sign-in starts empty', async ({
-  page, request, device, operator, signIn,
+  page,
+  request,
+  device,
+  operator,
+  signIn,
 }) => {
   const truck = await publishOpenTruck(operator);
   const account = await signIn(EMAIL);
@@ -114,7 +136,11 @@ test('acceptance check 12: deleting the account signs out and the next sign-in s
 });
 
 test('local favourites merge into the account at sign-in', async ({
-  page, request, device, operator, signIn,
+  page,
+  request,
+  device,
+  operator,
+  signIn,
 }) => {
   const localTruck = await publishOpenTruck(operator);
   const remoteTruck = await createTruck(operator, { name: 'Bohnenbus' });
@@ -127,11 +153,16 @@ test('local favourites merge into the account at sign-in', async ({
 
   await submitEmailAndCode(page, request);
 
-  await expect.poll(() => listFavouriteIds(account)).toEqual([remoteTruck.id, localTruck.id]);
+  await expect
+    .poll(() => listFavouriteIds(account))
+    .toEqual([remoteTruck.id, localTruck.id]);
 });
 
 test('the profile of a truck followed in another town opens offline', async ({
-  page, device, operator, signIn,
+  page,
+  device,
+  operator,
+  signIn,
 }) => {
   const truck = await createTruck(operator);
   await createAppearance(operator, truck, {
@@ -154,21 +185,34 @@ test('the profile of a truck followed in another town opens offline', async ({
   await expect(getButton(page, /^Navigate.*Karlsplatz/)).toBeVisible();
 });
 
-test('a changed radius reaches another device', async ({ page, device, secondDevice, signIn }) => {
+test('a changed radius reaches another device', async ({
+  page,
+  device,
+  secondDevice,
+  signIn,
+}) => {
   const account = await signIn(EMAIL);
   await device.launch({ account });
   await openSettings(page);
 
   await getButton(page, 'Increase radius').click();
 
-  await expect.poll(() => account.send('GET', '/profile')).toMatchObject({ radiusKm: 11 });
+  await expect
+    .poll(() => account.send('GET', '/profile'))
+    .toMatchObject({ radiusKm: 11 });
   await secondDevice.launch({ account: await signIn(EMAIL) });
   await openSettings(secondDevice.page);
-  await expect(secondDevice.page.getByText('11 km', { exact: true })).toBeVisible();
+  await expect(
+    secondDevice.page.getByText('11 km', { exact: true }),
+  ).toBeVisible();
 });
 
 test('a favourite is saved after the access token has expired', async ({
-  page, clock, device, operator, signIn,
+  page,
+  clock,
+  device,
+  operator,
+  signIn,
 }) => {
   const truck = await publishOpenTruck(operator);
   const account = await signIn(EMAIL);
@@ -181,7 +225,10 @@ test('a favourite is saved after the access token has expired', async ({
 });
 
 test('a favourite is saved after the server hung past the timeout', async ({
-  page, device, operator, signIn,
+  page,
+  device,
+  operator,
+  signIn,
 }) => {
   const truck = await publishOpenTruck(operator);
   const account = await signIn(EMAIL);
@@ -190,20 +237,32 @@ test('a favourite is saved after the server hung past the timeout', async ({
 
   await getButton(page, 'Follow Murburger').click();
 
-  await expect.poll(() => listFavouriteIds(account), { timeout: 45_000 }).toEqual([truck.id]);
+  await expect
+    .poll(() => listFavouriteIds(account), { timeout: 45_000 })
+    .toEqual([truck.id]);
 });
 
-test('signing out revokes the refresh token', async ({ page, device, signIn }) => {
+test('signing out revokes the refresh token', async ({
+  page,
+  device,
+  signIn,
+}) => {
   const account = await signIn(EMAIL);
   await device.launch({ account });
   await openSettings(page);
 
   await confirmAction(page, 'Sign out');
 
-  await expect(() => expect(account.send('GET', '/profile')).rejects.toThrow('401')).toPass();
+  await expect(() =>
+    expect(account.send('GET', '/profile')).rejects.toThrow('401'),
+  ).toPass();
 });
 
-test('the export hands the data to the share sheet', async ({ page, device, signIn }) => {
+test('the export hands the data to the share sheet', async ({
+  page,
+  device,
+  signIn,
+}) => {
   await device.launch({ account: await signIn(EMAIL) });
   await openSettings(page);
 
@@ -218,12 +277,16 @@ test('the web page deletes an account', async ({ page, request, signIn }) => {
   await page.getByLabel('Email address').fill(EMAIL);
   await getButton(page, 'Send code').click();
   await expect(page.getByText('Enter the code')).toBeVisible();
-  await page.getByLabel('Six-digit code').fill(await readSignInCode(request, EMAIL));
+  await page
+    .getByLabel('Six-digit code')
+    .fill(await readSignInCode(request, EMAIL));
 
   await getButton(page, 'Delete account').click();
 
   await expect(page.getByText('Your account was deleted')).toBeVisible();
-  await expect(account.send('GET', '/profile')).rejects.toThrow('account_deleted');
+  await expect(account.send('GET', '/profile')).rejects.toThrow(
+    'account_deleted',
+  );
 });
 
 test.describe('with a passkey', () => {
@@ -247,6 +310,8 @@ test.describe('with a passkey', () => {
 
     await signOutAndUsePasskey(page);
 
-    await expect(page.getByText('This passkey no longer belongs to an account')).toBeVisible();
+    await expect(
+      page.getByText('This passkey no longer belongs to an account'),
+    ).toBeVisible();
   });
 });

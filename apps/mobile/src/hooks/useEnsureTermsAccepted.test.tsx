@@ -14,12 +14,15 @@ async function ensureTermsAccepted(device: Device): Promise<boolean> {
   return act(result.current);
 }
 
-const createNewUserDevice = () => createSignedInDevice({ termsAcceptedAt: null });
+const createNewUserDevice = () =>
+  createSignedInDevice({ termsAcceptedAt: null });
 
 describe('useEnsureTermsAccepted', () => {
   it('saves the acceptance', async () => {
     expect(await ensureTermsAccepted(await createNewUserDevice())).toBe(true);
-    expect(inMemoryApi.listRequests('put', '/profile/terms-acceptance')).toHaveLength(1);
+    expect(
+      inMemoryApi.listRequests('put', '/profile/terms-acceptance'),
+    ).toHaveLength(1);
   });
 
   it('asks only once', async () => {

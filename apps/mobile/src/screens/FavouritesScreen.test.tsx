@@ -28,7 +28,9 @@ describe('FavouritesScreen', () => {
   it('explains how to follow a truck', async () => {
     await renderFavourites();
 
-    expect(await screen.findByText('Tap the heart on a truck to follow it')).toBeVisible();
+    expect(
+      await screen.findByText('Tap the heart on a truck to follow it'),
+    ).toBeVisible();
   });
 
   it('shows the next appearance in another town while offline', async () => {
@@ -65,17 +67,23 @@ describe('FavouritesScreen', () => {
       device.services.favourites.toggleFavourite(truck.id);
     });
 
-    expect(await screen.findByRole('button', { name: 'Unfollow Murburger' })).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: 'Unfollow Murburger' }),
+    ).toBeVisible();
   });
 
   it('restores an unfollowed truck with Undo', async () => {
     const { truck } = publishTruck();
     await renderFavourites(createFollowingDevice(truck.id));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Unfollow Murburger' }));
+    fireEvent.press(
+      await screen.findByRole('button', { name: 'Unfollow Murburger' }),
+    );
     fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
 
-    expect(await screen.findByRole('button', { name: 'Unfollow Murburger' })).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: 'Unfollow Murburger' }),
+    ).toBeVisible();
   });
 
   it("offers Retry when the account's favourites fail to load", async () => {
@@ -94,6 +102,10 @@ describe('FavouritesScreen', () => {
 
     await renderFavourites(device);
 
-    expect(await screen.findByText('Your favourites aren’t saved on this device yet')).toBeVisible();
+    expect(
+      await screen.findByText(
+        'Your favourites aren’t saved on this device yet',
+      ),
+    ).toBeVisible();
   });
 });

@@ -17,7 +17,10 @@ async function renderSettings(device = createDeviceInGraz()) {
   return device;
 }
 
-async function pressControl(role: 'button' | 'link' | 'radio', name: string | RegExp) {
+async function pressControl(
+  role: 'button' | 'link' | 'radio',
+  name: string | RegExp,
+) {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
@@ -70,7 +73,9 @@ describe('SettingsScreen', () => {
 
     await pressControl('link', 'Privacy policy');
 
-    expect(device.dependencies.urlOpener.openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+    expect(device.dependencies.urlOpener.openUrl).toHaveBeenCalledWith(
+      'https://example.com/privacy',
+    );
   });
 
   it('copies the contact address when there is no mail app', async () => {
@@ -79,7 +84,9 @@ describe('SettingsScreen', () => {
 
     await pressControl('link', /^Contact/);
 
-    expect(dependencies.clipboard.setText).toHaveBeenCalledWith('support@example.com');
+    expect(dependencies.clipboard.setText).toHaveBeenCalledWith(
+      'support@example.com',
+    );
   });
 
   it('warns before a sign-out that would lose unsent favourites', async () => {
@@ -92,7 +99,9 @@ describe('SettingsScreen', () => {
     await pressControl('button', 'Sign out');
 
     expect(device.dependencies.dialogs.showDialog).toHaveBeenCalledWith(
-      expect.objectContaining({ message: expect.stringMatching(/^1 change .* will be lost/) }),
+      expect.objectContaining({
+        message: expect.stringMatching(/^1 change .* will be lost/),
+      }),
     );
   });
 
@@ -102,7 +111,9 @@ describe('SettingsScreen', () => {
 
     await pressControl('button', 'Sign out');
 
-    expect(services.queryClient.getQueryData(['account', 'sample'])).toBeUndefined();
+    expect(
+      services.queryClient.getQueryData(['account', 'sample']),
+    ).toBeUndefined();
   });
 
   it('keeps the account when the deletion is not confirmed', async () => {
@@ -131,7 +142,9 @@ describe('SettingsScreen', () => {
 
     await act(async () => setOffline(device, true));
 
-    expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+    expect(
+      screen.getByRole('button', { name: 'Delete account' }),
+    ).toBeDisabled();
   });
 
   it('says when the session has expired', async () => {

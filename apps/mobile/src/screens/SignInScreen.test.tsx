@@ -40,9 +40,9 @@ describe('SignInScreen', () => {
     await enterCode('Code: 123 456');
 
     await screen.findByText('Signed in as eater@example.com');
-    expect(inMemoryApi.listRequests('post', '/auth/verify').map(({ body }) => body)).toEqual([
-      { email: 'eater@example.com', code: '123456' },
-    ]);
+    expect(
+      inMemoryApi.listRequests('post', '/auth/verify').map(({ body }) => body),
+    ).toEqual([{ email: 'eater@example.com', code: '123456' }]);
   });
 
   it('continues to the screen that required the sign-in', async () => {
@@ -53,7 +53,9 @@ describe('SignInScreen', () => {
     await submitEmail();
     await enterCode();
 
-    await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('OperatorDashboard'));
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute()?.name).toBe('OperatorDashboard'),
+    );
   });
 
   it('explains a malformed address', async () => {
@@ -61,7 +63,9 @@ describe('SignInScreen', () => {
 
     await submitEmail('eater@example');
 
-    expect(await screen.findByText('Enter an address like name@example.com')).toBeVisible();
+    expect(
+      await screen.findByText('Enter an address like name@example.com'),
+    ).toBeVisible();
   });
 
   it('explains an email outage', async () => {
@@ -74,19 +78,32 @@ describe('SignInScreen', () => {
   });
 
   it('still takes a code when no new one can be sent', async () => {
-    refuseRequests('/auth/code', 429, { code: 'too_many_codes', details: { retryAfterSeconds: 300 } });
+    refuseRequests('/auth/code', 429, {
+      code: 'too_many_codes',
+      details: { retryAfterSeconds: 300 },
+    });
     await renderSignIn();
 
     await submitEmail();
     await enterCode();
 
-    expect(await screen.findByText('Signed in as eater@example.com')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Signed in as eater@example.com'),
+    ).toBeOnTheScreen();
   });
 
   it.each([
-    [400, { code: 'code_incorrect', details: { remainingAttempts: 1 } }, 'That code isn’t right. 1 try left.'],
+    [
+      400,
+      { code: 'code_incorrect', details: { remainingAttempts: 1 } },
+      'That code isn’t right. 1 try left.',
+    ],
     [400, { code: 'code_expired' }, /That code has expired/],
-    [429, { code: 'address_locked', details: { retryAfterSeconds: 900 } }, 'Too many wrong codes. Try again in 15 minutes.'],
+    [
+      429,
+      { code: 'address_locked', details: { retryAfterSeconds: 900 } },
+      'Too many wrong codes. Try again in 15 minutes.',
+    ],
     [403, { code: 'account_suspended' }, /This account is suspended/],
   ])('explains the refusal %i %j', async (status, body, expectedText) => {
     refuseRequests('/auth/verify', status, body);
@@ -106,7 +123,9 @@ describe('SignInScreen', () => {
     await enterCode();
 
     await screen.findByText(/Something went wrong on our side/);
-    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('123456');
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue(
+      '123456',
+    );
   });
 
   it('sends a new code after the countdown', async () => {
@@ -124,25 +143,38 @@ describe('SignInScreen', () => {
   it.each([
     { isSupported: false, passkeysEnabled: true },
     { isSupported: true, passkeysEnabled: false },
-  ])('hides the passkey button with %j', async ({ isSupported, passkeysEnabled }) => {
-    inMemoryApi.on('get', '/configuration', () => ({ ...CONFIGURATION, passkeysEnabled }));
-    const device = createDeviceInGraz();
-    device.dependencies.passkeys.isSupported.mockReturnValue(isSupported);
-    await device.services.configuration.syncConfiguration();
+  ])(
+    'hides the passkey button with %j',
+    async ({ isSupported, passkeysEnabled }) => {
+      inMemoryApi.on('get', '/configuration', () => ({
+        ...CONFIGURATION,
+        passkeysEnabled,
+      }));
+      const device = createDeviceInGraz();
+      device.dependencies.passkeys.isSupported.mockReturnValue(isSupported);
+      await device.services.configuration.syncConfiguration();
 
-    await renderSignIn(device);
+      await renderSignIn(device);
 
-    expect(screen.queryByRole('button', PASSKEY_BUTTON)).toBeNull();
-  });
+      expect(screen.queryByRole('button', PASSKEY_BUTTON)).toBeNull();
+    },
+  );
 
   it('points to the email when the passkey sheet fails', async () => {
-    inMemoryApi.on('post', '/auth/passkey/options', () => ({ challengeId: 'challenge', options: {} }));
+    inMemoryApi.on('post', '/auth/passkey/options', () => ({
+      challengeId: 'challenge',
+      options: {},
+    }));
     const device = createDeviceInGraz();
-    device.dependencies.passkeys.getCredential.mockRejectedValue(new Error('No credentials'));
+    device.dependencies.passkeys.getCredential.mockRejectedValue(
+      new Error('No credentials'),
+    );
     await renderSignIn(device);
 
     fireEvent.press(await screen.findByRole('button', PASSKEY_BUTTON));
 
-    expect(await screen.findByText(/This device couldn’t use a passkey/)).toBeVisible();
+    expect(
+      await screen.findByText(/This device couldn’t use a passkey/),
+    ).toBeVisible();
   });
 });

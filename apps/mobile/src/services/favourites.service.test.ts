@@ -76,15 +76,18 @@ describe('favourites queue', () => {
     expect(getAccountIds()).toEqual(['a']);
   });
 
-  it.each(FAULTS)('keeps the toggles and the session during %s', async fault => {
-    const device = await createSignedInDevice();
-    inMemoryApi.fault = fault;
+  it.each(FAULTS)(
+    'keeps the toggles and the session during %s',
+    async fault => {
+      const device = await createSignedInDevice();
+      inMemoryApi.fault = fault;
 
-    await toggleFavourites(device, ['a', 'b']);
+      await toggleFavourites(device, ['a', 'b']);
 
-    expect(getDeviceIds(device)).toEqual(['a', 'b']);
-    expect(device.services.favourites.countUnsentToggles()).toBe(2);
-  });
+      expect(getDeviceIds(device)).toEqual(['a', 'b']);
+      expect(device.services.favourites.countUnsentToggles()).toBe(2);
+    },
+  );
 
   it.each(FAULTS)('delivers the toggles after %s', async fault => {
     const device = await createSignedInDevice();
@@ -131,7 +134,10 @@ describe('favourites queue', () => {
 
     await toggleFavourites(device, ['a']);
 
-    expect(listToggleRequests()).toEqual(['put /favourites/a', 'delete /favourites/a']);
+    expect(listToggleRequests()).toEqual([
+      'put /favourites/a',
+      'delete /favourites/a',
+    ]);
   });
 
   it('keeps a toggle made while the list was loading', async () => {

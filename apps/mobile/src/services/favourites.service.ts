@@ -39,7 +39,12 @@ export function createFavouritesService(
     storage: deviceStorage,
     key: 'favourites',
     formatVersion: 1,
-    initialState: { truckIds: [], accountId: null, isAwaitingAccountList: false, queues: {} },
+    initialState: {
+      truckIds: [],
+      accountId: null,
+      isAwaitingAccountList: false,
+      queues: {},
+    },
     isValid: stored => Value.Check(favouritesSchema, stored),
   });
 
@@ -132,13 +137,15 @@ export function createFavouritesService(
     await flushQueue(accountId);
     const truckIds = applyToggles(await fetchTruckIds(), getQueue(accountId));
     const state = store.getState();
-    const hasChanged = state.isAwaitingAccountList || !isEqual(truckIds, state.truckIds);
+    const hasChanged =
+      state.isAwaitingAccountList || !isEqual(truckIds, state.truckIds);
     if (hasChanged && session.isSignedInAs(accountId)) {
       store.setState({ truckIds, isAwaitingAccountList: false });
     }
   }
 
-  const { failureStore, runSync: syncFavourites } = createBackgroundSync(syncWithAccount);
+  const { failureStore, runSync: syncFavourites } =
+    createBackgroundSync(syncWithAccount);
 
   function toggleFavourite(truckId: string): void {
     const { truckIds, accountId, queues } = store.getState();
@@ -165,7 +172,13 @@ export function createFavouritesService(
   followSession(session.store.getState());
   session.subscribeToAccountChange(followSession);
 
-  return { store, failureStore, countUnsentToggles, syncFavourites, toggleFavourite };
+  return {
+    store,
+    failureStore,
+    countUnsentToggles,
+    syncFavourites,
+    toggleFavourite,
+  };
 }
 
 export type FavouritesService = ReturnType<typeof createFavouritesService>;

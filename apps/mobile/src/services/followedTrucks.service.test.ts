@@ -32,10 +32,11 @@ describe('followed trucks', () => {
   it('are requested 100 at a time', async () => {
     await createFollowingDevice(range(101).map(String));
 
-    expect(inMemoryApi.listRequests('get', '/truck-schedules').map(({ query }) => query.ids)).toEqual([
-      range(100).join(','),
-      '100',
-    ]);
+    expect(
+      inMemoryApi
+        .listRequests('get', '/truck-schedules')
+        .map(({ query }) => query.ids),
+    ).toEqual([range(100).join(','), '100']);
   });
 
   it('are removed with the cache', async () => {

@@ -63,7 +63,7 @@ export function createFollowedTrucksService(
   });
 
   async function fetchSchedules(): Promise<void> {
- const { truckIds } = favourites.store.getState();
+    const { truckIds } = favourites.store.getState();
     const responses = await Promise.all(
       chunk(truckIds, MAX_IDS_PER_REQUEST).map(ids =>
         publicApi.get('/truck-schedules', { query: { ids: ids.join(',') } }),

@@ -9,10 +9,12 @@ import { GRAZ, VIENNA } from '../../test/factories';
 import { createSignedInDevice, signIn } from '../../test/signIn';
 import type { Settings } from './settings.service';
 
-const getSettings = ({ services }: Device) => services.settings.store.getState();
+const getSettings = ({ services }: Device) =>
+  services.settings.store.getState();
 const getProfile = () =>
   inMemoryApi.accounts.getOrCreateAccount('eater@example.com').profile;
-const syncProfile = ({ services }: Device) => services.profileSync.syncProfile();
+const syncProfile = ({ services }: Device) =>
+  services.profileSync.syncProfile();
 
 async function createSyncedDevice(
   ...overrides: Parameters<typeof createSignedInDevice>
@@ -37,9 +39,17 @@ describe('profile sync at sign-in', () => {
   });
 
   it("gives the device a used account's settings", async () => {
-    const settings = { homeTown: VIENNA, radiusKm: 3, quietFrom: '21:00', quietTo: '07:00' };
+    const settings = {
+      homeTown: VIENNA,
+      radiusKm: 3,
+      quietFrom: '21:00',
+      quietTo: '07:00',
+    };
 
-    const device = await createSyncedDevice({ hasSavedSettings: true, ...settings });
+    const device = await createSyncedDevice({
+      hasSavedSettings: true,
+      ...settings,
+    });
 
     expect(getSettings(device)).toMatchObject(settings);
   });
@@ -62,7 +72,10 @@ describe('profile sync at sign-in', () => {
   it('reports the timezone and the language', async () => {
     await createSyncedDevice({ timezone: 'UTC', language: 'de' });
 
-    expect(getProfile()).toMatchObject({ timezone: 'Europe/Vienna', language: 'en' });
+    expect(getProfile()).toMatchObject({
+      timezone: 'Europe/Vienna',
+      language: 'en',
+    });
   });
 
   it("does not upload a previous account's unsent change", async () => {
@@ -98,16 +111,19 @@ describe('profile sync', () => {
     expect(getSettings(phone).radiusKm).toBe(5);
   });
 
-  it.each(FAULTS)('uploads a change made during %s after a restart', async fault => {
-    const device = await createSyncedDevice();
-    inMemoryApi.fault = fault;
-    await changeSettings(device, { radiusKm: 25 });
-    inMemoryApi.fault = null;
+  it.each(FAULTS)(
+    'uploads a change made during %s after a restart',
+    async fault => {
+      const device = await createSyncedDevice();
+      inMemoryApi.fault = fault;
+      await changeSettings(device, { radiusKm: 25 });
+      inMemoryApi.fault = null;
 
-    await syncProfile(restartDevice(device));
+      await syncProfile(restartDevice(device));
 
-    expect(getProfile().radiusKm).toBe(25);
-  });
+      expect(getProfile().radiusKm).toBe(25);
+    },
+  );
 
   it('uploads nothing when nothing has changed', async () => {
     const device = await createSyncedDevice();

@@ -21,7 +21,9 @@ describe('session', () => {
   it('is signed in after a restart', async () => {
     const device = restartDevice(await createSignedInDevice());
 
-    expect((await fetchProfile(device)).id).toBe(getSession(device).account?.id);
+    expect((await fetchProfile(device)).id).toBe(
+      getSession(device).account?.id,
+    );
   });
 
   it('keeps the tokens in the keychain only', async () => {
@@ -30,8 +32,12 @@ describe('session', () => {
 
     const tokens = await tokenStorage.load();
 
-    expect(inMemoryApi.accounts.byRefreshToken.has(tokens!.refreshToken)).toBe(true);
-    expect([...deviceStorage.values.values()].join()).not.toContain(tokens!.refreshToken);
+    expect(inMemoryApi.accounts.byRefreshToken.has(tokens!.refreshToken)).toBe(
+      true,
+    );
+    expect([...deviceStorage.values.values()].join()).not.toContain(
+      tokens!.refreshToken,
+    );
   });
 
   it('refreshes an expired access token once for parallel requests', async () => {
@@ -49,21 +55,27 @@ describe('session', () => {
 
     await expect(fetchProfile(device)).rejects.toMatchObject({ status: 401 });
 
-    expect(getSession(device)).toMatchObject({ account: null, endReason: 'expired' });
-  });
-
-  it.each(FAULTS)('stays signed in when the refresh fails with %s', async fault => {
-    const device = await createSignedInDevice();
-    inMemoryApi.on('get', '/profile', () => {
-      inMemoryApi.fault = fault;
-      throw new ApiRefusal(401, { code: 'not_authenticated' });
+    expect(getSession(device)).toMatchObject({
+      account: null,
+      endReason: 'expired',
     });
-
-    expect(await fetchProfile(device).catch(isApiError)).toBe(true);
-
-    expect(inMemoryApi.listRequests('post', '/auth/refresh')).not.toEqual([]);
-    expect(getSession(device).account).not.toBeNull();
   });
+
+  it.each(FAULTS)(
+    'stays signed in when the refresh fails with %s',
+    async fault => {
+      const device = await createSignedInDevice();
+      inMemoryApi.on('get', '/profile', () => {
+        inMemoryApi.fault = fault;
+        throw new ApiRefusal(401, { code: 'not_authenticated' });
+      });
+
+      expect(await fetchProfile(device).catch(isApiError)).toBe(true);
+
+      expect(inMemoryApi.listRequests('post', '/auth/refresh')).not.toEqual([]);
+      expect(getSession(device).account).not.toBeNull();
+    },
+  );
 
   it('stays signed in when the keychain cannot be read', async () => {
     const device = restartDevice(await createSignedInDevice());
@@ -92,7 +104,9 @@ describe('session', () => {
       throw new ApiRefusal(401, { code: 'not_authenticated' });
     });
 
-    await expect(device.services.api.get('/passkeys')).rejects.toMatchObject({ status: 401 });
+    await expect(device.services.api.get('/passkeys')).rejects.toMatchObject({
+      status: 401,
+    });
 
     expect(inMemoryApi.listRequests('get', '/passkeys')).toHaveLength(1);
   });
@@ -105,10 +119,12 @@ describe('sign-out', () => {
 
     await device.services.session.endSession('signedOut');
 
-    expect(inMemoryApi.listRequests('post', '/auth/sign-out')[0]?.body).toEqual({
-      refreshToken: tokens?.refreshToken,
-      pushToken: getSession(device).pushToken,
-    });
+    expect(inMemoryApi.listRequests('post', '/auth/sign-out')[0]?.body).toEqual(
+      {
+        refreshToken: tokens?.refreshToken,
+        pushToken: getSession(device).pushToken,
+      },
+    );
   });
 
   it('empties the keychain', async () => {
@@ -155,7 +171,9 @@ describe('account actions', () => {
     const { account } = createDeviceInGraz().services;
     inMemoryApi.fault = 'droppedReply';
 
-    await expect(account.signInWithCode('eater@example.com', '123456')).rejects.toThrow();
+    await expect(
+      account.signInWithCode('eater@example.com', '123456'),
+    ).rejects.toThrow();
 
     expect(inMemoryApi.listRequests('post', '/auth/verify')).toHaveLength(1);
   });
@@ -180,6 +198,8 @@ describe('account actions', () => {
     const device = await createSignedInDevice();
     revokeAllTokens();
 
-    await expect(device.services.account.deleteAccount()).rejects.toMatchObject({ status: 401 });
+    await expect(device.services.account.deleteAccount()).rejects.toMatchObject(
+      { status: 401 },
+    );
   });
 });

@@ -100,8 +100,8 @@ export function createSessionService(
     return runWithKeychain(async () => {
       const { account, pushToken } = store.getState();
       if (account || isKeychainEmpty) {
- return;
- }
+        return;
+      }
       const tokens = await tokenStorage.load();
       if (tokens) {
         await publicApi.post('/auth/sign-out', {

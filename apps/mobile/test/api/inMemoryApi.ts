@@ -25,8 +25,15 @@ export interface RecordedRequest {
 }
 
 /** `droppedReply` runs the handler and loses its response. */
-export type Fault =
-  'unreachable' | 'timeout' | 'serverError' | 'captivePortal' | 'droppedReply';
+export const FAULTS = [
+  'unreachable',
+  'timeout',
+  'serverError',
+  'captivePortal',
+  'droppedReply',
+] as const;
+
+export type Fault = (typeof FAULTS)[number];
 
 type Handler = (request: never) => unknown;
 

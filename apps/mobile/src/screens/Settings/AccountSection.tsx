@@ -31,7 +31,10 @@ export function AccountSection() {
     );
   }
   return (
-    <RowGroup title={t('title')} footer={isOffline ? t('offlineActions') : undefined}>
+    <RowGroup
+      title={t('title')}
+      footer={isOffline ? t('offlineActions') : undefined}
+    >
       <GroupedRow
         icon={faUser}
         label={t('menu.signedIn')}

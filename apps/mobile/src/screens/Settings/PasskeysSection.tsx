@@ -34,7 +34,10 @@ export function PasskeysSection() {
   });
 
   return (
-    <RowGroup title={t('passkeys.title')} footer={t(isOffline ? 'passkeys.offline' : 'passkeys.description')}>
+    <RowGroup
+      title={t('passkeys.title')}
+      footer={t(isOffline ? 'passkeys.offline' : 'passkeys.description')}
+    >
       {passkeys.isLoadingError && !isOffline && (
         <GroupedRow
           label={t('passkeys.loadFailed')}

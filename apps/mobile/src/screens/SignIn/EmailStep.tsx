@@ -96,16 +96,19 @@ export function EmailStep({
         onSubmitEditing={form.isSubmitting ? undefined : form.submit}
       />
       {arePasskeysAvailable && (
-<>
-<AppText variant="metadata" isCentered>{t('signIn.or')}</AppText>
-        <Button
-          variant="secondary"
-          icon={faKey}
-          label={t('signIn.usePasskey')}
-          isBusy={passkeySignIn.isPending}
-          isDisabled={isOffline}
-          onPress={passkeySignIn.mutate}
-        /></>
+        <>
+          <AppText variant="metadata" isCentered>
+            {t('signIn.or')}
+          </AppText>
+          <Button
+            variant="secondary"
+            icon={faKey}
+            label={t('signIn.usePasskey')}
+            isBusy={passkeySignIn.isPending}
+            isDisabled={isOffline}
+            onPress={passkeySignIn.mutate}
+          />
+        </>
       )}
     </SignInLayout>
   );
