@@ -11,9 +11,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ICON_SIZES } from '../constants/layout.constants';
 import { useTheme } from '../contexts/ThemeContext';
+import { FavouritesScreen } from '../screens/FavouritesScreen';
 import { ListScreen } from '../screens/ListScreen';
 import { MapScreen } from '../screens/MapScreen';
-import { FavouritesScreen } from '../screens/FavouritesScreen';
+import { NewsScreen } from '../screens/NewsScreen';
 import type { TabParamList } from '../types/navigation.types';
 import { TabBarBackground } from './TabBarBackground';
 
@@ -59,7 +60,7 @@ export function BottomTabNavigator() {
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="List" component={ListScreen} />
       <Tab.Screen name="Events" component={View} />
-      <Tab.Screen name="News" component={View} />
+      <Tab.Screen name="News" component={NewsScreen} />
       <Tab.Screen name="Favourites" component={FavouritesScreen} />
     </Tab.Navigator>
   );

@@ -9,6 +9,7 @@ import { BottomTabNavigator } from './BottomTabNavigator';
 import { renderDiscoveryScreens } from './discoveryScreens';
 import { RootStack } from './RootStack';
 import { renderScheduleScreens } from './scheduleScreens';
+import { renderTruckScreens } from './truckScreens';
 
 function TabsOrOnboarding() {
   return useSearchLocation() ? <BottomTabNavigator /> : <OnboardingScreen />;
@@ -40,6 +41,7 @@ export function RootNavigator() {
       />
       {renderDiscoveryScreens(t)}
       {renderAccountScreens(t)}
+      {renderTruckScreens(t)}
       {renderScheduleScreens(t)}
     </RootStack.Navigator>
   );

@@ -10,6 +10,7 @@ export type DietaryTag = Schemas['DietaryTag'];
 /** Not named `Event`, which is a global type. */
 export type FoodEvent = Schemas['Event'];
 export type MenuItem = Schemas['MenuItem'];
+export type NewsFeedItem = Schemas['NewsFeedItem'];
 export type NewsPost = Schemas['NewsPost'];
 export type OwnedTruck = Schemas['OwnedTruck'];
 export type Participation = Schemas['Participation'];

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MenuItem, NewsPost } from './api.types';
+
 import type { Appearance } from './api.types';
 import type { AppearanceFormValues } from './schedule.types';
 
@@ -32,8 +34,9 @@ export type RootStackParamList = {
   OperatorDashboard: undefined;
   EditTruck: { truckId?: string };
   TruckNews: { truckId: string };
-  PostNews: { truckId: string; postId?: string };
+  PostNews: { truckId: string; post?: NewsPost };
   TruckMenu: { truckId: string };
+  EditMenuItem: { truckId: string; item?: MenuItem };
   Appearances: { truckId: string };
   /** Edits `appearance`, or creates one that starts from `draft`. */
   EditAppearance: {

@@ -1,5 +1,4 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,6 +7,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { Button } from '../Button';
 import { KeyboardAvoidingScreen } from '../KeyboardAvoidingScreen';
 import { Notice } from '../Notice';
+import { OfflineEditNotice } from '../OfflineEditNotice';
 import { PinnedFooter } from '../PinnedFooter';
 import { FormScrollView } from './FormScrollView';
 import { useDiscardPrompt } from './useDiscardPrompt';
@@ -46,13 +46,7 @@ export function FormScreen({
         {children}
       </FormScrollView>
       <PinnedFooter>
-        {isOffline && (
-          <Notice
-            tone="neutral"
-            icon={faCloud}
-            message={t('offline.editBlocked')}
-          />
-        )}
+        <OfflineEditNotice />
         {!isOffline && form.submitError !== undefined && (
           <Notice
             tone="danger"

@@ -1,4 +1,52 @@
 import type { menu as english } from '../en/menu';
 import type { Translation } from '../translation.types';
 
-export const menu: Translation<typeof english> = {};
+export const menu: Translation<typeof english> = {
+  title: 'Speisekarte',
+  soldOut: 'Ausverkauft',
+  contains: 'Enthält: {{allergens}}',
+  allergens: {
+    gluten: 'Gluten',
+    crustaceans: 'Krebstiere',
+    eggs: 'Eier',
+    fish: 'Fisch',
+    peanuts: 'Erdnüsse',
+    soy: 'Soja',
+    milk: 'Milch',
+    nuts: 'Schalenfrüchte',
+    celery: 'Sellerie',
+    mustard: 'Senf',
+    sesame: 'Sesam',
+    sulphites: 'Sulfite',
+    lupin: 'Lupinen',
+    molluscs: 'Weichtiere',
+  },
+  editor: {
+    emptyTitle: 'Was gibt es bei dir?',
+    emptyMessage:
+      'Deine Gäste sehen Gerichte und Preise, bevor sie losgehen, und können danach suchen.',
+    dishCount: '{{value}} von {{limit}} Gerichten',
+    add: 'Gericht hinzufügen',
+    actionsLabel: 'Aktionen für {{name}}',
+    markSoldOut: 'Als ausverkauft markieren',
+    markAvailable: 'Als verfügbar markieren',
+    moveToTop: 'An den Anfang',
+    reorder: 'Sortieren',
+    moveUp: '{{name}} nach oben',
+    moveDown: '{{name}} nach unten',
+    saveOrder: 'Reihenfolge speichern',
+    removeTitle: '{{name}} von der Speisekarte entfernen?',
+  },
+  form: {
+    newTitle: 'Neues Gericht',
+    editTitle: 'Gericht bearbeiten',
+    name: 'Name',
+    price: 'Preis',
+    priceInvalid: 'Gib einen Preis wie {{example}} ein',
+    priceTooHigh: 'Gib höchstens {{limit}} ein',
+    description: 'Beschreibung',
+    descriptionPlaceholder: 'Rindfleisch, Cheddar, Gurken',
+    dietaryTags: 'Ernährung',
+    allergens: 'Allergene',
+  },
+};

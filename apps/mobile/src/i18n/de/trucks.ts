@@ -7,10 +7,8 @@ export const trucks: Translation<typeof english> = {
     emptyTitle: 'Bring deinen Truck auf die Karte',
     emptyMessage:
       'Leg deinen Truck an und zeig, wo du stehst und was es bei dir gibt.',
-    signIn: 'Anmelden',
     addFirst: 'Truck anlegen',
     addAnother: 'Weiteren Truck anlegen',
-    openProfile: 'Profil von {{name}} öffnen',
     followerCount_one: '{{count}} Follower',
     followerCount_other: '{{count}} Follower',
     appearances: 'Termine',
@@ -23,7 +21,6 @@ export const trucks: Translation<typeof english> = {
     newCount: '{{value}} neu',
     unpublished: 'Nur du siehst diesen Truck, seine Termine und Beiträge.',
     publish: 'Veröffentlichen',
-    published: '{{name}} ist jetzt veröffentlicht',
   },
   status: {
     draft: 'Entwurf',
@@ -51,7 +48,6 @@ export const trucks: Translation<typeof english> = {
     paymentNotePlaceholder: 'Karte und bar',
     website: 'Website',
     websitePlaceholder: 'example.com',
-    websiteInvalid: 'Gib eine Webadresse wie example.com ein',
     socials: 'Social-Media-Namen',
     socialsPlaceholder: '@deintruck',
     socialsHint: 'Bis zu {{limit}}, durch Kommas getrennt.',

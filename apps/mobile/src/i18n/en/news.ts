@@ -1,1 +1,45 @@
-export const news = {} as const;
+export const news = {
+  subtitle: 'The latest from the trucks',
+  scope: {
+    label: 'Show posts from',
+    all: 'All trucks',
+    favourites: 'Favourites',
+  },
+  empty: {
+    title: 'No news yet',
+    message: 'New dishes, special days and changes of plan appear here.',
+    favouritesTitle: 'No news from your favourites',
+    favouritesMessage: 'Posts from the trucks you follow appear here.',
+    showAll: 'Show all trucks',
+    findTrucks: 'Find trucks',
+  },
+  olderPostsOffline: 'Older posts load once you’re back online.',
+  post: {
+    publishedAt: '{{date}}, {{time}}',
+    actions: 'Post',
+    actionsLabel: 'Actions for the post from {{date}}',
+    report: 'Report post',
+    openImage: 'Open photo',
+  },
+  viewer: { title: 'Photo', loadFailed: 'This photo couldn’t be loaded.' },
+  manage: {
+    title: 'Your posts',
+    emptyTitle: 'Nothing posted yet',
+    emptyMessage: 'Tell your followers about a new dish or a change of plan.',
+    deleteTitle: 'Delete this post?',
+    deleteMessage: 'It’s removed for everyone.',
+    deleted: 'Post deleted',
+  },
+  form: {
+    newTitle: 'Post news',
+    editTitle: 'Edit post',
+    body: 'Text',
+    bodyPlaceholder: 'What’s new at {{name}}?',
+    image: 'Photo',
+    earlierPosts: 'Edit earlier posts',
+    unpublished: 'Others see your posts once {{name}} is published.',
+    publish: 'Publish',
+    published: 'Post published',
+    saved: 'Post saved',
+  },
+} as const;

@@ -1,1 +1,17 @@
-export const profile = {} as const;
+export const profile = {
+  title: 'Truck profile',
+  sections: { schedule: 'Schedule', menu: 'Menu', news: 'News' },
+  navigateTo: 'Navigate to {{place}}',
+  showAllDays: 'Show all {{value}} days',
+  noAppearances: 'No dates planned yet.',
+  noSavedAppearances: 'No dates saved for this truck. Go online to check.',
+  noMenu: 'This truck hasn’t added its menu yet.',
+  noNews: 'No news yet',
+  refreshFailed: 'We couldn’t update this profile, so it may be out of date.',
+  shareMessage: '{{name}} on Foodtruck Finder: {{link}}',
+  report: 'Report',
+  hide: 'Hide on this device',
+  hideHint: 'Removes {{name}} from your map, list and news',
+  hidden: '{{name}} is hidden on this device',
+  unhide: 'Show again',
+} as const;

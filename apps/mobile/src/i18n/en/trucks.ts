@@ -4,10 +4,8 @@ export const trucks = {
     emptyTitle: 'Put your truck on the map',
     emptyMessage:
       'Add your truck, then tell people where you stand and what you serve.',
-    signIn: 'Sign in',
     addFirst: 'Add your truck',
     addAnother: 'Add another truck',
-    openProfile: 'Open the profile of {{name}}',
     followerCount_one: '{{count}} follower',
     followerCount_other: '{{count}} followers',
     appearances: 'Appearances',
@@ -20,7 +18,6 @@ export const trucks = {
     newCount: '{{value}} new',
     unpublished: 'Only you can see this truck, its schedule and its news.',
     publish: 'Publish',
-    published: '{{name}} is now published',
   },
   status: { draft: 'Draft', published: 'Published', hidden: 'Hidden' },
   form: {
@@ -43,7 +40,6 @@ export const trucks = {
     paymentNotePlaceholder: 'Card and cash',
     website: 'Website',
     websitePlaceholder: 'example.com',
-    websiteInvalid: 'Enter a web address such as example.com',
     socials: 'Social handles',
     socialsPlaceholder: '@yourtruck',
     socialsHint: 'Up to {{limit}}, separated by commas.',

@@ -1,0 +1,71 @@
+import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/layout.constants';
+import { ALLERGENS } from '../constants/menu.constants';
+import { useFormatter } from '../hooks/useFormatter';
+import type { Currency, MenuItem } from '../types/api.types';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+
+interface MenuItemSummaryProps {
+  item: MenuItem;
+  currency: Currency;
+}
+
+export function MenuItemSummary({ item, currency }: MenuItemSummaryProps) {
+  const { t } = useTranslation(['menu', 'common']);
+  const { formatPrice } = useFormatter();
+  const color = item.isSoldOut ? 'secondaryText' : 'text';
+  const allergens = ALLERGENS.filter(name => item.allergens.includes(name))
+    .map(name => t(`allergens.${name}`))
+    .join(', ');
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.details}>
+        <View style={styles.titleRow}>
+          <AppText variant="rowTitle" color={color} style={styles.name}>
+            {item.name}
+          </AppText>
+          {item.dietaryTags.map(tag => (
+            <Badge
+              key={tag}
+              label={t(`common:dietaryTags.${tag}`)}
+              tone="success"
+            />
+          ))}
+          {item.isSoldOut && <Badge label={t('soldOut')} icon={faBan} />}
+        </View>
+        {item.description !== '' && (
+          <AppText variant="metadata">{item.description}</AppText>
+        )}
+        {allergens !== '' && (
+          <AppText variant="metadata">{t('contains', { allergens })}</AppText>
+        )}
+      </View>
+      <AppText
+        variant="rowTitle"
+        color={color}
+        isTabular
+        isStruckThrough={item.isSoldOut}
+      >
+        {formatPrice(item.priceMinor, currency)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  details: { flex: 1, gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,57 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../components/AppText';
+import { IconButton } from '../components/IconButton';
+import { GUTTER, SPACING } from '../constants/layout.constants';
+import { DARK_THEME } from '../constants/theme.constants';
+import type { RootStackScreenProps } from '../types/navigation.types';
+import { ZoomableImage } from './ImageViewer/ZoomableImage';
+
+/** Dark in both themes, like the system's photo viewers. */
+export function ImageViewerScreen({
+  route,
+  navigation,
+}: RootStackScreenProps<'ImageViewer'>) {
+  const { t } = useTranslation(['news', 'common']);
+  const insets = useSafeAreaInsets();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  return (
+    <View onAccessibilityEscape={navigation.goBack} style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      {hasFailed ? (
+        <AppText role="alert" isCentered style={styles.failure}>
+          {t('viewer.loadFailed')}
+        </AppText>
+      ) : (
+        <ZoomableImage
+          url={route.params.imageUrl}
+          label={t('viewer.title')}
+          onError={() => setHasFailed(true)}
+        />
+      )}
+      <IconButton
+        icon={faXmark}
+        label={t('common:actions.close')}
+        variant="floating"
+        onPress={navigation.goBack}
+        style={[styles.close, { top: insets.top + SPACING.xs }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: DARK_THEME.colors.background,
+  },
+  failure: { padding: GUTTER, color: DARK_THEME.colors.text },
+  close: { position: 'absolute', right: GUTTER },
+});

@@ -1,0 +1,116 @@
+import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
+import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
+import { compact } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { COVER_OVERLAP } from '../../components/CoverScreen/CollapsingCover';
+import { HeartButton } from '../../components/HeartButton';
+import { Icon, type IconDefinition } from '../../components/Icon';
+import { TruckLogo } from '../../components/TruckLogo';
+import { ICON_SIZES, RADII, SPACING } from '../../constants/layout.constants';
+import { useTheme } from '../../contexts/ThemeContext';
+import { formatPriceLevel } from '../../domain/prices';
+import type { Truck } from '../../types/api.types';
+
+const LOGO_SIZE = 76;
+
+interface ContactProps {
+  icon: IconDefinition;
+  text: string;
+}
+
+/** Selectable text and not a link, since nobody has checked where it leads. */
+function Contact({ icon, text }: ContactProps) {
+  return (
+    <View style={styles.contact}>
+      <Icon icon={icon} size={ICON_SIZES.sm} color="secondaryText" />
+      <AppText variant="metadata" selectable style={styles.contactText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface ProfileSummaryProps {
+  truck: Truck;
+  /** Shown last, such as notices. */
+  children: ReactNode;
+}
+
+export function ProfileSummary({ truck, children }: ProfileSummaryProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const facts = compact([
+    ...truck.categories.map(category => t(`categories.${category}`)),
+    truck.priceLevel && formatPriceLevel(truck.priceLevel, truck.currency),
+    truck.paymentNote,
+  ]);
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.logoRow}>
+        <View
+          style={[styles.logoFrame, { backgroundColor: colors.background }]}
+        >
+          <TruckLogo truck={truck} size={LOGO_SIZE} />
+        </View>
+        <View style={styles.follow}>
+          <HeartButton truck={truck} hasLabel />
+        </View>
+      </View>
+      <View>
+        <AppText role="heading" variant="pageTitle">
+          {truck.name}
+        </AppText>
+        <AppText variant="metadata">{facts.join(' · ')}</AppText>
+      </View>
+      {truck.description !== '' && <AppText>{truck.description}</AppText>}
+      {(truck.website !== null || truck.socials.length > 0) && (
+        <View style={styles.contacts}>
+          {truck.website !== null && (
+            <Contact
+              icon={faGlobe}
+              text={truck.website.replace(/^https:\/\/|\/$/g, '')}
+            />
+          )}
+          {truck.socials.map(handle => (
+            <Contact key={handle} icon={faShareNodes} text={handle} />
+          ))}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm },
+  logoRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+  },
+  logoFrame: {
+    marginTop: -COVER_OVERLAP,
+    marginLeft: -SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADII.card + SPACING.xs,
+  },
+  follow: { marginTop: SPACING.sm, marginBottom: -SPACING.xs },
+  contacts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.xs,
+  },
+  contact: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  contactText: { flexShrink: 1 },
+});
