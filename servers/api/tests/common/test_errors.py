@@ -79,6 +79,7 @@ def test_expired_access_token_answers_401(api_client, user, now, time_machine):
         pytest.param(b'{"email": "a\\u0000@example.com"}', id="nul"),
         pytest.param(b'{"email": "\\ud800"}', id="lone-surrogate"),
         pytest.param(b'{"email": NaN}', id="nan"),
+        pytest.param(b"[" + b"0," * 20_000 + b"0]", id="too-many-values"),
         pytest.param(b"\xff\xfe", id="not-utf-8"),
     ],
 )

@@ -8,6 +8,8 @@ from rest_framework.renderers import JSONRenderer
 from rest_framework.utils.encoders import JSONEncoder
 
 MAX_NESTING_DEPTH = 16
+# DRF validates every item of a list, and builds its error, before it checks the list's length.
+MAX_VALUE_COUNT = 20_000
 
 
 class OrjsonParser(JSONParser):
@@ -21,7 +23,7 @@ class OrjsonParser(JSONParser):
             document = orjson.loads(stream.read())
         except orjson.JSONDecodeError as error:
             raise ParseError(f"The body is not valid JSON: {error}") from error
-        _check_value(document, depth=0)
+        _check_document(document)
         return document
 
 
@@ -37,14 +39,22 @@ class OrjsonRenderer(JSONRenderer):
         return orjson.dumps(data, default=JSONEncoder().default, option=orjson.OPT_UTC_Z)
 
 
-def _check_value(value: object, *, depth: int) -> None:
-    """Refuse what would overflow the stack in a serializer or what PostgreSQL cannot store."""
-    if depth > MAX_NESTING_DEPTH:
+def _check_document(document: object) -> None:
+    """Refuse what would exhaust the stack or memory in a serializer, or PostgreSQL cannot store."""
+    values = [document]
+    value_count = 0
+    for _ in range(MAX_NESTING_DEPTH + 1):
+        value_count += len(values)
+        if value_count > MAX_VALUE_COUNT:
+            raise ParseError(f"The body has more than {MAX_VALUE_COUNT} values.")
+        if any(isinstance(value, str) and "\0" in value for value in values):
+            raise ParseError("The body contains a NUL character.")
+        values = [child for value in values for child in _list_children(value)]
+    if values:
         raise ParseError(f"The body is nested deeper than {MAX_NESTING_DEPTH} levels.")
-    if isinstance(value, str) and "\0" in value:
-        raise ParseError("The body contains a NUL character.")
+
+
+def _list_children(value: object) -> list[object]:
     if isinstance(value, dict):
-        value = [*value.keys(), *value.values()]
-    if isinstance(value, list):
-        for item in value:
-            _check_value(item, depth=depth + 1)
+        return [*value.keys(), *value.values()]
+    return value if isinstance(value, list) else []
