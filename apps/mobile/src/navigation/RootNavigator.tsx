@@ -7,6 +7,7 @@ import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { renderAccountScreens } from './accountScreens';
 import { BottomTabNavigator } from './BottomTabNavigator';
 import { renderDiscoveryScreens } from './discoveryScreens';
+import { renderReportScreens } from './reportScreens';
 import { RootStack } from './RootStack';
 import { renderScheduleScreens } from './scheduleScreens';
 import { renderTruckScreens } from './truckScreens';
@@ -43,6 +44,7 @@ export function RootNavigator() {
       {renderAccountScreens(t)}
       {renderTruckScreens(t)}
       {renderScheduleScreens(t)}
+      {renderReportScreens(t)}
     </RootStack.Navigator>
   );
 }
