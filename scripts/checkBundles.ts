@@ -114,6 +114,7 @@ function runCodegen(): void {
       getPackagePath('react-native', 'scripts/generate-codegen-artifacts.js'),
       `--path=${APP_DIRECTORY}`,
       '--targetPlatform=all',
+      '--forceOutputPath',
       `--outputPath=${path.join(OUTPUT_DIRECTORY, 'codegen')}`,
     ],
     { cwd: APP_DIRECTORY },

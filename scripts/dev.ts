@@ -35,6 +35,23 @@ const SETUP_COMMANDS = [
   ['load_demo_data'],
 ];
 
+/** Without Redis, dev/asgi.py runs the worker and beat as threads. */
+function listCeleryCommands(python: string) {
+  if (!process.env.REDIS_URL) {
+    return [];
+  }
+  const celery = `"${python}" -m celery --app config`;
+  const options = { cwd: API_DIRECTORY, env: API_ENVIRONMENT };
+  return [
+    { name: 'worker', command: `${celery} worker --pool solo`, ...options },
+    {
+      name: 'beat',
+      command: `${celery} beat --schedule var/beat-schedule`,
+      ...options,
+    },
+  ];
+}
+
 async function main(): Promise<void> {
   await requireFreePort(API_PORT, 'API_PORT');
   await requireFreePort(METRO_PORT, 'METRO_PORT');
@@ -67,6 +84,7 @@ API docs       ${API_URL}/docs
         cwd: APP_DIRECTORY,
         env: METRO_ENVIRONMENT,
       },
+      ...listCeleryCommands(python),
     ],
     { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
   );

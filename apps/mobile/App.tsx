@@ -6,9 +6,11 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/ToastHost';
 import { AppProviders } from './src/contexts/AppProviders';
 import { AppNavigation } from './src/navigation/AppNavigation';
+import { CrashScreen } from './src/screens/CrashScreen';
 import { getServices } from './src/services/getServices';
 import { startServices } from './src/services/startServices';
 import type { Dependencies } from './src/types/dependencies.types';
@@ -28,7 +30,12 @@ export function App({ dependencies }: AppProps) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppProviders dependencies={dependencies} services={services}>
-          <AppNavigation />
+          <ErrorBoundary
+            Fallback={CrashScreen}
+            onError={dependencies.crashReporter.reportError}
+          >
+            <AppNavigation />
+          </ErrorBoundary>
           <ToastHost />
         </AppProviders>
       </SafeAreaProvider>

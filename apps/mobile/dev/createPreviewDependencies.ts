@@ -38,6 +38,12 @@ export function createPreviewDependencies(apiBaseUrl: string): Dependencies {
       getLanguageTags: () => [...navigator.languages],
       getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
+    nativeTheme: {
+      setPreference(preference) {
+        document.documentElement.style.colorScheme =
+          preference === 'system' ? '' : preference;
+      },
+    },
     crashReporter: { reportError: error => console.error(error) },
   };
 }

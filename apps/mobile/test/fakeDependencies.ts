@@ -111,6 +111,7 @@ export function createFakeDependencies() {
       getLanguageTags: () => ['en-GB'],
       getTimezone: () => 'Europe/Vienna',
     },
+    nativeTheme: { setPreference: jest.fn() },
     crashReporter: { reportError: jest.fn() },
   } satisfies Dependencies;
 }

@@ -22,7 +22,7 @@ async function requestPermission(): Promise<PermissionStatus> {
 
 export function createNotifications(): Notifications {
   const pressListeners = new Set<(truckId: string) => void>();
-  let timeoutIds: number[] = [];
+  let timers: { timeoutId: number; triggerAtMs: number }[] = [];
 
   async function display({ id, title, body, truckId }: NotificationContent) {
     showBanner({
@@ -38,13 +38,16 @@ export function createNotifications(): Notifications {
     requestPermission,
     display,
     async replaceScheduled(notifications) {
-      timeoutIds.forEach(timeoutId => window.clearTimeout(timeoutId));
-      timeoutIds = notifications.map(notification =>
-        window.setTimeout(
-          () => display(notification),
-          notification.triggerAtMs - Date.now(),
+      timers
+        .filter(({ triggerAtMs }) => triggerAtMs > Date.now())
+        .forEach(({ timeoutId }) => window.clearTimeout(timeoutId));
+      timers = notifications.map(({ triggerAtMs, ...content }) => ({
+        triggerAtMs,
+        timeoutId: window.setTimeout(
+          () => display(content),
+          triggerAtMs - Date.now(),
         ),
-      );
+      }));
     },
     subscribeToPresses(listener) {
       pressListeners.add(listener);

@@ -12,6 +12,7 @@ import { imagePicker } from './imagePicker';
 import { createKeyValueStorage } from './keyValueStorage';
 import { locale } from './locale';
 import { MapView } from './map/MapView';
+import { nativeTheme } from './nativeTheme';
 import { createNetworkStatus } from './networkStatus';
 import { createNotificationPresenter } from './notifications';
 import { passkeys } from './passkeys';
@@ -48,6 +49,7 @@ export function createNativeDependencies(): Dependencies {
     shareSheet,
     dialogs,
     locale,
+    nativeTheme,
     crashReporter,
   };
 }

@@ -19,8 +19,6 @@ import type {
 } from '../types/notifications.types';
 
 const CHANNEL_ID = 'nearby-alerts';
-/** notifee refuses a trigger that has passed by the time it validates it. */
-const MINIMUM_TRIGGER_DELAY_MS = 1000;
 
 async function prepareNotification(
   content: NotificationContent,
@@ -64,20 +62,25 @@ async function schedule(content: ScheduledNotification): Promise<void> {
   const notification = await prepareNotification(content);
   await notifee.createTriggerNotification(notification, {
     type: TriggerType.TIMESTAMP,
-    timestamp: Math.max(
-      content.triggerAtMs,
-      Date.now() + MINIMUM_TRIGGER_DELAY_MS,
-    ),
+    timestamp: content.triggerAtMs,
     // Fires in Doze mode, and needs no exact-alarm permission.
     alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
   });
+}
+
+/** Leaves out overdue notifications: Android delivers late, and the app counts them as presented. */
+async function listFutureNotificationIds(): Promise<string[]> {
+  const pending = await notifee.getTriggerNotifications();
+  return pending.flatMap(({ notification: { id }, trigger }) =>
+    id && 'timestamp' in trigger && trigger.timestamp > Date.now() ? [id] : [],
+  );
 }
 
 async function replaceScheduled(
   notifications: readonly ScheduledNotification[],
 ): Promise<void> {
   const obsoleteIds = difference(
-    await notifee.getTriggerNotificationIds(),
+    await listFutureNotificationIds(),
     notifications.map(({ id }) => id),
   );
   await Promise.all([

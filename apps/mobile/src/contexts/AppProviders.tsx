@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -23,6 +23,10 @@ export function AppProviders({
   const themePreference = useStore(
     services.settings.store,
     settings => settings.themePreference,
+  );
+  useEffect(
+    () => dependencies.nativeTheme.setPreference(themePreference),
+    [dependencies, themePreference],
   );
 
   return (

@@ -9,6 +9,7 @@ import type {
   KeyValueStorage,
   Locale,
   LocationProvider,
+  NativeTheme,
   NetworkStatus,
   Passkeys,
   ShareSheet,
@@ -41,5 +42,6 @@ export interface Dependencies {
   shareSheet: ShareSheet;
   dialogs: Dialogs;
   locale: Locale;
+  nativeTheme: NativeTheme;
   crashReporter: CrashReporter;
 }

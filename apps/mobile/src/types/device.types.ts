@@ -1,4 +1,5 @@
 import type { Coordinates } from './geo.types';
+import type { ThemePreference } from './theme.types';
 
 export type Unsubscribe = () => void;
 
@@ -95,6 +96,11 @@ export interface Locale {
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
   getTimezone(): string;
+}
+
+/** The theme of what the system draws: dialogs, pickers and the keyboard. */
+export interface NativeTheme {
+  setPreference(preference: ThemePreference): void;
 }
 
 export interface CrashReporter {

@@ -18,7 +18,7 @@ export interface Notifications {
   checkPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   display(notification: NotificationContent): Promise<void>;
-  /** Cancels every pending notification that is not in `notifications`. */
+  /** Trigger times must be in the future. Cancels every other notification that is not yet due. */
   replaceScheduled(
     notifications: readonly ScheduledNotification[],
   ): Promise<void>;

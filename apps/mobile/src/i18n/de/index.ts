@@ -2,6 +2,7 @@ import { account } from './account';
 import { alerts } from './alerts';
 import { common } from './common';
 import { countries } from './countries';
+import { crash } from './crash';
 import { discovery } from './discovery';
 import { errors } from './errors';
 import { events } from './events';
@@ -20,6 +21,7 @@ export const de = {
   alerts,
   common,
   countries,
+  crash,
   discovery,
   errors,
   events,
