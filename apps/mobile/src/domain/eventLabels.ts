@@ -44,7 +44,10 @@ export function createEventLabels(
 
   /** The shortest label that identifies `date` among the days of `event`. */
   function formatEventDay(date: string, event: DateRange): string {
-    return formatDate(date, hasUniqueWeekdays(event) ? 'weekdayShort' : 'short');
+    return formatDate(
+      date,
+      hasUniqueWeekdays(event) ? 'weekdayShort' : 'short',
+    );
   }
 
   /** Undefined when there is nothing to tell: no `dates`, or an event of one day. */

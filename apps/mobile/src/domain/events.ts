@@ -10,9 +10,10 @@ import type {
 } from '../types/event.types';
 import type { Circle } from '../types/geo.types';
 import type { SyncedRecords } from '../types/records.types';
+import { isOpenNow } from './appearanceStatus';
 import { containsPoint } from './distance';
 import { toSearchKey } from './search';
-import { addDays, toInstantMs } from './time';
+import { addDays, toInstantMs, toLocalDate } from './time';
 
 const CACHED_SCHEDULE_DURATION_MS = 14 * DAY_MS;
 
@@ -32,7 +33,7 @@ export function getOpeningInterval(hours: OpeningHours, timezone: string) {
   };
 }
 
-export function findCurrentOpeningHours(
+function findCurrentOpeningHours(
   { openingHours, timezone }: FoodEvent,
   nowMs: number,
 ): OpeningHours | undefined {
@@ -40,6 +41,14 @@ export function findCurrentOpeningHours(
     const { startMs, endMs } = getOpeningInterval(hours, timezone);
     return startMs <= nowMs && nowMs < endMs;
   });
+}
+
+/** Today's date at the event, or yesterday's while a night market is still open. */
+export function getCurrentEventDate(event: FoodEvent, nowMs: number): string {
+  return (
+    findCurrentOpeningHours(event, nowMs)?.date ??
+    toLocalDate(nowMs, event.timezone)
+  );
 }
 
 export function getEventPhase(event: FoodEvent, nowMs: number): EventPhase {
@@ -85,14 +94,27 @@ export function selectNearbyEvents(
   });
 }
 
-
-export function listEventAppearances(
+function listEventAppearances(
   records: SyncedRecords,
   eventId: string,
 ): Appearance[] {
   return records.appearances.filter(
     appearance =>
       appearance.eventId === eventId && appearance.status === 'scheduled',
+  );
+}
+
+export function findCurrentAppearance(
+  records: SyncedRecords,
+  eventId: string,
+  truckId: string,
+  nowMs: number,
+): Appearance | undefined {
+  return records.appearances.find(
+    appearance =>
+      appearance.eventId === eventId &&
+      appearance.truckId === truckId &&
+      isOpenNow(appearance, nowMs),
   );
 }
 

@@ -6,11 +6,12 @@ import { faNewspaper } from '@fortawesome/free-solid-svg-icons/faNewspaper';
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ICON_SIZES } from '../constants/layout.constants';
 import { useTheme } from '../contexts/ThemeContext';
+import { EventsScreen } from '../screens/EventsScreen';
 import { FavouritesScreen } from '../screens/FavouritesScreen';
 import { ListScreen } from '../screens/ListScreen';
 import { MapScreen } from '../screens/MapScreen';
@@ -59,7 +60,7 @@ export function BottomTabNavigator() {
     >
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="List" component={ListScreen} />
-      <Tab.Screen name="Events" component={View} />
+      <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="News" component={NewsScreen} />
       <Tab.Screen name="Favourites" component={FavouritesScreen} />
     </Tab.Navigator>

@@ -8,6 +8,7 @@ import { renderAccountScreens } from './accountScreens';
 import { BottomTabNavigator } from './BottomTabNavigator';
 import { renderDiscoveryScreens } from './discoveryScreens';
 import { renderReportScreens } from './reportScreens';
+import { renderEventScreens } from './eventScreens';
 import { RootStack } from './RootStack';
 import { renderScheduleScreens } from './scheduleScreens';
 import { renderTruckScreens } from './truckScreens';
@@ -44,6 +45,7 @@ export function RootNavigator() {
       {renderAccountScreens(t)}
       {renderTruckScreens(t)}
       {renderScheduleScreens(t)}
+      {renderEventScreens(t)}
       {renderReportScreens(t)}
     </RootStack.Navigator>
   );

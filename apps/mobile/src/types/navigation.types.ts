@@ -1,9 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { MenuItem, NewsPost } from './api.types';
+import type { MenuItem, NewsPost, Appearance } from './api.types';
 
-import type { Appearance } from './api.types';
 import type { AppearanceFormValues } from './schedule.types';
 
 export type TabParamList = {
@@ -46,7 +45,11 @@ export type RootStackParamList = {
   };
   Holiday: { truckId: string };
   TruckInvitations: { truckId: string };
+  EventDays: { truckId: string; eventId: string };
   OrganiserEvents: undefined;
+  ManageEvent: { eventId: string };
+  EditEvent: { eventId?: string };
+  InviteTrucks: { eventId: string };
 };
 
 export type RootStackScreenProps<RouteName extends keyof RootStackParamList> =

@@ -26,7 +26,20 @@ export const errors: Translation<typeof english> = {
     end_before_start: 'Das Ende muss nach dem Beginn liegen',
     end_date_before_start_date:
       'Der letzte Tag darf nicht vor dem ersten liegen',
+    event_cancelled: 'Dieses Event wurde abgesagt.',
+    event_day_conflict:
+      'Dein Kalender hat sich geändert. Prüfe die Tage noch einmal.',
+    event_days_changed:
+      'Die Tage des Events haben sich geändert. Prüfe sie noch einmal.',
+    event_ended: 'Dieses Event ist vorbei. Prüfe das Datum.',
+    event_full:
+      'Ein Event kann bis zu 200 Trucks haben, Einladungen und Anfragen mitgezählt.',
+    event_in_past: 'Der letzte Tag muss in der Zukunft enden',
     event_not_accepted: 'Dieser Truck nimmt an diesem Event nicht teil.',
+    event_not_draft:
+      'Dieses Event ist schon veröffentlicht. Du kannst es stattdessen absagen.',
+    event_not_published: 'Veröffentliche zuerst das Event.',
+    event_too_long: 'Ein Event darf höchstens 60 Tage dauern',
     id_taken: 'Das ließ sich nicht speichern. Geh zurück und beginne neu.',
     image_damaged:
       'Dieses Foto ist beschädigt oder unvollständig. Wähle ein anderes.',
@@ -48,6 +61,12 @@ export const errors: Translation<typeof english> = {
     not_authenticated: 'Melde dich erneut an, um fortzufahren.',
     not_found: 'Das ist nicht mehr verfügbar.',
     null: 'Fülle dieses Feld aus',
+    opening_hours_overlap: 'Jeder Tag muss enden, bevor der nächste beginnt',
+    participation_not_found:
+      'Diese Einladung oder Anfrage wurde zurückgezogen.',
+    participation_state_changed: 'Das wurde inzwischen beantwortet.',
+    participation_wrong_side:
+      'Das wurde inzwischen geändert. Sieh es dir noch einmal an.',
     passkey_invalid:
       'Wir konnten diesen Passkey nicht prüfen. Versuche es erneut.',
     passkey_unknown:
@@ -62,6 +81,10 @@ export const errors: Translation<typeof english> = {
     throttled: 'Zu viele Versuche. Warte kurz und versuche es erneut.',
     too_many_passkeys:
       'Du kannst bis zu 10 Passkeys haben. Entferne zuerst einen.',
+    truck_not_available:
+      'Dieser Truck ist an den angefragten Tagen nicht mehr frei.',
+    truck_not_found: 'Einer dieser Trucks ist nicht mehr gelistet.',
+    truck_not_published: 'Veröffentliche zuerst deinen Truck.',
     unavailable:
       'Das ist gerade nicht verfügbar. Versuche es gleich noch einmal.',
   },

@@ -32,7 +32,8 @@ export const events: Translation<typeof english> = {
     everywhere: 'Überall',
     noLineup: 'Line-up folgt',
     emptyNearbyTitle: 'Keine Events im Umkreis von {{radiusKm}} km',
-    emptyNearbyMessage: 'Märkte und Festivals erscheinen hier, sobald sie angekündigt sind.',
+    emptyNearbyMessage:
+      'Märkte und Festivals erscheinen hier, sobald sie angekündigt sind.',
     showEverywhere: 'Events überall zeigen',
     notCachedTitle: 'Keine gespeicherten Events für diese Gegend',
     notCachedMessage: 'Sie werden geladen, sobald du wieder online bist.',
@@ -68,7 +69,8 @@ export const events: Translation<typeof english> = {
     upcoming: {
       label: 'Geplant',
       emptyTitle: 'Keine geplanten Events',
-      emptyMessage: 'Leg einen Markt oder ein Festival an und lade Trucks ein. Ihre Termine entstehen von selbst, wenn sie zusagen.',
+      emptyMessage:
+        'Leg einen Markt oder ein Festival an und lade Trucks ein. Ihre Termine entstehen von selbst, wenn sie zusagen.',
     },
     past: {
       label: 'Vergangen',
@@ -88,7 +90,8 @@ export const events: Translation<typeof english> = {
     view: 'Ansehen',
     keep: 'Behalten',
     draftTitle: 'Nur du siehst diesen Entwurf',
-    draftMessage: 'Veröffentliche ihn, um Trucks einzuladen und Anfragen zu bekommen.',
+    draftMessage:
+      'Veröffentliche ihn, um Trucks einzuladen und Anfragen zu bekommen.',
     removedByStaff: 'Unser Team hat dieses Event nach einer Meldung entfernt.',
     deleteDraft: {
       action: 'Entwurf löschen',
@@ -98,7 +101,8 @@ export const events: Translation<typeof english> = {
     cancelEvent: {
       action: 'Event absagen',
       title: '„{{name}}“ absagen?',
-      message: 'Alle Termine beim Event werden abgesagt, und die Trucks bekommen eine E-Mail. Das lässt sich nicht rückgängig machen.',
+      message:
+        'Alle Termine beim Event werden abgesagt, und die Trucks bekommen eine E-Mail. Das lässt sich nicht rückgängig machen.',
     },
   },
   roster: {
@@ -108,10 +112,14 @@ export const events: Translation<typeof english> = {
       invited: 'Eingeladen',
       declined: 'Absagen',
     },
-    declinedBy: { operator: 'Vom Truck abgesagt', organiser: 'Von dir abgesagt' },
+    declinedBy: {
+      operator: 'Vom Truck abgesagt',
+      organiser: 'Von dir abgesagt',
+    },
     trucksPerDay: 'Trucks pro Tag: {{counts}}',
     emptyTitle: 'Noch keine Trucks',
-    emptyMessage: 'Lade gleich mehrere auf einmal ein. Trucks können auch auf der Seite des Events anfragen.',
+    emptyMessage:
+      'Lade gleich mehrere auf einmal ein. Trucks können auch auf der Seite des Events anfragen.',
     emptyFilter: 'Keine Trucks in dieser Gruppe',
     showAll: 'Alle Trucks zeigen',
     moreActions: 'Weitere Aktionen für {{name}}',
@@ -120,7 +128,8 @@ export const events: Translation<typeof english> = {
       label: '{{name}} ablehnen',
       action: 'Ablehnen',
       title: 'Anfrage von {{name}} ablehnen?',
-      message: 'Der Truck bekommt eine E-Mail. Du kannst ihn später noch einladen.',
+      message:
+        'Der Truck bekommt eine E-Mail. Du kannst ihn später noch einladen.',
       done: 'Anfrage von {{name}} abgelehnt',
     },
     withdraw: {
@@ -130,7 +139,8 @@ export const events: Translation<typeof english> = {
     remove: {
       action: 'Aus dem Line-up nehmen',
       title: '{{name}} entfernen?',
-      message: 'Die Termine des Trucks bei diesem Event werden abgesagt, und er bekommt eine E-Mail.',
+      message:
+        'Die Termine des Trucks bei diesem Event werden abgesagt, und er bekommt eine E-Mail.',
       done: '{{name}} entfernt',
     },
     inviteAgain: { action: 'Erneut einladen', done: '{{name}} eingeladen' },
@@ -172,15 +182,18 @@ export const events: Translation<typeof english> = {
     },
     confirmChange: {
       title: 'Ort oder Zeit ändern?',
-      message_one: 'Die Termine von {{count}} Truck ändern sich mit, und er bekommt eine E-Mail. Tage, die wegfallen oder sich mit seinen anderen Terminen überschneiden, werden abgesagt.',
-      message_other: 'Die Termine von {{count}} Trucks ändern sich mit, und sie bekommen eine E-Mail. Tage, die wegfallen oder sich mit ihren anderen Terminen überschneiden, werden abgesagt.',
+      message_one:
+        'Die Termine von {{count}} Truck ändern sich mit, und er bekommt eine E-Mail. Tage, die wegfallen oder sich mit seinen anderen Terminen überschneiden, werden abgesagt.',
+      message_other:
+        'Die Termine von {{count}} Trucks ändern sich mit, und sie bekommen eine E-Mail. Tage, die wegfallen oder sich mit ihren anderen Terminen überschneiden, werden abgesagt.',
       action: 'Speichern und informieren',
     },
   },
   invitations: {
     title: 'Event-Einladungen',
     emptyTitle: 'Noch keine Einladungen',
-    emptyMessage: 'Einladungen kommen hier und per E-Mail an. Du kannst auch auf der Seite eines Events anfragen.',
+    emptyMessage:
+      'Einladungen kommen hier und per E-Mail an. Du kannst auch auf der Seite eines Events anfragen.',
     browse: 'Events ansehen',
     declinedBy: {
       operator: 'Du hast abgesagt',
@@ -206,7 +219,8 @@ export const events: Translation<typeof english> = {
       accepted: {
         action: 'Absagen',
         title: 'Teilnahme an „{{name}}“ absagen?',
-        message: 'Deine Termine dort werden abgesagt, und das Event-Team bekommt eine E-Mail.',
+        message:
+          'Deine Termine dort werden abgesagt, und das Event-Team bekommt eine E-Mail.',
       },
     },
   },
@@ -232,7 +246,8 @@ export const events: Translation<typeof english> = {
       done: 'Deine Tage sind gespeichert',
     },
     request: {
-      intro: 'Das Event-Team bekommt deine Anfrage. Dein Kalender ändert sich erst, wenn es zusagt.',
+      intro:
+        'Das Event-Team bekommt deine Anfrage. Dein Kalender ändert sich erst, wenn es zusagt.',
       submit: 'Anfrage senden',
       done: 'Anfrage gesendet. Die Antwort kommt per E-Mail.',
     },

@@ -19,7 +19,18 @@ export const errors = {
     empty: 'Choose at least one',
     end_before_start: 'End must be after start',
     end_date_before_start_date: 'The last day can’t be before the first',
+    event_cancelled: 'This event has been cancelled.',
+    event_day_conflict: 'Your schedule has changed. Check the days again.',
+    event_days_changed: 'The event’s days have changed. Check them again.',
+    event_ended: 'This event is over. Check its dates.',
+    event_full:
+      'An event can have up to 200 trucks, counting invitations and requests.',
+    event_in_past: 'The last day must close in the future',
     event_not_accepted: 'This truck isn’t taking part in that event.',
+    event_not_draft:
+      'This event is already published. You can cancel it instead.',
+    event_not_published: 'Publish the event first.',
+    event_too_long: 'An event can last 60 days at most',
     id_taken: 'This couldn’t be saved. Go back and start again.',
     image_damaged: 'This photo is damaged or incomplete. Choose another one.',
     image_format_unsupported: 'Choose a JPEG, PNG or WebP photo.',
@@ -38,6 +49,11 @@ export const errors = {
     not_authenticated: 'Sign in again to continue.',
     not_found: 'This is no longer available.',
     null: 'Fill in this field',
+    opening_hours_overlap: 'Each day must close before the next one opens',
+    participation_not_found: 'This invitation or request has been withdrawn.',
+    participation_state_changed: 'This has been answered in the meantime.',
+    participation_wrong_side:
+      'This was changed in the meantime. Check it again.',
     passkey_invalid: 'We couldn’t verify this passkey. Try again.',
     passkey_unknown:
       'This passkey no longer belongs to an account. Sign in with your email.',
@@ -49,6 +65,10 @@ export const errors = {
     terms_not_accepted: 'Accept the terms of use before you publish.',
     throttled: 'Too many attempts. Wait a moment and try again.',
     too_many_passkeys: 'You can have up to 10 passkeys. Remove one first.',
+    truck_not_available:
+      'This truck is no longer free on the days it asked for.',
+    truck_not_found: 'One of these trucks is no longer listed.',
+    truck_not_published: 'Publish your truck first.',
     unavailable: 'This is unavailable right now. Try again in a moment.',
   },
 } as const;

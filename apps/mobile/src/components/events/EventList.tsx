@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, SPACING } from '../../constants/layout.constants';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { FoodEvent } from '../../types/api.types';
+import { ErrorState } from '../ErrorState';
+import { SkeletonCards } from '../Skeleton';
+
+interface EventListProps<Item> {
+  items: readonly Item[];
+  renderCard: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  /** The source of `items`, unless they come from the cache. */
+  query?: UseInfiniteQueryResult;
+}
+
+/** A list of cards with paging, pull to refresh, and its loading, error and empty states. */
+export function EventList<Item extends { event: FoodEvent }>({
+  items,
+  renderCard,
+  emptyState,
+  query,
+}: EventListProps<Item>) {
+  const bottomInset = useBottomInset();
+  const pullToRefresh = usePullToRefresh();
+  const isEmpty = items.length === 0;
+
+  function handleEndReached() {
+    if (query?.hasNextPage && !query.isFetching) {
+      void query.fetchNextPage();
+    }
+  }
+
+  function renderFooter() {
+    if (query?.isPending || query?.isFetchingNextPage) {
+      return <SkeletonCards count={isEmpty ? 3 : 1} />;
+    }
+    if (query?.isFetchNextPageError) {
+      return (
+        <ErrorState error={query.error} onRetry={handleEndReached} isCompact />
+      );
+    }
+    if (query?.isLoadingError) {
+      return (
+        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+      );
+    }
+    return isEmpty ? emptyState : null;
+  }
+
+  return (
+    <FlashList
+      {...pullToRefresh}
+      data={items}
+      keyExtractor={item => item.event.id}
+      renderItem={({ item }) => (
+        <View style={styles.item}>{renderCard(item)}</View>
+      )}
+      ListFooterComponent={renderFooter()}
+      onEndReached={handleEndReached}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,68 @@
+import { sortBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../components/EmptyState';
+import { OfflineEditNotice } from '../components/OfflineEditNotice';
+import { EventList } from '../components/events/EventList';
+import { Screen } from '../components/Screen';
+import { GUTTER } from '../constants/layout.constants';
+import { useTruckParticipations } from '../hooks/useParticipations';
+import type { TruckParticipation } from '../types/event.types';
+import type { RootStackScreenProps } from '../types/navigation.types';
+import { ParticipationCard } from './TruckInvitations/ParticipationCard';
+
+/** Open invitations come first, and what will not take place last. */
+function getSortRank({ event, state }: TruckParticipation): number {
+  if (event.status === 'cancelled' || state === 'declined') {
+    return 2;
+  }
+  return state === 'invited' ? 0 : 1;
+}
+
+export function TruckInvitationsScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'TruckInvitations'>) {
+  const { truckId } = route.params;
+  const { t } = useTranslation('events');
+  const query = useTruckParticipations(truckId);
+  const participations = query.data?.pages.flatMap(page => page.results) ?? [];
+
+  return (
+    <Screen>
+      <View style={styles.notice}>
+        <OfflineEditNotice />
+      </View>
+      <EventList
+        query={query}
+        items={sortBy(participations, [getSortRank])}
+        renderCard={participation => (
+          // The key keeps a recycled card from showing another event's pending action.
+          <ParticipationCard
+            key={participation.event.id}
+            truckId={truckId}
+            participation={participation}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            illustration="envelope"
+            title={t('invitations.emptyTitle')}
+            message={t('invitations.emptyMessage')}
+            actions={[
+              {
+                label: t('invitations.browse'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
+              },
+            ]}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: GUTTER },
+});
