@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IllustrationName } from '../constants/illustrations.constants';
 import { RADII, SPACING } from '../constants/layout.constants';
@@ -6,6 +6,9 @@ import { useTheme } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './Illustration';
+
+/** On a shorter phone the full layout would push the buttons out of view. */
+const MIN_FULL_LAYOUT_WINDOW_HEIGHT = 700;
 
 export interface EmptyStateProps {
   illustration: IllustrationName;
@@ -22,13 +25,22 @@ export function EmptyState({
   title,
   message,
   actions = [],
-  isCompact,
+  isCompact: isCompactRequested,
 }: EmptyStateProps) {
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const isCompact =
+    isCompactRequested || height < MIN_FULL_LAYOUT_WINDOW_HEIGHT;
   const circleSize = isCompact ? 64 : 128;
 
   return (
-    <View style={[styles.container, isCompact ? styles.compact : styles.full]}>
+    <View
+      style={[
+        styles.container,
+        isCompact ? styles.compact : styles.full,
+        !isCompactRequested && styles.filling,
+      ]}
+    >
       <View
         aria-hidden
         style={[
@@ -74,7 +86,8 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  full: { flexGrow: 1, gap: 20, paddingHorizontal: 32, paddingVertical: 48 },
+  filling: { flexGrow: 1 },
+  full: { gap: 20, paddingHorizontal: 32, paddingVertical: 48 },
   compact: { gap: SPACING.md, padding: SPACING.lg },
   circle: {
     alignItems: 'center',

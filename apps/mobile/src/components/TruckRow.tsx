@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../constants/layout.constants';
 import { formatStatusLabel } from '../domain/statusLabel';
 import type { Truck } from '../types/api.types';
 import { AppText } from './AppText';
 import { HeartButton } from './HeartButton';
+import { MetadataLine, type MetadataPart } from './MetadataLine';
 import { StatusBadge, type StatusBadgeProps } from './StatusBadge';
 import { Touchable } from './Touchable';
 import { TruckLogo, type TruckBranding } from './TruckLogo';
@@ -16,8 +17,8 @@ import { TruckLogo, type TruckBranding } from './TruckLogo';
 interface TruckRowProps {
   truck: Pick<Truck, 'id' | 'name'> & TruckBranding;
   /** Defaults to the truck's categories. */
-  metadata?: string;
-  /** Follows `metadata` and is never truncated, such as a price. */
+  metadata?: string | readonly MetadataPart[];
+  /** Follows `metadata` and is never truncated. */
   metadataSuffix?: string;
   /** A cancelled status also strikes the row through. */
   badge?: StatusBadgeProps;
@@ -42,22 +43,24 @@ export function TruckRow({
   const { t } = useTranslation();
   const { t: translateStatus } = useTranslation('discovery');
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  const metadataText =
+
+  const content =
     metadata ??
     truck.categories.map(category => t(`categories.${category}`)).join(' · ');
+  const metadataParts = [
+    ...(typeof content === 'string' ? [{ text: content }] : content),
+    ...(metadataSuffix ? [{ text: metadataSuffix, isFixed: true }] : []),
+  ];
   const isCancelled = badge?.status.kind === 'cancelled';
   const statusLabel =
     badge && formatStatusLabel(badge.status, badge, translateStatus);
-  const metadataLineCount = Math.round(fontScale);
 
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={compact([
           truck.name,
-          metadataText,
-          metadataSuffix,
+          metadataParts.map(part => part.text).join(' '),
           statusLabel,
           detail,
         ]).join(', ')}
@@ -76,25 +79,7 @@ export function TruckRow({
           >
             {truck.name}
           </AppText>
-          <View style={styles.metadataRow}>
-            <AppText
-              variant="metadata"
-              numberOfLines={metadataLineCount}
-              isStruckThrough={isCancelled}
-              style={styles.metadata}
-            >
-              {metadataText}
-            </AppText>
-            {metadataSuffix !== undefined && (
-              <AppText
-                variant="metadata"
-                isTabular
-                isStruckThrough={isCancelled}
-              >
-                {metadataSuffix}
-              </AppText>
-            )}
-          </View>
+          <MetadataLine parts={metadataParts} isStruckThrough={isCancelled} />
           {(badge !== undefined || detail !== undefined) && (
             <View style={styles.statusRow}>
               {badge && <StatusBadge {...badge} />}
@@ -125,12 +110,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1, gap: 2 },
-  metadataRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: SPACING.xs,
-  },
-  metadata: { flexShrink: 1 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,8 +5,7 @@ import type { MapCamera } from '../types/map.types';
 import { RADIANS_PER_DEGREE } from './distance';
 
 export const TILE_SIZE_POINTS = 256;
-const MIN_FIT_ZOOM = 8;
-const MAX_FIT_ZOOM = 16;
+const DEFAULT_ZOOM_RANGE = { minZoom: 8, maxZoom: 16 };
 /** Shows a town centre. */
 const SINGLE_POSITION_ZOOM = 13;
 /** Room for a pin at the edge of the fitted area. */
@@ -71,6 +70,7 @@ export function centerCamera(
 export function fitCamera(
   positions: readonly [Coordinates, ...Coordinates[]],
   frame: MapFrame,
+  { minZoom, maxZoom } = DEFAULT_ZOOM_RANGE,
 ): MapCamera {
   if (positions.length === 1) {
     return centerCamera(positions[0], SINGLE_POSITION_ZOOM, frame);
@@ -88,8 +88,8 @@ export function fitCamera(
   );
   const zoom = clamp(
     Math.log2(worldSizePoints / TILE_SIZE_POINTS),
-    MIN_FIT_ZOOM,
-    MAX_FIT_ZOOM,
+    minZoom,
+    maxZoom,
   );
   return centerCamera(
     unproject({ x: (west + east) / 2, y: (north + south) / 2 }),

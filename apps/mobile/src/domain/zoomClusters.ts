@@ -1,16 +1,18 @@
+import { minBy, partition } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import Supercluster from 'supercluster';
 
 import type { Bounds, Coordinates } from '../types/geo.types';
 import { listDistinctTrucks } from './listings';
-import { TILE_SIZE_POINTS } from './mapCamera';
+import { isInBounds, TILE_SIZE_POINTS } from './mapCamera';
 import type { Pin } from './pins';
 
-const CLUSTER_RADIUS_POINTS = 46;
+const CLUSTER_RADIUS_POINTS = 48;
 /** Pins are wider than they are high. Compressing longitudes widens the area that merges. */
 const LONGITUDE_SCALE = 0.6;
-/** From zoom 19 on, two pins 30 m apart no longer overlap. */
-const MAX_CLUSTER_ZOOM = 18;
+/** Here two pins 30 m apart no longer overlap. */
+const UNCLUSTERED_ZOOM = 19;
+/** Clusters are recalculated only when the zoom level crosses a multiple of this. */
 const ZOOM_STEP = 0.25;
 
 export interface ZoomCluster {
@@ -18,8 +20,7 @@ export interface ZoomCluster {
   id: string;
   position: Coordinates;
   truckCount: number;
-  /** A zoom level at which the cluster has split. */
-  expansionZoom: number;
+  pins: Pin[];
 }
 
 export type MapItem = Pin | ZoomCluster;
@@ -28,19 +29,19 @@ export interface PinIndex {
   listItems(bounds: Bounds, zoom: number): MapItem[];
 }
 
-/** Returns the items at any whole zoom level plus `zoomFraction`. */
-function createFractionIndex(
-  pins: readonly Pin[],
-  zoomFraction: number,
-): PinIndex {
-  const index = new Supercluster<{ pin: Pin }, object>({
-    extent: TILE_SIZE_POINTS * 2 ** zoomFraction,
+/**
+ * Builds one supercluster level for exactly `zoom`. Its usual hierarchy has only whole levels,
+ * and moves each cluster to its centroid, where it can cover its neighbour.
+ */
+function clusterPins(pins: readonly Pin[], zoom: number): MapItem[] {
+  const index = new Supercluster<{ pin: Pin; pinIndex: number }, object>({
+    extent: TILE_SIZE_POINTS * 2 ** zoom,
     radius: CLUSTER_RADIUS_POINTS,
-    maxZoom: MAX_CLUSTER_ZOOM,
+    maxZoom: 0,
   }).load(
-    pins.map(pin => ({
+    pins.map((pin, pinIndex) => ({
       type: 'Feature',
-      properties: { pin },
+      properties: { pin, pinIndex },
       geometry: {
         type: 'Point',
         coordinates: [pin.position.lng * LONGITUDE_SCALE, pin.position.lat],
@@ -48,54 +49,50 @@ function createFractionIndex(
     })),
   );
 
-  function buildCluster(
-    clusterId: number,
-    [scaledLng = 0, lat = 0]: number[],
-  ): ZoomCluster {
-    const clusteredPins = index
-      .getLeaves(clusterId, Infinity)
-      .map(leaf => leaf.properties.pin);
-    return {
-      kind: 'cluster',
-      id: `cluster-${clusterId}`,
-      position: { lat, lng: scaledLng / LONGITUDE_SCALE },
-      truckCount: listDistinctTrucks(clusteredPins.flatMap(pin => pin.listings))
-        .length,
-      // The middle of a step, so that rounding in the map view cannot land in the step below.
-      expansionZoom:
-        index.getClusterExpansionZoom(clusterId) + zoomFraction + ZOOM_STEP / 2,
-    };
-  }
+  return index
+    .getClusters([-180, -90, 180, 90], 0)
+    .flatMap(({ properties }): MapItem[] => {
+      if ('pin' in properties) {
+        return [properties.pin];
+      }
+      const members = index
+        .getLeaves(properties.cluster_id, Infinity)
+        .map(leaf => leaf.properties);
+      // The earliest pin absorbed the others, so it is a full radius away from every other item.
+      const seed = minBy(members, member => member.pinIndex);
+      return seed
+        ? [
+            buildCluster(
+              seed.pin,
+              members.map(member => member.pin),
+            ),
+          ]
+        : [];
+    });
+}
 
+function buildCluster(seed: Pin, pins: Pin[]): ZoomCluster {
   return {
-    listItems: ({ west, south, east, north }, zoom) =>
-      index
-        .getClusters(
-          [west * LONGITUDE_SCALE, south, east * LONGITUDE_SCALE, north],
-          zoom,
-        )
-        .map(({ properties, geometry }) =>
-          'pin' in properties
-            ? properties.pin
-            : buildCluster(properties.cluster_id, geometry.coordinates),
-        ),
+    kind: 'cluster',
+    id: `cluster-${seed.id}`,
+    position: seed.position,
+    truckCount: listDistinctTrucks(pins.flatMap(pin => pin.listings)).length,
+    pins,
   };
 }
 
-/**
- * Indexes `pins` so that those that would overlap on screen merge. Supercluster knows only whole
- * zoom levels, and at 14.9 would merge pins twice as far apart as needed, so each step of the
- * fraction gets its own index on first use.
- */
+/** Indexes `pins` so that those that would overlap on screen merge. An event keeps its own pin. */
 export function createPinIndex(pins: readonly Pin[]): PinIndex {
-  const getFractionIndex = memoize((zoomFraction: number) =>
-    createFractionIndex(pins, zoomFraction),
-  );
+  const [eventPins, spotPins] = partition(pins, pin => pin.kind === 'event');
+  const getItems = memoize((zoom: number): MapItem[] => [
+    ...(zoom < UNCLUSTERED_ZOOM ? clusterPins(spotPins, zoom) : spotPins),
+    ...eventPins,
+  ]);
 
   return {
     listItems: (bounds, zoom) =>
-      getFractionIndex(
-        Math.floor((zoom % 1) / ZOOM_STEP) * ZOOM_STEP,
-      ).listItems(bounds, zoom),
+      getItems(Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP).filter(item =>
+        isInBounds(item.position, bounds),
+      ),
   };
 }

@@ -4,11 +4,16 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../contexts/ServicesContext';
+import { memoizeByIdentity } from '../domain/memoizeByIdentity';
 import { toSearchKey } from '../domain/search';
 import { selectTrucksByQuery } from '../domain/selectListings';
+import type { Truck } from '../types/api.types';
+import { toPaging } from './paging';
 import { useCachedRecords } from './useCachedRecords';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useHiddenTruckIds } from './useHiddenTruckIds';
+
+const getSortKey = memoizeByIdentity((truck: Truck) => toSearchKey(truck.name));
 
 /** The published trucks that match `query`. Cached trucks stand in until the server answers. */
 export function useTruckDirectory(query: string, { isEnabled = true } = {}) {
@@ -42,33 +47,20 @@ export function useTruckDirectory(query: string, { isEnabled = true } = {}) {
           selectTrucksByQuery(cachedTrucks, query, category =>
             t(`categories.${category}`),
           ),
-          [truck => toSearchKey(truck.name)],
+          [getSortKey],
         );
     return matches.filter(truck => !hiddenTruckIds.has(truck.id));
   }, [isEnabled, pages, cachedTrucks, query, hiddenTruckIds, t]);
 
-  function loadMore(): void {
-    if (isEnabled && directoryQuery.hasNextPage && !directoryQuery.isFetching) {
-      void directoryQuery.fetchNextPage();
-    }
-  }
-
-  function retry(): void {
-    void (directoryQuery.isFetchNextPageError
-      ? directoryQuery.fetchNextPage()
-      : directoryQuery.refetch());
-  }
+  const paging = toPaging(directoryQuery);
 
   return {
+    ...paging,
     trucks,
     isFromCache: pages === undefined,
     isLoading:
       isEnabled &&
-      (!isQuerySettled ||
-        directoryQuery.isLoading ||
-        directoryQuery.isFetchingNextPage),
-    error: isQuerySettled ? directoryQuery.error : null,
-    loadMore,
-    retry,
+      (!isQuerySettled || directoryQuery.isLoading || paging.isLoadingMore),
+    error: isQuerySettled ? paging.error : null,
   };
 }

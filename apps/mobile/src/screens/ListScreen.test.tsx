@@ -39,7 +39,7 @@ describe('ListScreen', () => {
 
     expect(
       await screen.findByLabelText(
-        'Murburger, Hauptplatz · Classic, €9.50, Open · until 14:00, 450 m · 7 min',
+        'Murburger, Hauptplatz · Classic €9.50, Open · until 14:00, 450 m · 7 min',
       ),
     ).toBeOnTheScreen();
   });

@@ -55,13 +55,14 @@ function ResultMap({ searchLocation }: ResultMapProps) {
     onViewportChange,
     moveCamera,
     fitResults,
+    expandCluster,
   } = useMapCamera({ center: searchLocation, pins, filters, frame });
 
   function handleItemPress(item: MapItem) {
     Keyboard.dismiss();
     if (item.kind === 'cluster') {
       clearSelection();
-      moveCamera(centerCamera(item.position, item.expansionZoom, restingFrame));
+      expandCluster(item, restingFrame);
     } else {
       setSelectedPinId(item.id);
       moveCamera(centerCamera(item.position, camera.zoom, getPinFrame(item)));

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { getLocationName } from '../../domain/locationName';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Filters, NearbyListing } from '../../types/listing.types';
+import type { MetadataPart } from '../MetadataLine';
 import { TruckRow } from '../TruckRow';
 
 interface ListingRowProps {
@@ -31,24 +31,39 @@ export const ListingRow = memo(function ListingRow({
   const { t } = useTranslation();
   const { formatPrice, formatTimeRange } = useFormatter();
   const formatDistanceLabel = useDistanceLabel();
-  const { appearance, truck, distanceKm } = listing;
+  const { appearance, truck, event, distanceKm } = listing;
   const status = deriveAppearanceStatus(appearance, statusClock);
   const isCancelled = status.kind === 'cancelled';
   const dish = isCancelled ? undefined : selectFeaturedDish(truck, filters);
-  const hours = formatTimeRange(appearance);
-  const categories = truck.categories
-    .map(category => t(`categories.${category}`))
-    .join(', ');
 
-  const metadataParts = isLocationKnown
-    ? [hours, dish?.name ?? categories]
-    : [getLocationName(appearance), dish?.name ?? hours];
+  function getMetadata(): MetadataPart[] {
+    const hours = formatTimeRange(appearance);
+    const first = isLocationKnown
+      ? { text: hours, isFixed: true }
+      : { text: event?.name ?? getLocationName(appearance) };
+    if (dish) {
+      const price = formatPrice(dish.priceMinor, truck.currency);
+      return [
+        first,
+        { text: `· ${dish.name}` },
+        { text: price, isFixed: true },
+      ];
+    }
+    const categories = truck.categories
+      .map(category => t(`categories.${category}`))
+      .join(', ');
+    return [
+      first,
+      isLocationKnown
+        ? { text: `· ${categories}` }
+        : { text: `· ${hours}`, isFixed: true },
+    ];
+  }
 
   return (
     <TruckRow
       truck={truck}
-      metadata={compact(metadataParts).join(' · ')}
-      metadataSuffix={dish && formatPrice(dish.priceMinor, truck.currency)}
+      metadata={getMetadata()}
       badge={{
         status,
         timezone: appearance.timezone,

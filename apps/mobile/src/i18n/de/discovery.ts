@@ -52,7 +52,7 @@ export const discovery: Translation<typeof english> = {
       'Prüfe die Schreibweise oder versuche einen größeren Ort in der Nähe.',
     credit: 'Orte: GeoNames (CC BY 4.0)',
   },
-  searchPlaceholder: 'Trucks, Gerichte oder Orte',
+  searchPlaceholder: 'Trucks, Gerichte, Orte',
   date: {
     title: 'Datum',
     change: 'Datum ändern: {{date}}',
@@ -73,8 +73,7 @@ export const discovery: Translation<typeof english> = {
     applyWithCount_other: 'Anwenden · {{count}} Trucks',
   },
   empty: {
-    title:
-      'Keine Trucks an diesem Tag – erweitere den Umkreis oder ändere das Datum',
+    title: 'Keine Trucks an diesem Tag – Umkreis erweitern oder Datum ändern',
     showDate_one: '{{date}} anzeigen · {{count}} Truck',
     showDate_other: '{{date}} anzeigen · {{count}} Trucks',
     widen: 'Auf {{radiusKm}} km erweitern',

@@ -13,8 +13,9 @@ export type ListItem = { key: string } & (
 
 /** The day's listings and, during a search, the directory's other matches below them. */
 export function useListItems({ listings, filters }: DiscoveryResults) {
+  const isSearching = filters.query.trim() !== '';
   const { trucks, loadMore } = useTruckDirectory(filters.query, {
-    isEnabled: filters.query.trim() !== '',
+    isEnabled: isSearching,
   });
 
   const items = useMemo(() => {
@@ -36,5 +37,5 @@ export function useListItems({ listings, filters }: DiscoveryResults) {
       : [...listingItems, headerItem, ...truckItems];
   }, [listings, trucks]);
 
-  return { items, loadMore };
+  return { items, loadMore: isSearching ? loadMore : undefined };
 }

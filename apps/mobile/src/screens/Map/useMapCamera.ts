@@ -10,11 +10,13 @@ import {
   type MapFrame,
 } from '../../domain/mapCamera';
 import type { Pin } from '../../domain/pins';
+import type { ZoomCluster } from '../../domain/zoomClusters';
 import type { Coordinates } from '../../types/geo.types';
 import type { Filters } from '../../types/listing.types';
 import type { MapCamera, MapHandle } from '../../types/map.types';
 
 const FITTED_PIN_COUNT = 6;
+const MAX_EXPANSION_ZOOM = 17.5;
 /** A smaller move of the search centre is GPS drift or a short walk, and leaves the camera alone. */
 const REFIT_DISTANCE_KM = 0.5;
 
@@ -26,10 +28,12 @@ interface MapCameraOptions {
 }
 
 function fitNearestPins({ center, pins, frame }: MapCameraOptions): MapCamera {
-  const nearestPins = sortBy(pins, [
-    pin => calculateDistanceKm(center, pin.position),
-  ]).slice(0, FITTED_PIN_COUNT);
-  return fitCamera([center, ...nearestPins.map(pin => pin.position)], frame);
+  const candidates = pins.map(({ position }) => ({
+    position,
+    distanceKm: calculateDistanceKm(center, position),
+  }));
+  const nearest = sortBy(candidates, ['distanceKm']).slice(0, FITTED_PIN_COUNT);
+  return fitCamera([center, ...nearest.map(({ position }) => position)], frame);
 }
 
 /**
@@ -52,6 +56,17 @@ export function useMapCamera(options: MapCameraOptions) {
   function fitResults() {
     lastFitRef.current = { center, hasPins: pins.length > 0 };
     moveCamera(fitNearestPins(options));
+  }
+
+  function expandCluster(cluster: ZoomCluster, targetFrame: MapFrame) {
+    const positions = cluster.pins.map(pin => pin.position);
+    const minZoom = camera.zoom + 1;
+    moveCamera(
+      fitCamera([cluster.position, ...positions], targetFrame, {
+        minZoom,
+        maxZoom: Math.max(minZoom, MAX_EXPANSION_ZOOM),
+      }),
+    );
   }
 
   const refitIfNeeded = useEffectEvent(() => {
@@ -78,5 +93,6 @@ export function useMapCamera(options: MapCameraOptions) {
     onViewportChange: setCamera,
     moveCamera,
     fitResults,
+    expandCluster,
   };
 }

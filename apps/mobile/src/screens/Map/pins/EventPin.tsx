@@ -12,6 +12,9 @@ import { useTheme } from '../../../contexts/ThemeContext';
 import { estimateTextWidth, PinText } from './PinText';
 
 const TENT_INSET = 6;
+const POINTER_SIZE = 12;
+/** Raises the pin, so that a truck at the same position stays visible below it. */
+const CLEARANCE = 18;
 
 interface EventPinProps {
   label: string;
@@ -19,7 +22,7 @@ interface EventPinProps {
 }
 
 function getLayout({ label, isSelected }: EventPinProps) {
-  const height = isSelected ? 50 : 40;
+  const height = isSelected ? 50 : 42;
   const variant = isSelected ? 'bodyStrong' : 'label';
   const width = height + estimateTextWidth(label, variant);
   return { width, height, variant } as const;
@@ -27,43 +30,49 @@ function getLayout({ label, isSelected }: EventPinProps) {
 
 export function measureEventPin(props: EventPinProps) {
   const { width, height } = getLayout(props);
-  return { width: width + 2 * PIN_MARGIN, height: height + 2 * PIN_MARGIN };
+  return {
+    width: width + 2 * PIN_MARGIN,
+    height: PIN_MARGIN + height + CLEARANCE,
+    anchorY: 1,
+  };
 }
 
 export const EventPin = memo(function EventPin(props: EventPinProps) {
   const { label, isSelected } = props;
   const { colors } = useTheme();
   const { width, height, variant } = getLayout(props);
+  const backgroundColor = isSelected ? colors.primary : PIN_COLORS.fill;
 
   return (
-    <View
-      style={[
-        styles.pin,
-        {
-          width,
-          height,
-          backgroundColor: isSelected ? colors.primary : PIN_COLORS.fill,
-        },
-      ]}
-    >
-      <Illustration name="circusTent" size={height - 2 * TENT_INSET} />
-      <PinText
-        text={label}
-        variant={variant}
-        color={isSelected ? colors.onPrimary : PIN_COLORS.text}
-      />
+    <View style={styles.pin}>
+      <View style={[styles.callout, { width, height, backgroundColor }]}>
+        <Illustration name="circusTent" size={height - 2 * TENT_INSET} />
+        <PinText
+          text={label}
+          variant={variant}
+          color={isSelected ? colors.onPrimary : PIN_COLORS.text}
+        />
+      </View>
+      <View style={[styles.pointer, { backgroundColor }]} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  pin: {
+  pin: { alignItems: 'center', paddingTop: PIN_MARGIN },
+  callout: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    margin: PIN_MARGIN,
     borderRadius: RADII.logo,
     boxShadow: PIN_SHADOW,
+  },
+  pointer: {
+    width: POINTER_SIZE,
+    height: POINTER_SIZE,
+    marginTop: -POINTER_SIZE / 2 - 1,
+    borderBottomRightRadius: 2,
+    transform: [{ rotate: '45deg' }],
   },
 });
