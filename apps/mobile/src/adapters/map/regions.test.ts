@@ -1,0 +1,43 @@
+import { toRegion, toViewport } from './regions';
+
+const CAMERA = { center: { lat: 47.07, lng: 15.44 }, zoom: 14 };
+const FRAME = { width: 512, height: 800, bottomPadding: 0 };
+
+test('a view of two tiles spans two tiles of longitude', () => {
+  expect(toRegion(CAMERA, FRAME).longitudeDelta).toBe((2 * 360) / 2 ** 14);
+});
+
+test('bottom padding shortens the region and keeps its northern edge', () => {
+  const full = toRegion(CAMERA, FRAME);
+
+  const padded = toRegion(CAMERA, { ...FRAME, bottomPadding: 400 });
+
+  expect(padded.latitude - padded.latitudeDelta / 2).toBeCloseTo(47.07, 8);
+  expect(padded.latitude + padded.latitudeDelta / 2).toBeCloseTo(
+    full.latitude + full.latitudeDelta / 2,
+    8,
+  );
+});
+
+test.each([0, 300])(
+  'a camera survives the round trip with padding %i',
+  bottomPadding => {
+    const frame = { ...FRAME, bottomPadding };
+
+    expect(toViewport(toRegion(CAMERA, frame), frame)).toMatchObject({
+      center: { lat: expect.closeTo(47.07, 8), lng: 15.44 },
+      zoom: expect.closeTo(14, 8),
+    });
+  },
+);
+
+test('a region across the antimeridian has a finite zoom', () => {
+  const region = {
+    latitude: 0,
+    longitude: 180,
+    latitudeDelta: 10,
+    longitudeDelta: -315,
+  };
+
+  expect(toViewport(region, FRAME).zoom).toBeCloseTo(4);
+});
