@@ -103,6 +103,10 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    files: [`${APP_DIRECTORY}/scripts/*.js`],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
     files: ['e2e/**'],
     // Playwright names the callback of a fixture `use`.
     rules: { 'react-hooks/rules-of-hooks': 'off' },
