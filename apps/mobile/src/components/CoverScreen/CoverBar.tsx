@@ -40,6 +40,7 @@ export function CoverBar({ children }: CoverBarProps) {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
+    zIndex: 1,
     left: GUTTER,
     right: GUTTER,
     height: BAR_CONTENT_HEIGHT,

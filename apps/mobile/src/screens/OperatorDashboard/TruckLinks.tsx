@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupedRow } from '../../components/GroupedRow';
 import { RowGroup } from '../../components/RowGroup';
+import { useInvitationCount } from '../../hooks/useParticipations';
 import type { OwnedTruck } from '../../types/api.types';
 
 interface TruckLinksProps {
@@ -17,6 +18,7 @@ interface TruckLinksProps {
 export function TruckLinks({ truck }: TruckLinksProps) {
   const { t } = useTranslation('trucks');
   const navigation = useNavigation();
+  const invitationCount = useInvitationCount(truck.id);
   const routeParams = { truckId: truck.id };
 
   return (
@@ -47,6 +49,11 @@ export function TruckLinks({ truck }: TruckLinksProps) {
         label={t('dashboard.invitations')}
         icon={faEnvelope}
         accent="green"
+        badge={
+          invitationCount > 0
+            ? t('dashboard.newCount', { value: invitationCount })
+            : undefined
+        }
         onPress={() => navigation.navigate('TruckInvitations', routeParams)}
       />
       <GroupedRow

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Divider } from '../../components/Divider';
 import { MenuItemSummary } from '../../components/MenuItemSummary';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../constants/layout.constants';
@@ -20,8 +21,9 @@ export function MenuSection({ truck }: MenuSectionProps) {
       {truck.menu.length === 0 && (
         <AppText color="secondaryText">{t('noMenu')}</AppText>
       )}
-      {truck.menu.map(item => (
-        <View key={item.id} accessible>
+      {truck.menu.map((item, index) => (
+        <View key={item.id} accessible style={styles.item}>
+          {index > 0 && <Divider />}
           <MenuItemSummary item={item} currency={truck.currency} />
         </View>
       ))}
@@ -30,6 +32,7 @@ export function MenuSection({ truck }: MenuSectionProps) {
 }
 
 const styles = StyleSheet.create({
+  item: { gap: SPACING.md },
   section: {
     gap: SPACING.md,
     paddingTop: SPACING.lg,
