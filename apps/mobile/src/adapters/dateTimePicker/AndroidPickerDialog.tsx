@@ -14,6 +14,8 @@ export function AndroidPickerDialog(props: DateTimePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       ...toPickerProps(props),
+      // The app shows all times in the 24-hour format.
+      is24Hour: true,
       positiveButton: { label: confirmLabel },
       negativeButton: { label: cancelLabel },
       onValueChange: (_event, date) => handleValueChange(date),

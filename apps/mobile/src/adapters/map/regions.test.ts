@@ -7,16 +7,23 @@ test('a view of two tiles spans two tiles of longitude', () => {
   expect(toRegion(CAMERA, FRAME).longitudeDelta).toBe((2 * 360) / 2 ** 14);
 });
 
-test('bottom padding shortens the region and keeps its northern edge', () => {
-  const full = toRegion(CAMERA, FRAME);
+test('bottom padding moves the region north by half its height', () => {
+  const { bounds } = toViewport(toRegion(CAMERA, FRAME), {
+    ...FRAME,
+    height: 400,
+  });
 
-  const padded = toRegion(CAMERA, { ...FRAME, bottomPadding: 400 });
+  const region = toRegion(CAMERA, { ...FRAME, bottomPadding: 400 });
 
-  expect(padded.latitude - padded.latitudeDelta / 2).toBeCloseTo(47.07, 8);
-  expect(padded.latitude + padded.latitudeDelta / 2).toBeCloseTo(
-    full.latitude + full.latitudeDelta / 2,
-    8,
-  );
+  expect(region.latitude).toBeCloseTo(bounds.north, 8);
+});
+
+test('a region is flatter than the view', () => {
+  const region = toRegion(CAMERA, FRAME);
+
+  const { north, south } = toViewport(region, FRAME).bounds;
+
+  expect(region.latitudeDelta / (north - south)).toBeCloseTo(0.5);
 });
 
 test.each([0, 300])(

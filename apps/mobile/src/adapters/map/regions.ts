@@ -12,27 +12,29 @@ export interface MapFrame {
   bottomPadding: number;
 }
 
-/** Web Mercator y, scaled so that one unit is as long as one degree of longitude. */
-function projectLatitude(lat: number): number {
-  return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+/** Moves a latitude on the Web Mercator plane, by a distance in degrees of longitude. */
+function moveNorth(lat: number, distance: number): number {
+  const y =
+    Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) +
+    distance * RADIANS_PER_DEGREE;
+  return Math.atan(Math.sinh(y)) / RADIANS_PER_DEGREE;
 }
 
-function unprojectLatitude(y: number): number {
-  return Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
-
+/**
+ * The region is flatter than the view, so that its width alone sets the zoom: a native map fits a
+ * region into a height that excludes safe areas.
+ */
 export function toRegion({ center, zoom }: MapCamera, frame: MapFrame): Region {
   const degreesPerPoint = 360 / (TILE_SIZE * 2 ** zoom);
-  const topY =
-    projectLatitude(center.lat) + (frame.height / 2) * degreesPerPoint;
-  const north = unprojectLatitude(topY);
-  const south = unprojectLatitude(
-    topY - (frame.height - frame.bottomPadding) * degreesPerPoint,
+  const latitude = moveNorth(
+    center.lat,
+    (frame.bottomPadding / 2) * degreesPerPoint,
   );
+  const height = (frame.height - frame.bottomPadding) / 2;
   return {
-    latitude: (north + south) / 2,
+    latitude,
     longitude: center.lng,
-    latitudeDelta: north - south,
+    latitudeDelta: latitude - moveNorth(latitude, -height * degreesPerPoint),
     longitudeDelta: frame.width * degreesPerPoint,
   };
 }
@@ -44,17 +46,17 @@ export function toViewport(region: Region, frame: MapFrame): MapViewport {
       ? region.longitudeDelta + 360
       : region.longitudeDelta;
   const degreesPerPoint = longitudeDelta / frame.width;
-  const north = region.latitude + region.latitudeDelta / 2;
-  const getLatitudeAt = (distanceFromTop: number) =>
-    unprojectLatitude(
-      projectLatitude(north) - distanceFromTop * degreesPerPoint,
-    );
+  const lat = moveNorth(
+    region.latitude,
+    (-frame.bottomPadding / 2) * degreesPerPoint,
+  );
+  const halfHeight = (frame.height / 2) * degreesPerPoint;
   return {
-    center: { lat: getLatitudeAt(frame.height / 2), lng: region.longitude },
+    center: { lat, lng: region.longitude },
     zoom: Math.log2(360 / (TILE_SIZE * degreesPerPoint)),
     bounds: {
-      north,
-      south: getLatitudeAt(frame.height),
+      north: moveNorth(lat, halfHeight),
+      south: moveNorth(lat, -halfHeight),
       east: region.longitude + longitudeDelta / 2,
       west: region.longitude - longitudeDelta / 2,
     },
