@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -74,9 +74,11 @@ export function useSaveAppearance(truckId: string, original?: Appearance) {
       await api.post('/appearances', { body });
       return 1;
     }
+    // The server ignores a repeated series id, so changed values need another.
+    const seriesId = deriveUuid(JSON.stringify([body, weekCount]), id);
     const series = await sendSkippingConflicts(
       skipDates =>
-        api.post('/series', { body: { ...body, weekCount, skipDates } }),
+        api.post('/series', { body: { ...body, id: seriesId, weekCount, skipDates } }),
       weekCount,
     );
     return series && series.appearances.length;

@@ -1,6 +1,6 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { isEqual } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -59,26 +59,20 @@ export function PinMap({
     : areaCamera;
   const mapRef = useRef<MapHandle>(null);
   const visibleCenterRef = useRef(initialCamera.center);
-  const placedPinRef = useRef<Coordinates | null>(null);
+  const [placedPin, setPlacedPin] = useState<Coordinates>();
 
-  const { lat, lng } = position ?? townCenter ?? {};
+  // The camera stays where it is for a pin that was placed on this map.
+  const cameraTarget = isEqual(position, placedPin) ? null : (position ?? townCenter);
+  const { lat, lng } = cameraTarget ?? {};
   const zoom = position ? STREET_ZOOM : TOWN_ZOOM;
   useEffect(() => {
-    // The camera stays where it is for a pin that was placed on this map.
-    if (
-      lat !== undefined &&
-      lng !== undefined &&
-      !isEqual(placedPinRef.current, { lat, lng })
-    ) {
-      mapRef.current?.moveCamera(
-        { center: { lat, lng }, zoom },
-        { isAnimated },
-      );
+    if (lat !== undefined && lng !== undefined) {
+      mapRef.current?.moveCamera({ center: { lat, lng }, zoom }, { isAnimated });
     }
   }, [lat, lng, zoom, isAnimated]);
 
   function handlePinPlaced(pin: Coordinates) {
-    placedPinRef.current = pin;
+    setPlacedPin(pin);
     onPinPlaced(pin);
   }
 
