@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 
-import type { Appearance } from '../types/api.types';
+import type { Appearance, FoodEvent } from '../types/api.types';
 import type { AppearanceFormValues } from '../types/schedule.types';
 import { toAppearanceTimes } from './appearanceTimes';
 import { addDays, countDaysBetween, toLocalDate, toLocalTime } from './time';
@@ -75,6 +75,22 @@ export function createNextDayDraft(
       'weekCount',
     ]),
     date: addDays(values.date, 1),
+  };
+}
+
+/** The map shows a linked appearance in the event's pin, so it takes the event's location and one of its dates. */
+export function createEventLinkValues(
+  event: FoodEvent,
+  { date }: AppearanceFormValues,
+  today: string,
+): Partial<AppearanceFormValues> {
+  const firstDate = event.startDate > today ? event.startDate : today;
+  return {
+    eventId: event.id,
+    date: firstDate <= date && date <= event.endDate ? date : firstDate,
+    location: { address: event.address, position: pick(event, ['lat', 'lng']) },
+    placeLabel: '',
+    isWeekly: false,
   };
 }
 

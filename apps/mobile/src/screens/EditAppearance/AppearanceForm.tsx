@@ -10,6 +10,7 @@ import { MAX_NOTE_LENGTH } from '../../domain/appearanceForm';
 import { getTruckArtwork } from '../../domain/artwork';
 import { createRecentLocationsQuery } from '../../services/operatorScheduleQueries';
 import type { AddressValue } from '../../types/schedule.types';
+import { EventField } from './EventField';
 import { RepeatFields } from './RepeatFields';
 import { TimeFields } from './TimeFields';
 import {
@@ -74,6 +75,7 @@ export function AppearanceForm(options: AppearanceFormOptions) {
         placeholder={t('form.notePlaceholder')}
         characterLimit={MAX_NOTE_LENGTH}
       />
+      <EventField form={form} truckId={truck.id} />
     </FormScreen>
   );
 }
