@@ -22,7 +22,9 @@ async function openFormAtHauptplatz(page: Page): Promise<void> {
   await openCalendar(page);
   await getButton(page, 'Add appearance').click();
   await page.getByRole('textbox', { name: 'Address' }).fill('hauptpl graz');
-  await getButton(page, /^Hauptplatz.*Graz/).first().click();
+  await getButton(page, /^Hauptplatz.*Graz/)
+    .first()
+    .click();
 }
 
 async function pickValue(page: Page, label: string, value: string) {
@@ -32,7 +34,12 @@ async function pickValue(page: Page, label: string, value: string) {
   await input.press('Enter');
 }
 
-test('acceptance check 2: a new appearance shows as a pin to an eater nearby', async ({ page, device, secondDevice, operator }) => {
+test('acceptance check 2: a new appearance shows as a pin to an eater nearby', async ({
+  page,
+  device,
+  secondDevice,
+  operator,
+}) => {
   await createTruck(operator);
   await device.launch({ account: operator });
   await openFormAtHauptplatz(page);
@@ -43,10 +50,16 @@ test('acceptance check 2: a new appearance shows as a pin to an eater nearby', a
 
   await secondDevice.launch();
 
-  await expect(getButton(secondDevice.page, 'Murburger: Open · until 14:00')).toBeVisible();
+  await expect(
+    getButton(secondDevice.page, 'Murburger: Open · until 14:00'),
+  ).toBeVisible();
 });
 
-test('acceptance check 4: an end before the start blocks saving', async ({ page, device, operator }) => {
+test('acceptance check 4: an end before the start blocks saving', async ({
+  page,
+  device,
+  operator,
+}) => {
   const truck = await createTruck(operator);
   await device.launch({ account: operator });
   await openFormAtHauptplatz(page);
@@ -56,10 +69,17 @@ test('acceptance check 4: an end before the start blocks saving', async ({ page,
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('End must be after start')).toBeInViewport();
-  expect(await operator.send('GET', `/trucks/${truck.id}/calendar`)).toMatchObject({ results: [] });
+  expect(
+    await operator.send('GET', `/trucks/${truck.id}/calendar`),
+  ).toMatchObject({ results: [] });
 });
 
-test('acceptance check 10: an eater sees the badge of a cancelled appearance', async ({ page, device, secondDevice, operator }) => {
+test('acceptance check 10: an eater sees the badge of a cancelled appearance', async ({
+  page,
+  device,
+  secondDevice,
+  operator,
+}) => {
   await createAppearance(operator, await createTruck(operator));
   await device.launch({ account: operator });
   await openCalendar(page);
@@ -70,10 +90,16 @@ test('acceptance check 10: an eater sees the badge of a cancelled appearance', a
   await secondDevice.launch();
   await secondDevice.page.getByRole('tab', { name: 'List' }).click();
 
-  await expect(getButton(secondDevice.page, /^Murburger, /).getByText('Cancelled')).toBeVisible();
+  await expect(
+    getButton(secondDevice.page, /^Murburger, /).getByText('Cancelled'),
+  ).toBeVisible();
 });
 
-test('a weekly series skips the date that conflicts', async ({ page, device, operator }) => {
+test('a weekly series skips the date that conflicts', async ({
+  page,
+  device,
+  operator,
+}) => {
   await createAppearance(operator, await createTruck(operator), {
     start: toInstant('13:00', '2027-06-22'),
     end: toInstant('16:00', '2027-06-22'),
@@ -84,12 +110,25 @@ test('a weekly series skips the date that conflicts', async ({ page, device, ope
   await pickValue(page, 'Repeat until', '2027-06-29');
   await getButton(page, 'Save 3 appearances').click();
 
-  await page.getByRole('alertdialog').filter({ hasText: '22 June' }).getByRole('button', { name: 'Skip this date' }).click();
+  await page
+    .getByRole('alertdialog')
+    .filter({ hasText: '22 June' })
+    .getByRole('button', { name: 'Skip this date' })
+    .click();
 
-  await expect(getButton(page, /^Tue,? \d+ June, /)).toHaveText([/15.*11:00–14:00/, /22.*13:00–16:00/, /29.*11:00–14:00/]);
+  await expect(getButton(page, /^Tue,? \d+ June, /)).toHaveText([
+    /15.*11:00–14:00/,
+    /22.*13:00–16:00/,
+    /29.*11:00–14:00/,
+  ]);
 });
 
-test('Sold out reaches an open map without a refresh', async ({ page, device, secondDevice, operator }) => {
+test('Sold out reaches an open map without a refresh', async ({
+  page,
+  device,
+  secondDevice,
+  operator,
+}) => {
   await createAppearance(operator, await createTruck(operator));
   await secondDevice.launch();
   await getButton(secondDevice.page, /^Murburger: Open/).waitFor();
@@ -98,13 +137,19 @@ test('Sold out reaches an open map without a refresh', async ({ page, device, se
 
   await getButton(page, 'Sold out').click();
 
-  await expect(getButton(secondDevice.page, 'Murburger: Sold out')).toBeVisible();
+  await expect(
+    getButton(secondDevice.page, 'Murburger: Sold out'),
+  ).toBeVisible();
 });
 
 test.describe('on a device in London', () => {
   test.use({ timezoneId: 'Europe/London' });
 
-  test('times are entered in the timezone of the pin', async ({ page, device, operator }) => {
+  test('times are entered in the timezone of the pin', async ({
+    page,
+    device,
+    operator,
+  }) => {
     const truck = await createTruck(operator);
     await device.launch({ account: operator });
     await openFormAtHauptplatz(page);
@@ -112,6 +157,8 @@ test.describe('on a device in London', () => {
     await getButton(page, 'Save').click();
 
     await page.getByText('Appearance saved').waitFor();
-    expect(await operator.send('GET', `/trucks/${truck.id}/calendar`)).toMatchObject({ results: [{ start: '2027-06-15T09:00:00Z' }] });
+    expect(
+      await operator.send('GET', `/trucks/${truck.id}/calendar`),
+    ).toMatchObject({ results: [{ start: '2027-06-15T09:00:00Z' }] });
   });
 });

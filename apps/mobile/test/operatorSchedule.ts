@@ -1,10 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Appearance } from '../src/types/api.types';
-import type {
-  CalendarEntry,
-  GeocodeResult,
-} from '../src/types/schedule.types';
+import type { CalendarEntry, GeocodeResult } from '../src/types/schedule.types';
 import { inMemoryApi } from './api/inMemoryApi';
 import { createAppearance, createId, createTruck, GRAZ } from './factories';
 
@@ -56,20 +53,40 @@ export function serveOperatorSchedule() {
     timezone: 'Europe/Vienna',
   };
 
-  inMemoryApi.on('get', '/account/trucks', () => ({ results: [ownedTruck], nextCursor: null }));
-  inMemoryApi.on('get', '/trucks/{truck_id}/calendar', () => ({ results: schedule.entries, nextCursor: null }));
+  inMemoryApi.on('get', '/account/trucks', () => ({
+    results: [ownedTruck],
+    nextCursor: null,
+  }));
+  inMemoryApi.on('get', '/trucks/{truck_id}/calendar', () => ({
+    results: schedule.entries,
+    nextCursor: null,
+  }));
   inMemoryApi.on('get', '/trucks/{truck_id}/schedule-summary', () => ({
     nextAppearance: schedule.entries[0] ?? null,
     endingSeries: schedule.endingSeries,
   }));
-  inMemoryApi.on('get', '/trucks/{truck_id}/recent-locations', () => [recentLocation]);
-  inMemoryApi.on('post', '/geocode/timezone', () => ({ timezone: 'Europe/Vienna' }));
+  inMemoryApi.on('get', '/trucks/{truck_id}/recent-locations', () => [
+    recentLocation,
+  ]);
+  inMemoryApi.on('post', '/geocode/timezone', () => ({
+    timezone: 'Europe/Vienna',
+  }));
   inMemoryApi.on('post', '/appearances', ({ body }) => schedule.addEntry(body));
-  inMemoryApi.on('put', '/appearances/{appearance_id}', () => createAppearance());
+  inMemoryApi.on('put', '/appearances/{appearance_id}', () =>
+    createAppearance(),
+  );
   inMemoryApi.on('delete', '/appearances/{appearance_id}', () => {});
-  inMemoryApi.on('patch', '/appearances/{appearance_id}/live-status', () => createAppearance());
-  inMemoryApi.on('post', '/cancellations', ({ body }) => ({ id: body.id, appearanceCount: 1 }));
-  inMemoryApi.on('post', '/holidays', ({ body }) => ({ id: body.id, appearanceCount: 3 }));
+  inMemoryApi.on('patch', '/appearances/{appearance_id}/live-status', () =>
+    createAppearance(),
+  );
+  inMemoryApi.on('post', '/cancellations', ({ body }) => ({
+    id: body.id,
+    appearanceCount: 1,
+  }));
+  inMemoryApi.on('post', '/holidays', ({ body }) => ({
+    id: body.id,
+    appearanceCount: 3,
+  }));
   inMemoryApi.on('delete', '/cancellations/{cancellation_id}', () => {});
   return schedule;
 }

@@ -40,17 +40,27 @@ describe('LiveStatusCard', () => {
 
     await pressControl('Undo');
 
-    await waitFor(() => expect(listChanges(entry)).toEqual([{ [key]: true }, { [key]: false }]));
+    await waitFor(() =>
+      expect(listChanges(entry)).toEqual([{ [key]: true }, { [key]: false }]),
+    );
   });
 
   it('restores the previous delay on Undo', async () => {
-    const entry = schedule.addEntry({ start: '2027-01-12T12:30:00+01:00', delayMinutes: 15 });
+    const entry = schedule.addEntry({
+      start: '2027-01-12T12:30:00+01:00',
+      delayMinutes: 15,
+    });
     await renderDashboard();
     await pressControl('Running late, 60 minutes', 'checkbox');
 
     await pressControl('Undo');
 
-    await waitFor(() => expect(listChanges(entry)).toEqual([{ delayMinutes: 60 }, { delayMinutes: 15 }]));
+    await waitFor(() =>
+      expect(listChanges(entry)).toEqual([
+        { delayMinutes: 60 },
+        { delayMinutes: 15 },
+      ]),
+    );
   });
 
   it('cancels the whole day with Cancel today', async () => {
@@ -60,7 +70,9 @@ describe('LiveStatusCard', () => {
     await pressControl('Cancel today');
 
     await screen.findByRole('button', { name: 'Undo' });
-    expect(listRequestBodies('post', '/holidays')).toMatchObject([{ startDate: TODAY, endDate: TODAY }]);
+    expect(listRequestBodies('post', '/holidays')).toMatchObject([
+      { startDate: TODAY, endDate: TODAY },
+    ]);
   });
 
   it('shows the time of the check-in', async () => {
@@ -80,7 +92,9 @@ describe('LiveStatusCard', () => {
 
     await pressControl('Sold out');
 
-    expect(await screen.findByText(/is cancelled, over or not due/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/is cancelled, over or not due/),
+    ).toBeOnTheScreen();
   });
 
   it('disables its actions offline', async () => {

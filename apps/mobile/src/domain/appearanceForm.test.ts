@@ -10,7 +10,9 @@ it.each([
   ['2027-06-12T00:30:00+02:00', '2027-06-12'],
   ['2027-06-12T14:00:00+02:00', '2027-06-13'],
 ])('createDefaultValues at %s proposes %s', (now, expectedDate) => {
-  expect(createDefaultValues(Date.parse(now), 'Europe/Vienna').date).toBe(expectedDate);
+  expect(createDefaultValues(Date.parse(now), 'Europe/Vienna').date).toBe(
+    expectedDate,
+  );
 });
 
 it('createDuplicateDraft copies to the next day without the event link', () => {
@@ -31,6 +33,9 @@ it('getLastWeekDate counts the first week', () => {
 it.each([
   ['2027-01-25', 2],
   ['2027-01-26', 3],
-])('countWeeksUntil from 12 January to %s is %i', (untilDate, expectedCount) => {
-  expect(countWeeksUntil('2027-01-12', untilDate)).toBe(expectedCount);
-});
+])(
+  'countWeeksUntil from 12 January to %s is %i',
+  (untilDate, expectedCount) => {
+    expect(countWeeksUntil('2027-01-12', untilDate)).toBe(expectedCount);
+  },
+);

@@ -23,20 +23,51 @@ describe('validateTimes', () => {
     ['a lunchtime', createTimes('2027-06-12', '11:00', '14:00')],
     ['06:00 to 24:00', createTimes('2027-06-12', '06:00', '00:00')],
     ['a night', createTimes('2027-06-11', '20:00', '02:00', true)],
-    ['19 clock hours in which 18 elapse', createTimes('2027-03-27', '12:00', '07:00', true)],
+    [
+      '19 clock hours in which 18 elapse',
+      createTimes('2027-03-27', '12:00', '07:00', true),
+    ],
     ['a start 365 days ahead', createTimes('2028-01-12', '12:00', '14:00')],
   ])('accepts %s', (_name, times) => {
     expect(validateTimes(times, VIENNA, NOW_MS)).toEqual({});
   });
 
   it.each([
-    ['an end before the start', createTimes('2027-06-12', '11:00', '10:00'), { endTime: 'end_before_start' }],
-    ['an end at the start', createTimes('2027-06-12', '11:00', '11:00'), { endTime: 'end_before_start' }],
-    ['18 hours and a minute', createTimes('2027-06-12', '05:59', '00:00'), { endTime: 'appearance_too_long' }],
-    ['18 clock hours in which 19 elapse', createTimes('2027-10-30', '12:00', '06:00', true), { endTime: 'appearance_too_long' }],
-    ['a start in the DST gap', createTimes('2027-03-28', '02:30', '05:00'), { startTime: 'time_skipped' }],
-    ['an end in the DST gap', createTimes('2027-03-27', '20:00', '02:30', true), { endTime: 'time_skipped' }],
-    ['a start over 365 days ahead', createTimes('2028-01-12', '12:01', '14:00'), { date: 'start_too_far_ahead' }],
+    [
+      'an end before the start',
+      createTimes('2027-06-12', '11:00', '10:00'),
+      { endTime: 'end_before_start' },
+    ],
+    [
+      'an end at the start',
+      createTimes('2027-06-12', '11:00', '11:00'),
+      { endTime: 'end_before_start' },
+    ],
+    [
+      '18 hours and a minute',
+      createTimes('2027-06-12', '05:59', '00:00'),
+      { endTime: 'appearance_too_long' },
+    ],
+    [
+      '18 clock hours in which 19 elapse',
+      createTimes('2027-10-30', '12:00', '06:00', true),
+      { endTime: 'appearance_too_long' },
+    ],
+    [
+      'a start in the DST gap',
+      createTimes('2027-03-28', '02:30', '05:00'),
+      { startTime: 'time_skipped' },
+    ],
+    [
+      'an end in the DST gap',
+      createTimes('2027-03-27', '20:00', '02:30', true),
+      { endTime: 'time_skipped' },
+    ],
+    [
+      'a start over 365 days ahead',
+      createTimes('2028-01-12', '12:01', '14:00'),
+      { date: 'start_too_far_ahead' },
+    ],
   ])('rejects %s', (_name, times, expectedErrors) => {
     expect(validateTimes(times, VIENNA, NOW_MS)).toEqual(expectedErrors);
   });
@@ -70,7 +101,9 @@ describe('toInstants', () => {
       end: '2027-10-31T01:30:00Z',
     });
 
-    expect(toInstants(toAppearanceTimes(stored), VIENNA, stored).end).toBe(stored.end);
+    expect(toInstants(toAppearanceTimes(stored), VIENNA, stored).end).toBe(
+      stored.end,
+    );
   });
 });
 
@@ -80,7 +113,9 @@ it('toAppearanceTimes uses the local date shortly after midnight', () => {
     end: '2027-06-12T01:00:00Z',
   });
 
-  expect(toAppearanceTimes(appearance)).toEqual(createTimes('2027-06-12', '00:30', '03:00'));
+  expect(toAppearanceTimes(appearance)).toEqual(
+    createTimes('2027-06-12', '00:30', '03:00'),
+  );
 });
 
 it.each([
@@ -89,15 +124,24 @@ it.each([
   ['14:00', false],
   ['00:00', false],
 ])('needsNextDaySwitch from 11:00 to %s is %s', (endTime, expected) => {
-  expect(needsNextDaySwitch(createTimes('2027-06-12', '11:00', endTime))).toBe(expected);
+  expect(needsNextDaySwitch(createTimes('2027-06-12', '11:00', endTime))).toBe(
+    expected,
+  );
 });
 
 it.each([
   ['12:00', '14:00', false],
   ['17:00', '20:00', false],
   ['22:00', '01:00', true],
-])('moveStartTime of 11:00-14:00 to %s ends at %s', (startTime, endTime, endsNextDay) => {
-  const times = createTimes('2027-06-12', '11:00', '14:00');
+])(
+  'moveStartTime of 11:00-14:00 to %s ends at %s',
+  (startTime, endTime, endsNextDay) => {
+    const times = createTimes('2027-06-12', '11:00', '14:00');
 
-  expect(moveStartTime(times, startTime)).toEqual({ startTime, endTime, endsNextDay });
-});
+    expect(moveStartTime(times, startTime)).toEqual({
+      startTime,
+      endTime,
+      endsNextDay,
+    });
+  },
+);

@@ -12,5 +12,11 @@ it('buildCalendarItems starts a week at local midnight on Monday', () => {
     createEntry('monday', '2027-01-17T23:30:00Z'),
   ]);
 
-  expect(items.map(item => item.key)).toEqual(['2027-01-11', 'tuesday', 'sunday', '2027-01-18', 'monday']);
+  expect(items.map(item => item.key)).toEqual([
+    '2027-01-11',
+    'tuesday',
+    'sunday',
+    '2027-01-18',
+    'monday',
+  ]);
 });

@@ -13,11 +13,23 @@ describe('listLiveActions for 12 January, 11:00-14:00', () => {
     ['in the morning', '12T07:00', {}, ['cancel']],
     ['shortly before the start', '12T10:30', {}, ['checkIn', 'cancel']],
     ['while open', '12T12:00', {}, ['checkIn', 'sellOut', 'end', 'cancel']],
-    ['once checked in', '12T12:00', { checkedInAt: REPORTED_AT }, ['sellOut', 'end', 'cancel']],
-    ['once sold out', '12T12:00', { soldOutAt: REPORTED_AT }, ['restock', 'end', 'cancel']],
+    [
+      'once checked in',
+      '12T12:00',
+      { checkedInAt: REPORTED_AT },
+      ['sellOut', 'end', 'cancel'],
+    ],
+    [
+      'once sold out',
+      '12T12:00',
+      { soldOutAt: REPORTED_AT },
+      ['restock', 'end', 'cancel'],
+    ],
     ['at the end', '12T14:00', {}, []],
   ])('%s', (_name, now, overrides, expectedActions) => {
-    expect(listLiveActions(createAppearance(overrides), toMs(now))).toEqual(expectedActions);
+    expect(listLiveActions(createAppearance(overrides), toMs(now))).toEqual(
+      expectedActions,
+    );
   });
 });
 
@@ -31,9 +43,21 @@ describe('listDelayOptions for a start at 11:00', () => {
   it.each([
     ['offers all before the start', '12T10:30', {}, [15, 30, 60]],
     ['omits those that have passed', '12T11:20', {}, [30, 60]],
-    ['omits those that reach the end', '12T10:30', { end: '2027-01-12T12:00:00+01:00' }, [15, 30]],
-    ['offers none after the check-in', '12T11:10', { checkedInAt: REPORTED_AT }, []],
+    [
+      'omits those that reach the end',
+      '12T10:30',
+      { end: '2027-01-12T12:00:00+01:00' },
+      [15, 30],
+    ],
+    [
+      'offers none after the check-in',
+      '12T11:10',
+      { checkedInAt: REPORTED_AT },
+      [],
+    ],
   ])('%s', (_name, now, overrides, expectedOptions) => {
-    expect(listDelayOptions(createAppearance(overrides), toMs(now))).toEqual(expectedOptions);
+    expect(listDelayOptions(createAppearance(overrides), toMs(now))).toEqual(
+      expectedOptions,
+    );
   });
 });

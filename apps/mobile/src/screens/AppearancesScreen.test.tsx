@@ -35,7 +35,11 @@ describe('AppearancesScreen', () => {
 
     await pressControl('Save');
 
-    expect(await screen.findByRole('button', { name: /11:00–14:00, Hauptplatz, Open$/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', {
+        name: /11:00–14:00, Hauptplatz, Open$/,
+      }),
+    ).toBeOnTheScreen();
   });
 
   it('offers a retry when loading fails', async () => {
@@ -45,7 +49,9 @@ describe('AppearancesScreen', () => {
 
     await renderCalendar();
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Retry' }),
+    ).toBeOnTheScreen();
   });
 
   it('undoes a cancellation from its toast', async () => {
@@ -58,7 +64,9 @@ describe('AppearancesScreen', () => {
 
     await screen.findByText('Cancellation undone');
     const [{ id }] = listRequestBodies('post', '/cancellations');
-    expect(inMemoryApi.listRequests('delete', `/cancellations/${id}`)).toHaveLength(1);
+    expect(
+      inMemoryApi.listRequests('delete', `/cancellations/${id}`),
+    ).toHaveLength(1);
   });
 
   it('deletes nothing unless confirmed', async () => {
@@ -69,8 +77,12 @@ describe('AppearancesScreen', () => {
 
     await pressControl('Delete');
 
-    await waitFor(() => expect(dependencies.dialogs.showDialog).toHaveBeenCalled());
-    expect(inMemoryApi.listRequests('delete', `/appearances/${entry.id}`)).toEqual([]);
+    await waitFor(() =>
+      expect(dependencies.dialogs.showDialog).toHaveBeenCalled(),
+    );
+    expect(
+      inMemoryApi.listRequests('delete', `/appearances/${entry.id}`),
+    ).toEqual([]);
   });
 
   it('deletes this and following appearances of a series', async () => {
@@ -82,7 +94,9 @@ describe('AppearancesScreen', () => {
     await pressControl('Delete');
 
     await screen.findByText('Deleted');
-    expect(inMemoryApi.listRequests('delete', `/appearances/${entry.id}`)).toMatchObject([{ query: { scope: 'following' } }]);
+    expect(
+      inMemoryApi.listRequests('delete', `/appearances/${entry.id}`),
+    ).toMatchObject([{ query: { scope: 'following' } }]);
   });
 
   it('duplicates an appearance to the next day', async () => {
@@ -94,7 +108,9 @@ describe('AppearancesScreen', () => {
     await pressControl('Save');
 
     await screen.findByText('Appearance saved');
-    expect(listRequestBodies('post', '/appearances')).toMatchObject([{ start: '2027-01-13T10:00:00.000Z', note: 'Card only' }]);
+    expect(listRequestBodies('post', '/appearances')).toMatchObject([
+      { start: '2027-01-13T10:00:00.000Z', note: 'Card only' },
+    ]);
   });
 
   it('cancels the dates of a holiday', async () => {
@@ -105,6 +121,8 @@ describe('AppearancesScreen', () => {
     await pressControl('Cancel appearances');
 
     await screen.findByText('3 appearances cancelled');
-    expect(listRequestBodies('post', '/holidays')).toMatchObject([{ startDate: '2027-02-01', endDate: '2027-02-07' }]);
+    expect(listRequestBodies('post', '/holidays')).toMatchObject([
+      { startDate: '2027-02-01', endDate: '2027-02-07' },
+    ]);
   });
 });

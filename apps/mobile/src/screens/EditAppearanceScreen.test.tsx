@@ -51,7 +51,9 @@ function refuseSeriesUnlessSkipped(date) {
 
 describe('EditAppearanceScreen', () => {
   it('sends the times in the timezone of the pin', async () => {
-    inMemoryApi.on('post', '/geocode/timezone', () => ({ timezone: 'Europe/Lisbon' }));
+    inMemoryApi.on('post', '/geocode/timezone', () => ({
+      timezone: 'Europe/Lisbon',
+    }));
     await renderFormAtHauptplatz();
 
     await pressControl('Save');
@@ -80,7 +82,9 @@ describe('EditAppearanceScreen', () => {
     await pressControl('Save');
 
     await screen.findByText('Appearance saved');
-    expect(listRequestBodies('post', '/appearances')).toMatchObject([{ end: '2027-01-13T01:00:00.000Z' }]);
+    expect(listRequestBodies('post', '/appearances')).toMatchObject([
+      { end: '2027-01-13T01:00:00.000Z' },
+    ]);
   });
 
   it('shows a refused overlap until the date changes', async () => {
@@ -106,7 +110,9 @@ describe('EditAppearanceScreen', () => {
 
     expect(await screen.findByText('2 appearances saved')).toBeOnTheScreen();
     expect(dependencies.dialogs.showDialog).toHaveBeenCalledWith(
-      expect.objectContaining({ message: expect.stringContaining('26 January') }),
+      expect.objectContaining({
+        message: expect.stringContaining('26 January'),
+      }),
     );
   });
 
@@ -118,9 +124,13 @@ describe('EditAppearanceScreen', () => {
 
     await pressControl('Save 12 appearances');
 
-    await waitFor(() => expect(dependencies.dialogs.showDialog).toHaveBeenCalled());
+    await waitFor(() =>
+      expect(dependencies.dialogs.showDialog).toHaveBeenCalled(),
+    );
     expect(listRequestBodies('post', '/series')).toHaveLength(1);
-    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Hauptplatz 1, Graz');
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue(
+      'Hauptplatz 1, Graz',
+    );
   });
 
   it('continues with the next day after saving', async () => {
@@ -129,7 +139,9 @@ describe('EditAppearanceScreen', () => {
 
     await pressControl('Add next day');
 
-    expect(await screen.findByRole('button', { name: /^Date, Wed,? 13 January/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Date, Wed,? 13 January/ }),
+    ).toBeOnTheScreen();
   });
 
   it('sends the scope chosen for an appearance of a series', async () => {
@@ -141,13 +153,23 @@ describe('EditAppearanceScreen', () => {
     await pressControl('Save');
 
     await screen.findByText('Changes saved');
-    expect(listRequestBodies('put', `/appearances/${appearance.id}`)).toMatchObject([{ scope: 'following' }]);
+    expect(
+      listRequestBodies('put', `/appearances/${appearance.id}`),
+    ).toMatchObject([{ scope: 'following' }]);
   });
 
   it('offers accepted events only', async () => {
-    const createResult = (state, name) => ({ state, declinedBy: null, dates: [], event: createEvent({ name }) });
+    const createResult = (state, name) => ({
+      state,
+      declinedBy: null,
+      dates: [],
+      event: createEvent({ name }),
+    });
     inMemoryApi.on('get', '/trucks/{truck_id}/participations', () => ({
-      results: [createResult('accepted', 'Night Market'), createResult('invited', 'Spring Fair')],
+      results: [
+        createResult('accepted', 'Night Market'),
+        createResult('invited', 'Spring Fair'),
+      ],
       nextCursor: null,
       invitationCount: 1,
     }));
@@ -155,7 +177,9 @@ describe('EditAppearanceScreen', () => {
 
     await pressControl('Event, No event');
 
-    expect(screen.getByRole('radio', { name: 'Night Market' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('radio', { name: 'Night Market' }),
+    ).toBeOnTheScreen();
     expect(screen.queryByText('Spring Fair')).not.toBeOnTheScreen();
   });
 
@@ -165,6 +189,8 @@ describe('EditAppearanceScreen', () => {
     await act(async () => setOffline(device, true));
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Hauptplatz 1, Graz');
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue(
+      'Hauptplatz 1, Graz',
+    );
   });
 });

@@ -42,7 +42,11 @@ describe('AddressField', () => {
 
     await pressControl('Lendplatz 1, Graz, Styria, AT');
 
-    expect(await saveForm()).toMatchObject({ address: LENDPLATZ.name, lat: LENDPLATZ.lat, lng: LENDPLATZ.lng });
+    expect(await saveForm()).toMatchObject({
+      address: LENDPLATZ.name,
+      lat: LENDPLATZ.lat,
+      lng: LENDPLATZ.lng,
+    });
   });
 
   it('places the pin for a fully typed address', async () => {
@@ -50,7 +54,9 @@ describe('AddressField', () => {
 
     await typeAddress('lendplatz 1 graz');
 
-    expect(await screen.findByRole('button', { name: 'Pin' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Pin' }),
+    ).toBeOnTheScreen();
   });
 
   it('removes the pin and the place name of a replaced address', async () => {
@@ -81,18 +87,31 @@ describe('AddressField', () => {
 
     await pressControl('Place pin here');
 
-    expect(await saveForm()).toMatchObject({ address: 'Feldweg 7, Wien', lat: VIENNA.lat, lng: VIENNA.lng });
+    expect(await saveForm()).toMatchObject({
+      address: 'Feldweg 7, Wien',
+      lat: VIENNA.lat,
+      lng: VIENNA.lng,
+    });
   });
 
   it('offers the nearest address for a dragged pin', async () => {
     const position = offsetFromGraz(500);
     await renderAddressField();
     await pressControl('Hauptplatz');
-    await act(async () => fireEvent(screen.getByRole('button', { name: 'Pin' }), 'dragEnd', position));
+    await act(async () =>
+      fireEvent(
+        screen.getByRole('button', { name: 'Pin' }),
+        'dragEnd',
+        position,
+      ),
+    );
 
     await pressControl('Use this address');
 
-    expect(await saveForm()).toMatchObject({ address: LENDPLATZ.name, ...position });
+    expect(await saveForm()).toMatchObject({
+      address: LENDPLATZ.name,
+      ...position,
+    });
   });
 
   it('replaces the address with the one at the device', async () => {
@@ -101,7 +120,11 @@ describe('AddressField', () => {
 
     await pressControl('Use my position');
 
-    await waitFor(() => expect(screen.getByLabelText('Address')).toHaveDisplayValue(LENDPLATZ.name));
+    await waitFor(() =>
+      expect(screen.getByLabelText('Address')).toHaveDisplayValue(
+        LENDPLATZ.name,
+      ),
+    );
   });
 
   it('explains a denied location permission', async () => {
@@ -110,6 +133,8 @@ describe('AddressField', () => {
 
     await pressControl('Use my position');
 
-    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Open settings' }),
+    ).toBeOnTheScreen();
   });
 });

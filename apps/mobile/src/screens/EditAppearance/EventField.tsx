@@ -29,7 +29,10 @@ function useAcceptedEvents(truckId: string): FoodEvent[] {
 
   return (data?.pages ?? [])
     .flatMap(page => page.results)
-    .filter(({ state, event }) => state === 'accepted' && event.status === 'published')
+    .filter(
+      ({ state, event }) =>
+        state === 'accepted' && event.status === 'published',
+    )
     .map(({ event }) => event);
 }
 
@@ -73,7 +76,9 @@ export function EventField({ form, truckId }: EventFieldProps) {
               description: event.address,
               isSelected: event.id === eventId,
               onPress: () =>
-                form.setValues(createEventLinkValues(event, form.values, today)),
+                form.setValues(
+                  createEventLinkValues(event, form.values, today),
+                ),
             })),
           ]}
           onClose={() => setIsMenuOpen(false)}

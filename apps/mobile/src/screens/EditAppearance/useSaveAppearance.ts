@@ -78,7 +78,9 @@ export function useSaveAppearance(truckId: string, original?: Appearance) {
     const seriesId = deriveUuid(JSON.stringify([body, weekCount]), id);
     const series = await sendSkippingConflicts(
       skipDates =>
-        api.post('/series', { body: { ...body, id: seriesId, weekCount, skipDates } }),
+        api.post('/series', {
+          body: { ...body, id: seriesId, weekCount, skipDates },
+        }),
       weekCount,
     );
     return series && series.appearances.length;

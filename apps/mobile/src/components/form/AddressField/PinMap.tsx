@@ -62,12 +62,17 @@ export function PinMap({
   const [placedPin, setPlacedPin] = useState<Coordinates>();
 
   // The camera stays where it is for a pin that was placed on this map.
-  const cameraTarget = isEqual(position, placedPin) ? null : (position ?? townCenter);
+  const cameraTarget = isEqual(position, placedPin)
+    ? null
+    : (position ?? townCenter);
   const { lat, lng } = cameraTarget ?? {};
   const zoom = position ? STREET_ZOOM : TOWN_ZOOM;
   useEffect(() => {
     if (lat !== undefined && lng !== undefined) {
-      mapRef.current?.moveCamera({ center: { lat, lng }, zoom }, { isAnimated });
+      mapRef.current?.moveCamera(
+        { center: { lat, lng }, zoom },
+        { isAnimated },
+      );
     }
   }, [lat, lng, zoom, isAnimated]);
 
