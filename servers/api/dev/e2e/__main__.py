@@ -1,4 +1,4 @@
-"""Serves the API for the end-to-end tests, on a new SQLite database with no demo data."""
+"""Serves the API for the end-to-end tests, on a new SQLite database with only the gazetteer."""
 
 import os
 import sys
@@ -23,8 +23,12 @@ def serve_api(*, port: int, data_directory: str) -> None:
         REDIS_URL="",
     )
     django.setup()
+    # Models can be imported only after django.setup.
+    from dev.demo.addresses import import_demo_addresses
+
     call_command("migrate", verbosity=0)
     call_command("load_gazetteer", min_population=MIN_TOWN_POPULATION)
+    import_demo_addresses()
     save_database_snapshot()
     uvicorn.run("dev.asgi:application", port=port, log_level="warning", timeout_keep_alive=600)
 
