@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { OfflineBanner } from '../components/OfflineBanner';
+import { OfflineEditNotice } from '../components/OfflineEditNotice';
 import { OwnedTruckLoader } from '../components/OwnedTruckLoader';
 import { PinnedFooter } from '../components/PinnedFooter';
 import { Screen } from '../components/Screen';
@@ -19,7 +20,7 @@ export function AppearancesScreen({
   route,
   navigation,
 }: RootStackScreenProps<'Appearances'>) {
-  const { t } = useTranslation(['schedule', 'common']);
+  const { t } = useTranslation('schedule');
   const isOffline = useIsOffline();
   const { truckId } = route.params;
 
@@ -44,11 +45,7 @@ export function AppearancesScreen({
           </View>
           <CalendarList truckId={truckId} />
           <PinnedFooter>
-            {isOffline && (
-              <AppText variant="metadata" isCentered>
-                {t('common:offline.editBlocked')}
-              </AppText>
-            )}
+            <OfflineEditNotice />
             <Button
               icon={faPlus}
               label={t('add')}

@@ -1,7 +1,6 @@
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,19 +13,20 @@ import { Notice } from '../Notice';
 import { LocationShortcuts } from './AddressField/LocationShortcuts';
 import { PinMap } from './AddressField/PinMap';
 import { SuggestionList } from './AddressField/SuggestionList';
-import { useAddressEntry } from './AddressField/useAddressEntry';
+import {
+  useAddressEntry,
+  type AddressChangeHandler,
+} from './AddressField/useAddressEntry';
 import { TextField } from './TextField';
 
 interface AddressFieldProps {
   value: AddressValue;
-  onChange: (value: AddressValue) => void;
+  onChange: AddressChangeHandler;
   /** From `validateAddress` or the server. */
   error?: string;
   /** Drawn in the pin. */
   artwork: Artwork;
   recentLocations?: readonly RecentLocation[];
-  /** Called after `onChange`, for the parts of a recent location that are not its address. */
-  onRecentLocationSelected?: (location: RecentLocation) => void;
 }
 
 /** An address with suggestions, and a map whose pin is the position that is saved. */
@@ -36,7 +36,6 @@ export function AddressField({
   error,
   artwork,
   recentLocations = [],
-  onRecentLocationSelected,
 }: AddressFieldProps) {
   const { t } = useTranslation('schedule');
   const [isFocused, setIsFocused] = useState(false);
@@ -44,11 +43,6 @@ export function AddressField({
   const { problem, nearestAddress } = entry;
   // While the user types, a partial address is expected to be unresolved.
   const isProblemVisible = !isFocused || error !== undefined;
-
-  function handleRecentLocationSelected(location: RecentLocation) {
-    entry.selectLocation(location.address, pick(location, ['lat', 'lng']));
-    onRecentLocationSelected?.(location);
-  }
 
   return (
     <View style={styles.field}>
@@ -84,7 +78,7 @@ export function AddressField({
       </TextField>
       <LocationShortcuts
         recentLocations={recentLocations}
-        onRecentLocationSelected={handleRecentLocationSelected}
+        onRecentLocationSelected={entry.selectRecentLocation}
         onPositionFound={entry.selectDevicePosition}
       />
       <PinMap

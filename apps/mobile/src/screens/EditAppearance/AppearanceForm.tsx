@@ -28,10 +28,11 @@ export function AppearanceForm(options: AppearanceFormOptions) {
   const { values } = form;
 
   /** A label that came with the previous address does not describe the new one. */
-  function handleLocationChange(location: AddressValue) {
+  function handleLocationChange(location: AddressValue, recentLabel?: string) {
     const isLabelStale =
       !isPlaceLabelTyped && location.address !== values.location.address;
-    form.setValues(isLabelStale ? { location, placeLabel: '' } : { location });
+    const placeLabel = recentLabel ?? (isLabelStale ? '' : values.placeLabel);
+    form.setValues({ location, placeLabel });
   }
 
   function handlePlaceLabelChange(placeLabel: string) {
@@ -54,9 +55,6 @@ export function AppearanceForm(options: AppearanceFormOptions) {
         artwork={getTruckArtwork(truck.categories)}
         recentLocations={recentLocations.data}
         onChange={handleLocationChange}
-        onRecentLocationSelected={({ placeLabel }) =>
-          placeLabel && form.setValues({ placeLabel })
-        }
       />
       {appearance === undefined && values.eventId === null && (
         <RepeatFields form={form} />

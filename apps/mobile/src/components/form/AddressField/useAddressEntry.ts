@@ -9,14 +9,21 @@ import type { Coordinates } from '../../../types/geo.types';
 import type {
   AddressValue,
   GeocodeResult,
+  RecentLocation,
 } from '../../../types/schedule.types';
 import { useAddressSearch } from './useAddressSearch';
+
+/** `placeLabel` is given when a recent location has one. */
+export type AddressChangeHandler = (
+  value: AddressValue,
+  placeLabel?: string,
+) => void;
 
 /** Why an entered address has no pin. */
 type AddressProblem = 'notFound' | 'chooseSuggestion' | 'searchFailed';
 
 const isTown = (result: GeocodeResult) => result.matchType === 'town';
-const getPosition = (result: GeocodeResult) => pick(result, ['lat', 'lng']);
+const getPosition = (location: Coordinates) => pick(location, ['lat', 'lng']);
 
 function useNearestAddress(position: Coordinates | null): string | undefined {
   const { api } = useServices();
@@ -36,7 +43,7 @@ function useNearestAddress(position: Coordinates | null): string | undefined {
  */
 export function useAddressEntry(
   value: AddressValue,
-  onChange: (value: AddressValue) => void,
+  onChange: AddressChangeHandler,
 ) {
   const [typedAddress, setTypedAddress] = useState('');
   const [selectedTown, setSelectedTown] = useState<GeocodeResult | null>(null);
@@ -79,10 +86,14 @@ export function useAddressEntry(
     onChange({ address, position: manualPin });
   }
 
-  function selectLocation(address: string, position: Coordinates | null) {
+  function selectLocation(
+    address: string,
+    position: Coordinates | null,
+    placeLabel?: string,
+  ) {
     Keyboard.dismiss();
     setTypedAddress('');
-    onChange({ address, position });
+    onChange({ address, position }, placeLabel);
   }
 
   function selectSuggestion(result: GeocodeResult) {
@@ -131,7 +142,12 @@ export function useAddressEntry(
     nearestAddress:
       nearestAddress === value.address ? undefined : nearestAddress,
     typeAddress,
-    selectLocation,
+    selectRecentLocation: (recent: RecentLocation) =>
+      selectLocation(
+        recent.address,
+        getPosition(recent),
+        recent.placeLabel ?? undefined,
+      ),
     selectSuggestion,
     selectFirstSuggestion,
     placePin,
