@@ -1,15 +1,12 @@
 from datetime import UTC, datetime, time, timedelta
-from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 
-from foodtrucks.models import Collection, SyncClock, Tombstone
+from foodtrucks.models import Collection, SyncClock
 from foodtrucks.services.public_writes import public_write
-from foodtrucks.services.tombstones import delete_expired_tombstones
 from tests.clients import list_ids
 from tests.factories import (
-    GRAZ,
     VIENNA,
     AppearanceFactory,
     NewsPostFactory,
@@ -17,24 +14,9 @@ from tests.factories import (
     ParticipationFactory,
     TruckFactory,
 )
+from tests.sync.direct_writes import assign_fields, update_appearance, update_truck
 
 NO_IDS = {collection: [] for collection in Collection.values}
-
-
-def assign_fields(record, fields):
-    for name, value in fields.items():
-        setattr(record, name, value)
-    return record
-
-
-def update_appearance(appearance, **fields):
-    with public_write() as write:
-        write.save_appearances([assign_fields(appearance, fields)])
-
-
-def update_truck(truck, **fields):
-    with public_write() as write:
-        write.save_truck(assign_fields(truck, fields))
 
 
 def test_delta_is_empty_after_a_write_elsewhere(fetch_sync):
@@ -159,28 +141,6 @@ def test_cursor_of_another_database_gets_a_snapshot(fetch_sync):
     assert fetch_sync(snapshot)["isFullSnapshot"] is True
 
 
-def test_cleanup_deletes_only_expired_tombstones(db, now):
-    tombstone = {"collection": "appearances", "record_id": uuid4(), **GRAZ._asdict()}
-    needed = Tombstone.objects.create(**tombstone, created_at=now - timedelta(days=14))
-    Tombstone.objects.create(**tombstone, created_at=now - timedelta(days=16))
-
-    delete_expired_tombstones()
-
-    assert list(Tombstone.objects.all()) == [needed]
-
-
-def test_write_reports_old_and_new_position_after_commit(db, django_capture_on_commit_callbacks):
-    appearance = AppearanceFactory()
-
-    with (
-        patch("foodtrucks.gateways.live_updates.publish_changed_positions") as publish,
-        django_capture_on_commit_callbacks(execute=True),
-    ):
-        update_appearance(appearance, **VIENNA._asdict())
-
-    publish.assert_called_once_with({GRAZ, VIENNA})
-
-
 def test_night_market_stays_until_its_closing_time(fetch_sync, now, time_machine):
     event = OpeningHoursFactory(event__start_date=now.date(), closes_at=time(2)).event
     with public_write() as write:
@@ -188,3 +148,12 @@ def test_night_market_stays_until_its_closing_time(fetch_sync, now, time_machine
     time_machine.move_to(datetime(2027, 6, 7, 23, 59, tzinfo=UTC))
 
     assert [row["endsAt"] for row in fetch_sync()["events"]] == ["2027-06-08T00:00:00Z"]
+
+
+def test_delta_sends_an_accepted_participation(fetch_sync):
+    participation = ParticipationFactory(state="invited")
+    snapshot = fetch_sync()
+    with public_write() as write:
+        write.save_participation(assign_fields(participation, {"state": "accepted"}))
+
+    assert list_ids(fetch_sync(snapshot)["participations"]) == [participation.id]

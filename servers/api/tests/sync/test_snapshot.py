@@ -1,11 +1,14 @@
 import gzip
 from datetime import timedelta
+from unittest.mock import patch
 from uuid import uuid4
 
 import orjson
 import pytest
 
 from foodtrucks.api.sync.serializers import SyncResponseSerializer
+from foodtrucks.models import Truck
+from foodtrucks.selectors.public import list_public_trucks
 from tests import factories
 from tests.clients import get_field_error_codes, list_ids
 from tests.factories import (
@@ -153,3 +156,16 @@ def test_sync_names_the_invalid_parameter(api_client, name, value, expected_code
     response = api_client.get("/sync", {**GRAZ_QUERY, name: value})
 
     assert (response.status_code, get_field_error_codes(response)) == (400, {name: expected_code})
+
+
+def test_snapshot_omits_records_of_a_truck_hidden_between_its_queries(fetch_sync):
+    truck = AppearanceFactory().truck
+
+    def hide_truck_and_list_trucks():
+        Truck.objects.filter(id=truck.id).update(status="hidden")
+        return list_public_trucks()
+
+    with patch("foodtrucks.selectors.public.list_public_trucks", hide_truck_and_list_trucks):
+        snapshot = fetch_sync()
+
+    assert (snapshot["trucks"], snapshot["appearances"]) == ([], [])
