@@ -40,7 +40,7 @@ function unproject({ x, y }: WorldPoint): Coordinates {
 }
 
 /** Returns the position that lies `right` and `down` points from the camera's centre. */
-function offsetCenter(
+export function offsetCenter(
   { center, zoom }: MapCamera,
   right: number,
   down: number,

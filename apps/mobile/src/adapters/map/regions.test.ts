@@ -4,7 +4,10 @@ const CAMERA = { center: { lat: 47.07, lng: 15.44 }, zoom: 14 };
 const FRAME = { width: 512, height: 800, bottomPadding: 0 };
 
 test('a view of two tiles spans two tiles of longitude', () => {
-  expect(toRegion(CAMERA, FRAME).longitudeDelta).toBe((2 * 360) / 2 ** 14);
+  expect(toRegion(CAMERA, FRAME).longitudeDelta).toBeCloseTo(
+    (2 * 360) / 2 ** 14,
+    8,
+  );
 });
 
 test('bottom padding moves the region north by half its height', () => {
@@ -32,7 +35,7 @@ test.each([0, 300])(
     const frame = { ...FRAME, bottomPadding };
 
     expect(toViewport(toRegion(CAMERA, frame), frame)).toMatchObject({
-      center: { lat: expect.closeTo(47.07, 8), lng: 15.44 },
+      center: { lat: expect.closeTo(47.07, 8), lng: expect.closeTo(15.44, 8) },
       zoom: expect.closeTo(14, 8),
     });
   },
