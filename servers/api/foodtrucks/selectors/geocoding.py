@@ -2,12 +2,14 @@ from dataclasses import dataclass
 
 from django.db import models
 
-from foodtrucks.domain.geocode_query import has_house_number, join_key, parse_geocode_query
-from foodtrucks.domain.geometry import Position
+from foodtrucks.domain.geocode_query import Tokens, has_house_number, join_key, parse_geocode_query
+from foodtrucks.domain.geometry import Position, calculate_distance_km
+from foodtrucks.domain.search import build_search_key
 from foodtrucks.models.gazetteer import Address, Street, Town
-from foodtrucks.selectors.streets import find_nearest_address, list_street_matches
+from foodtrucks.selectors.streets import StreetMatch, find_nearest_address, list_street_matches
 from foodtrucks.selectors.towns import (
     MAX_RESULT_COUNT,
+    NEARBY_RADIUS_KM,
     list_nearest_towns,
     list_towns_by_prefix,
     list_towns_named_in,
@@ -53,7 +55,7 @@ def geocode_text(
 
     town_results = [_build_town_result(town) for town in towns]
     street_results = [_build_street_result(match.street, match.address) for match in matches]
-    leading_count = 0 if has_house_number(query.tokens) else MAX_TOWN_COUNT_BEFORE_STREETS
+    leading_count = _count_leading_towns(query.tokens, towns, matches, position)
     results = town_results[:leading_count] + street_results + town_results[leading_count:]
     # Overlapping extracts hold the same street twice.
     return list({result.place_id: result for result in results}.values())[:MAX_RESULT_COUNT]
@@ -64,6 +66,20 @@ def find_nearest_place(*, position: Position) -> GeocodeResult | None:
         return _build_street_result(address.street, address)
     town = select_town_at(position=position, candidates=list_nearest_towns(position=position))
     return _build_town_result(town) if town else None
+
+
+def _count_leading_towns(
+    tokens: Tokens, towns: list[Town], matches: list[StreetMatch], position: Position | None
+) -> int:
+    """Return how many of towns rank above the streets."""
+    if has_house_number(tokens):
+        return 0
+    if position and matches:
+        street = matches[0].street
+        if calculate_distance_km(position, Position(street.lat, street.lng)) < NEARBY_RADIUS_KM:
+            # Only a town that is typed in full outranks a nearby street.
+            return int(bool(towns) and build_search_key(towns[0].name) == join_key(tokens))
+    return MAX_TOWN_COUNT_BEFORE_STREETS
 
 
 def _build_town_result(town: Town) -> GeocodeResult:

@@ -81,7 +81,8 @@ def _rank_streets(
     )
     if query.country_code:
         streets = streets.filter(country_code=query.country_code)
-    ordering = ["-is_exact", "-has_house_number"]
+    # Without house_number_keys, has_house_number is a constant, by which PostgreSQL cannot order.
+    ordering = ["-is_exact", "-has_house_number"] if house_number_keys else ["-is_exact"]
 
     other_tokens = query.tokens[: street_span.start] + query.tokens[street_span.stop :]
     town_words = tuple(token for token in other_tokens if token.is_word)

@@ -72,5 +72,9 @@ def test_geocode_lists_towns_before_streets(geocode):
     assert [result["matchType"] for result in geocode("Gra")] == ["town", "town", "street"]
 
 
+def test_geocode_lists_a_nearby_street_before_partly_typed_towns(geocode):
+    assert geocode("Gra", lat=48.2, lng=16.4)[0]["name"] == "Graben, Wien"
+
+
 def test_geocode_leaves_out_streets_when_asked_for_towns_only(geocode):
     assert {result["matchType"] for result in geocode("Gra", townsOnly=True)} == {"town"}
