@@ -4000,6 +4000,11 @@ components:
       - lng
       - name
       - placeId
+    ImageKind:
+      enum:
+      - logo
+      - photo
+      type: string
     ImageUploadRequest:
       type: object
       properties:
@@ -4008,7 +4013,7 @@ components:
           format: uuid
         kind:
           allOf:
-          - $ref: '#/components/schemas/Kind'
+          - $ref: '#/components/schemas/ImageKind'
           description: A logo is reduced to 512 pixels on its longer side, a photo
             to 1600.
         file:
@@ -4036,11 +4041,6 @@ components:
           minItems: 1
       required:
       - truckIds
-    Kind:
-      enum:
-      - logo
-      - photo
-      type: string
     Language:
       enum:
       - en

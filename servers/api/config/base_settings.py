@@ -204,6 +204,7 @@ SPECTACULAR_SETTINGS = {
             "Currency",
             "DietaryTag",
             "EventStatus",
+            "ImageKind",
             "ParticipationSide",
             "ParticipationState",
             "ReportReason",

@@ -8,7 +8,7 @@ import type { PickedImage } from '../types/device.types';
 
 const MUTATION_KEY = ['imageUpload'];
 
-export type ImageKind = Schemas['ImageUploadRequest']['kind'];
+export type ImageKind = Schemas['ImageKind'];
 
 /** Uploads a picked image. Unmounting cancels the upload. */
 export function useImageUpload(

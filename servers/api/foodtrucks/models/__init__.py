@@ -16,7 +16,7 @@ from foodtrucks.models.events import (
 )
 from foodtrucks.models.favourites import Favourite
 from foodtrucks.models.gazetteer import Address, AddressImport, Street, StreetName, Town, TownName
-from foodtrucks.models.images import Image
+from foodtrucks.models.images import Image, ImageKind
 from foodtrucks.models.menus import Allergen, DietaryTag, MenuItem
 from foodtrucks.models.news import NewsPost
 from foodtrucks.models.reports import Report, ReportReason, ReportStatus, ReportTargetType
@@ -44,6 +44,7 @@ __all__ = [
     "Favourite",
     "HomeTown",
     "Image",
+    "ImageKind",
     "MenuItem",
     "NewsPost",
     "OpeningHours",

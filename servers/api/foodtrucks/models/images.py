@@ -7,6 +7,11 @@ from django.utils import timezone
 IMAGE_DIRECTORY = "images"
 
 
+class ImageKind(models.TextChoices):
+    LOGO = "logo"
+    PHOTO = "photo"
+
+
 class Image(models.Model):
     """An uploaded logo, cover, news or event image. Its file never changes."""
 

@@ -1,5 +1,4 @@
 from datetime import timedelta
-from enum import StrEnum
 from typing import IO
 from uuid import UUID, uuid4
 
@@ -8,7 +7,7 @@ from django.core.files.storage import default_storage
 
 from foodtrucks.domain.errors import ConflictError
 from foodtrucks.domain.image_encoding import encode_image
-from foodtrucks.models import Image, User
+from foodtrucks.models import Image, ImageKind, User
 from foodtrucks.models.images import IMAGE_DIRECTORY
 from foodtrucks.selectors.images import list_unreferenced_images
 from foodtrucks.services.public_writes import public_write
@@ -17,13 +16,6 @@ from foodtrucks.services.transactions import write_transaction
 # An image is uploaded before the form that refers to it is saved.
 UNREFERENCED_IMAGE_RETENTION = timedelta(hours=24)
 DELETION_BATCH_SIZE = 500
-
-
-class ImageKind(StrEnum):
-    LOGO = "logo"
-    PHOTO = "photo"
-
-
 MAX_SIDE_PIXELS_BY_KIND = {ImageKind.LOGO: 512, ImageKind.PHOTO: 1600}
 
 

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from foodtrucks.api.common.fields import ImageUrlField, OptionalTextField
 from foodtrucks.api.common.serializers import CamelCaseSerializer
-from foodtrucks.services.images import ImageKind
+from foodtrucks.models import ImageKind
 
 
 class UploadedImageUrlField(OptionalTextField):
@@ -16,7 +16,7 @@ class UploadedImageUrlField(OptionalTextField):
 class ImageUploadSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(
-        [kind.value for kind in ImageKind],
+        ImageKind.choices,
         help_text="A logo is reduced to 512 pixels on its longer side, a photo to 1600.",
     )
     file = serializers.FileField(help_text="JPEG, PNG or WebP; at most 10 MB and 50 megapixels.")

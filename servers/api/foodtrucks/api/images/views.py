@@ -9,7 +9,8 @@ from rest_framework.views import APIView
 from foodtrucks.api.common.serializers import validate_body
 from foodtrucks.api.common.views import get_signed_in_user
 from foodtrucks.api.images.serializers import ImageUploadSerializer, UploadedImageSerializer
-from foodtrucks.services.images import ImageKind, create_image
+from foodtrucks.models import ImageKind
+from foodtrucks.services.images import create_image
 
 
 class ImagesView(APIView):
