@@ -128,13 +128,15 @@ test('a new dish is on the profile of an offline eater', async ({
   await getButton(page, 'Save').click();
   await page.getByText('1 of 60 dishes').waitFor();
   await secondDevice.launch();
-  await secondDevice.page.getByText('Kürbis €9.50').waitFor();
+  await getButton(secondDevice.page, /^Murburger, .*Kürbis/).waitFor();
 
   await secondDevice.goOffline();
   await secondDevice.page.goto(`/trucks/${truck.id}`);
 
   await expect(
-    secondDevice.page.getByText('€9.50', { exact: true }),
+    secondDevice.page
+      .getByText('€9.50', { exact: true })
+      .filter({ visible: true }),
   ).toBeVisible();
   await expect(secondDevice.page.getByText('Contains: Sesame')).toBeVisible();
 });

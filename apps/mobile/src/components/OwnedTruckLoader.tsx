@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOwnedTruck } from '../hooks/useOwnedTrucks';
@@ -18,8 +18,14 @@ export function OwnedTruckLoader({ truckId, children }: OwnedTruckLoaderProps) {
   const { t } = useTranslation('trucks');
   const { data: truck, error, refetch } = useOwnedTruck(truckId);
 
-  if (truck) {
-    return children(truck);
+  // An open form outlives its truck's removal from the list, so that it can finish by itself.
+  const [loadedTruck, setLoadedTruck] = useState(truck);
+  if (truck && truck !== loadedTruck) {
+    setLoadedTruck(truck);
+  }
+
+  if (loadedTruck?.id === truckId) {
+    return children(loadedTruck);
   }
   if (truck === null) {
     return (

@@ -22,8 +22,10 @@ export function useSaveTruck(truckId: string | undefined) {
 
 export function useDeleteTruck(truckId: string) {
   const { api } = useServices();
+  const { removeTruck } = useOwnedTrucksCache();
   return useMutation({
     mutationFn: () =>
       api.delete('/trucks/{truck_id}', { path: { truck_id: truckId } }),
+    onSuccess: () => removeTruck(truckId),
   });
 }

@@ -1,5 +1,5 @@
 import { range, sum } from 'es-toolkit/math';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -15,6 +15,7 @@ const ACTIVATION_DISTANCE = 48;
 /** Links sticky tabs to the scroll position. Block 0 is the summary; section `n` is block `n + 1`. */
 export function useSectionScroll(sectionCount: number) {
   const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const pendingIndex = useRef<number | null>(null);
   const scrollOffset = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
   const [activeIndex, setActiveIndex] = useState(0);
@@ -50,11 +51,20 @@ export function useSectionScroll(sectionCount: number) {
   }
 
   function scrollToSection(index: number) {
-    scrollViewRef.current?.scrollTo({
-      y: sectionOffsets[index],
-      animated: !isMotionReduced,
-    });
+    const y = sectionOffsets[index];
+    const isMeasured = Number.isFinite(y);
+    pendingIndex.current = isMeasured ? null : index;
+    if (isMeasured) {
+      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    }
   }
+
+  // Completes a jump that was requested before the blocks were measured.
+  useEffect(() => {
+    if (pendingIndex.current !== null) {
+      scrollToSection(pendingIndex.current);
+    }
+  });
 
   return {
     scrollViewRef,

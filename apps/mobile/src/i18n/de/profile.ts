@@ -4,6 +4,7 @@ import type { Translation } from '../translation.types';
 export const profile: Translation<typeof english> = {
   title: 'Truck-Profil',
   sections: { schedule: 'Termine', menu: 'Speisekarte', news: 'News' },
+  readMore: 'Weiterlesen',
   navigateTo: 'Route zu {{place}}',
   showAllDays: 'Alle {{value}} Tage anzeigen',
   noAppearances: 'Noch keine Termine geplant.',

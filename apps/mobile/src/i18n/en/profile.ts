@@ -1,6 +1,7 @@
 export const profile = {
   title: 'Truck profile',
   sections: { schedule: 'Schedule', menu: 'Menu', news: 'News' },
+  readMore: 'Read more',
   navigateTo: 'Navigate to {{place}}',
   showAllDays: 'Show all {{value}} days',
   noAppearances: 'No dates planned yet.',

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useOwnedTrucksCache } from '../../hooks/useOwnedTrucks';
 import { useToast } from '../../hooks/useToast';
 import { useDeleteTruck } from '../../hooks/useTruckWrites';
 import type { Truck } from '../../types/api.types';
@@ -24,13 +23,10 @@ export function DeleteTruckButton({
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
   const { showToast, showErrorToast } = useToast();
-  const { removeTruck } = useOwnedTrucksCache();
   const deletion = useDeleteTruck(truck.id);
 
   function handleDeleted() {
     navigation.goBack();
-    // Only after leaving, because this screen shows "not found" without its truck.
-    removeTruck(truck.id);
     showToast(t('deletion.done', { name: truck.name }));
   }
 

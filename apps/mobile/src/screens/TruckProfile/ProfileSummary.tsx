@@ -14,6 +14,7 @@ import { ICON_SIZES, RADII, SPACING } from '../../constants/layout.constants';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatPriceLevel } from '../../domain/prices';
 import type { Truck } from '../../types/api.types';
+import { Description } from './Description';
 
 const LOGO_SIZE = 76;
 
@@ -67,7 +68,7 @@ export function ProfileSummary({ truck, children }: ProfileSummaryProps) {
         </AppText>
         <AppText variant="metadata">{facts.join(' · ')}</AppText>
       </View>
-      {truck.description !== '' && <AppText>{truck.description}</AppText>}
+      {truck.description !== '' && <Description text={truck.description} />}
       {(truck.website !== null || truck.socials.length > 0) && (
         <View style={styles.contacts}>
           {truck.website !== null && (
