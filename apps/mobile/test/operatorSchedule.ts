@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Appearance } from '../src/types/api.types';
 import type { CalendarEntry, GeocodeResult } from '../src/types/schedule.types';
 import { inMemoryApi } from './api/inMemoryApi';
-import { createAppearance, createId, createTruck, GRAZ } from './factories';
+import { createOwnedTruck, serveOwnedTrucks } from './api/truckRoutes';
+import { createAppearance, createId, GRAZ } from './factories';
+import { pressControl } from './press';
 
 export function createCalendarEntry(
   overrides: Partial<CalendarEntry> = {},
@@ -28,7 +30,7 @@ export function createGeocodeResult(
 
 /** Serves one owned truck, and returns the data that the operator's schedule routes read. */
 export function serveOperatorSchedule() {
-  const truck = createTruck();
+  const truck = createOwnedTruck();
   const schedule = {
     truck,
     entries: [] as CalendarEntry[],
@@ -39,12 +41,6 @@ export function serveOperatorSchedule() {
       return entry;
     },
   };
-  const ownedTruck = {
-    ...truck,
-    followerCount: 0,
-    upcomingAppearanceCount: 0,
-    isRemovedByStaff: false,
-  };
   const recentLocation = {
     lat: GRAZ.lat,
     lng: GRAZ.lng,
@@ -53,10 +49,7 @@ export function serveOperatorSchedule() {
     timezone: 'Europe/Vienna',
   };
 
-  inMemoryApi.on('get', '/account/trucks', () => ({
-    results: [ownedTruck],
-    nextCursor: null,
-  }));
+  serveOwnedTrucks(truck);
   inMemoryApi.on('get', '/trucks/{truck_id}/calendar', () => ({
     results: schedule.entries,
     nextCursor: null,
@@ -89,15 +82,6 @@ export function serveOperatorSchedule() {
   }));
   inMemoryApi.on('delete', '/cancellations/{cancellation_id}', () => {});
   return schedule;
-}
-
-/** Waits for the control, presses it and flushes what that starts. */
-export async function pressControl(
-  name: string | RegExp,
-  role = 'button',
-): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 /** Opens the date or time field with `label` and confirms `value`. */

@@ -6,9 +6,9 @@ import { setOffline } from '../../test/createDevice';
 import { createAppearance, createId, TODAY } from '../../test/factories';
 import {
   listRequestBodies,
-  pressControl,
   serveOperatorSchedule,
 } from '../../test/operatorSchedule';
+import { pressControl } from '../../test/press';
 import { openScreen, renderApp } from '../../test/renderApp';
 import { createSignedInDevice } from '../../test/signIn';
 

@@ -1,8 +1,15 @@
-import { createAppearance, createId } from '../../test/factories';
+import {
+  createAppearance,
+  createEvent,
+  createId,
+  NOW_MS,
+  TODAY,
+} from '../../test/factories';
 import {
   countWeeksUntil,
   createDefaultValues,
   createDuplicateDraft,
+  createEventLinkValues,
   getLastWeekDate,
 } from './appearanceForm';
 
@@ -24,6 +31,16 @@ it('createDuplicateDraft copies to the next day without the event link', () => {
     placeLabel: 'Hauptplatz',
     eventId: null,
   });
+});
+
+it.each([
+  ['keeps a date within the event', '2027-01-16', '2027-01-16'],
+  ['replaces a date outside the event', '2027-01-20', '2027-01-15'],
+])('createEventLinkValues %s', (_name, date, expectedDate) => {
+  const event = createEvent({ startDate: '2027-01-15', endDate: '2027-01-17' });
+  const values = { ...createDefaultValues(NOW_MS, 'Europe/Vienna'), date };
+
+  expect(createEventLinkValues(event, values, TODAY).date).toBe(expectedDate);
 });
 
 it('getLastWeekDate counts the first week', () => {

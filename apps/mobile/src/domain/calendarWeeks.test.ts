@@ -1,8 +1,8 @@
-import { createAppearance } from '../../test/factories';
+import { createCalendarEntry } from '../../test/operatorSchedule';
 import { buildCalendarItems } from './calendarWeeks';
 
 function createEntry(id: string, start: string) {
-  return { ...createAppearance({ id, start }), cancellationId: null };
+  return createCalendarEntry({ id, start });
 }
 
 it('buildCalendarItems starts a week at local midnight on Monday', () => {

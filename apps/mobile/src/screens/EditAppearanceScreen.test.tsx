@@ -7,9 +7,9 @@ import { createAppearance, createEvent, createId } from '../../test/factories';
 import {
   listRequestBodies,
   pickValue,
-  pressControl,
   serveOperatorSchedule,
 } from '../../test/operatorSchedule';
+import { pressControl } from '../../test/press';
 import { openScreen, renderApp } from '../../test/renderApp';
 import { createSignedInDevice } from '../../test/signIn';
 

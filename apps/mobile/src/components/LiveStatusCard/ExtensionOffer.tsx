@@ -54,11 +54,9 @@ export function ExtensionOffer({ lastAppearances }: ExtensionOfferProps) {
     const date = getStartDate(appearance);
     return {
       date: formatDate(date, 'dayMonth'),
-      description: t('series.description', {
-        weekday: formatDate(date, 'weekday'),
-        times: formatTimeRange(appearance),
-        place: appearance.placeLabel ?? appearance.address,
-      }),
+      weekday: formatDate(date, 'weekday'),
+      times: formatTimeRange(appearance),
+      place: appearance.placeLabel ?? appearance.address,
     };
   }
 
@@ -92,14 +90,11 @@ export function ExtensionOffer({ lastAppearances }: ExtensionOfferProps) {
               label: t('series.extendAll'),
               onPress: () => extendSeries(lastAppearances),
             },
-            ...lastAppearances.map(appearance => {
-              const { date, description } = describeSeries(appearance);
-              return {
-                label: description,
-                description: t('series.endsOn', { date }),
-                onPress: () => extendSeries([appearance]),
-              };
-            }),
+            ...lastAppearances.map(appearance => ({
+              label: t('series.description', describeSeries(appearance)),
+              description: t('series.endsOn', describeSeries(appearance)),
+              onPress: () => extendSeries([appearance]),
+            })),
           ]}
           onClose={() => setIsMenuOpen(false)}
         />

@@ -5,9 +5,9 @@ import { offsetFromGraz, VIENNA } from '../../../test/factories';
 import {
   createGeocodeResult,
   listRequestBodies,
-  pressControl,
   serveOperatorSchedule,
 } from '../../../test/operatorSchedule';
+import { pressControl } from '../../../test/press';
 import { openScreen, renderApp } from '../../../test/renderApp';
 import { createSignedInDevice } from '../../../test/signIn';
 

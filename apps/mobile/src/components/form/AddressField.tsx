@@ -1,5 +1,4 @@
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
-import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +8,8 @@ import type { Artwork } from '../../constants/artwork.constants';
 import { SPACING } from '../../constants/layout.constants';
 import type { AddressValue, RecentLocation } from '../../types/schedule.types';
 import { IconButton } from '../IconButton';
-import { Notice } from '../Notice';
 import { LocationShortcuts } from './AddressField/LocationShortcuts';
+import { NearestAddressOffer } from './AddressField/NearestAddressOffer';
 import { PinMap } from './AddressField/PinMap';
 import { SuggestionList } from './AddressField/SuggestionList';
 import {
@@ -89,13 +88,9 @@ export function AddressField({
         onPinPlaced={entry.placePin}
       />
       {nearestAddress !== undefined && (
-        <Notice
-          icon={faLocationDot}
-          message={t('address.nearest', { address: nearestAddress })}
-          action={{
-            label: t('address.useNearest'),
-            onPress: () => onChange({ ...value, address: nearestAddress }),
-          }}
+        <NearestAddressOffer
+          address={nearestAddress}
+          onAccept={() => onChange({ ...value, address: nearestAddress })}
         />
       )}
     </View>

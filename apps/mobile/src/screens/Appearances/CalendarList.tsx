@@ -12,6 +12,8 @@ import { GUTTER } from '../../constants/layout.constants';
 import { useServices } from '../../contexts/ServicesContext';
 import { buildCalendarItems } from '../../domain/calendarWeeks';
 import { getDayInterval } from '../../domain/time';
+import { toPaging } from '../../hooks/paging';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAreaTimezone, useToday } from '../../hooks/useToday';
 import { createCalendarQuery } from '../../services/operatorScheduleQueries';
@@ -35,13 +37,9 @@ export function CalendarList({ truckId }: CalendarListProps) {
   const calendar = useInfiniteQuery(
     createCalendarQuery(api, truckId, new Date(startMs).toISOString()),
   );
+  const paging = toPaging(calendar);
+  const getErrorMessage = useErrorMessage();
   const entries = calendar.data?.pages.flatMap(page => page.results) ?? [];
-
-  function handleEndReached() {
-    if (calendar.hasNextPage && !calendar.isFetching) {
-      void calendar.fetchNextPage();
-    }
-  }
 
   function renderEmptyContent() {
     if (calendar.isPending) {
@@ -66,16 +64,16 @@ export function CalendarList({ truckId }: CalendarListProps) {
       return (
         <Notice
           tone="neutral"
-          message={t('calendar.loadMoreFailed')}
+          message={getErrorMessage(paging.error)}
           action={{
             label: t('common:actions.retry'),
-            onPress: handleEndReached,
+            onPress: paging.retry,
           }}
           style={styles.notice}
         />
       );
     }
-    return calendar.hasNextPage ? <SkeletonRows count={1} /> : null;
+    return paging.isLoadingMore ? <SkeletonRows count={1} /> : null;
   }
 
   return (
@@ -97,7 +95,7 @@ export function CalendarList({ truckId }: CalendarListProps) {
             />
           )
         }
-        onEndReached={handleEndReached}
+        onEndReached={paging.loadMore}
         ListEmptyComponent={renderEmptyContent()}
         ListFooterComponent={renderFooter()}
       />
