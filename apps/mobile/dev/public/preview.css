@@ -63,12 +63,12 @@ div:has(> input[role='switch']:checked) > :nth-child(2) {
 
 @media (min-width: 600px) {
   html {
+    width: 390px;
+    margin: 0 auto;
     overflow: hidden;
   }
 
   body {
-    width: 390px;
-    margin: 0 auto;
     /* Makes the body the containing block of modals, which have a fixed position. */
     contain: paint;
     box-shadow: 0 0 40px rgb(0 0 0 / 20%);
