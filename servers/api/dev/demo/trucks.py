@@ -7,9 +7,9 @@ from django.utils.text import slugify
 from dev.demo.accounts import EATER_EMAIL, get_or_create_user, get_owner
 from dev.demo.content import DemoPost, DemoTruck, build_demo_id, read_posts, read_trucks
 from dev.demo.drawings import render_drawing
-from foodtrucks.models import TruckStatus
+from foodtrucks.models import ImageKind, TruckStatus
 from foodtrucks.services.favourites import add_favourite
-from foodtrucks.services.images import ImageKind, create_image
+from foodtrucks.services.images import create_image
 from foodtrucks.services.menus import MenuItemFields, save_menu_item
 from foodtrucks.services.news import create_news_post
 from foodtrucks.services.public_writes import public_write

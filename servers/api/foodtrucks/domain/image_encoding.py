@@ -4,7 +4,7 @@ import threading
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import Image, ImageOps, UnidentifiedImageError
 
 from foodtrucks.domain.errors import InvalidInputError
 
@@ -30,7 +30,7 @@ def encode_image(file: IO[bytes], *, max_side_pixels: int) -> bytes:
     except Image.DecompressionBombError as error:
         message = f"file exceeds {MAX_PIXEL_COUNT} pixels."
         raise _build_error("image_too_many_pixels", message) from error
-    except Image.UnidentifiedImageError as error:
+    except UnidentifiedImageError as error:
         message = "file is not a JPEG, PNG or WebP image."
         raise _build_error("image_format_unsupported", message) from error
     except (OSError, SyntaxError, ValueError) as error:
