@@ -84,7 +84,7 @@ async function signOutAndUsePasskey(page: Page) {
   await getButton(page, 'Sign in with a passkey').click();
 }
 
-test('acceptance check 7: a favourite added offline appears on another device', async ({
+test('check 7: a favourite added offline appears on another device', async ({
   page,
   device,
   secondDevice,
@@ -109,7 +109,7 @@ test('acceptance check 7: a favourite added offline appears on another device', 
   ).toBeVisible();
 });
 
-test('acceptance check 12: deleting the account signs out and the next sign-in starts empty', async ({
+test('check 12: deleting the account signs out and the next sign-in starts empty', async ({
   page,
   request,
   device,

@@ -88,7 +88,7 @@ describe('FavouritesScreen', () => {
 
   it("offers Retry when the account's favourites fail to load", async () => {
     inMemoryApi.on('get', '/favourites', () => {
-      throw new ApiRefusal(500);
+      throw new ApiRefusal(500, { code: 'server_error' });
     });
 
     await renderFavourites(await createSignedInDevice());

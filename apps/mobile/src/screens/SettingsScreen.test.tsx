@@ -127,7 +127,7 @@ describe('SettingsScreen', () => {
 
   it('stays signed in when the deletion fails', async () => {
     inMemoryApi.on('delete', '/account', () => {
-      throw new ApiRefusal(500);
+      throw new ApiRefusal(500, { code: 'server_error' });
     });
     await renderSettings(await createSignedInDevice());
 

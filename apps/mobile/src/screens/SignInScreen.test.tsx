@@ -116,7 +116,7 @@ describe('SignInScreen', () => {
   });
 
   it('keeps the code after a server failure', async () => {
-    refuseRequests('/auth/verify', 500);
+    refuseRequests('/auth/verify', 500, { code: 'server_error' });
     await renderSignIn();
     await submitEmail();
 

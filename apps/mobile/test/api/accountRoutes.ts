@@ -119,6 +119,10 @@ export function registerAccountRoutes(api: InMemoryApi): void {
     }),
   );
 
+  api.on('delete', '/account', ({ authorization }) => {
+    accounts.authenticate(authorization);
+  });
+
   api.on('get', '/passkeys', () => []);
 
   api.on('get', '/favourites', ({ authorization }) => ({
