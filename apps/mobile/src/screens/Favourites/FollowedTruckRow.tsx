@@ -54,7 +54,7 @@ export function FollowedTruckRow({
       truck={truck}
       // Outside the search area a place's label is ambiguous; the address names the town.
       metadata={distanceKm > radiusKm ? address : getLocationName(appearance)}
-      metadataSuffix={`· ${formatter.formatDistance(distanceKm)}`}
+      metadataSuffix={formatter.formatDistance(distanceKm)}
       badge={hasBadge ? { status, timezone, isShort: true } : undefined}
       detail={compact([
         section === 'later' && dateLabel,

@@ -51,7 +51,7 @@ export function PasskeysSection() {
       <OnlineActionRow
         icon={faPlus}
         label={t('passkeys.add')}
-        isBusy={creation.isPending || passkeys.isPending}
+        isBusy={creation.isPending || (passkeys.isPending && !isOffline)}
         onPress={creation.mutate}
       />
     </RowGroup>
