@@ -43,7 +43,7 @@ export function getDayChoice(
 }
 
 /** Attending also agrees to cancel the conflicts that `day` has now, and no later ones. */
-export function setDayChoice(
+function setDayChoice(
   { dates, replacedAppearanceIds }: DaySelection,
   day: DayAvailability,
   isAttending: boolean,
@@ -58,4 +58,15 @@ export function setDayChoice(
         dates: without(dates, day.date),
         replacedAppearanceIds: without(replacedAppearanceIds, ...conflictIds),
       };
+}
+
+export function setDayChoices(
+  selection: DaySelection,
+  days: readonly DayAvailability[],
+  isAttending: boolean,
+): DaySelection {
+  return days.reduce(
+    (current, day) => setDayChoice(current, day, isAttending),
+    selection,
+  );
 }

@@ -29,8 +29,6 @@ export interface EventFormValues extends EventHours {
   description: string;
   location: AddressValue;
   imageUrl: string | null;
-  /** Applies to a new event only. */
-  isPublished: boolean;
 }
 
 export const NEW_EVENT_VALUES: EventFormValues = {
@@ -39,7 +37,6 @@ export const NEW_EVENT_VALUES: EventFormValues = {
   description: '',
   location: { address: '', position: null },
   imageUrl: null,
-  isPublished: true,
 };
 
 export function toEventFormValues(event: FoodEvent): EventFormValues {
@@ -47,7 +44,6 @@ export function toEventFormValues(event: FoodEvent): EventFormValues {
     ...toEventHours(event),
     ...pick(event, ['name', 'description', 'imageUrl']),
     location: { address: event.address, position: pick(event, ['lat', 'lng']) },
-    isPublished: event.status === 'published',
   };
 }
 

@@ -67,15 +67,24 @@ export function isEventActive(event: FoodEvent, nowMs: number): boolean {
   return phase === 'upcoming' || phase === 'openNow';
 }
 
-function listAcceptedTrucks(records: SyncedRecords, eventId: string): Truck[] {
-  const truckIds = new Set(
-    records.participations
-      .filter(participation => participation.eventId === eventId)
-      .map(participation => participation.truckId),
-  );
+/** The trucks that `references` name, sorted by name. */
+function selectTrucks(
+  records: SyncedRecords,
+  references: readonly { truckId: string }[],
+): Truck[] {
+  const truckIds = new Set(references.map(reference => reference.truckId));
   return sortBy(
     records.trucks.filter(truck => truckIds.has(truck.id)),
     [truck => toSearchKey(truck.name)],
+  );
+}
+
+function listAcceptedTrucks(records: SyncedRecords, eventId: string): Truck[] {
+  return selectTrucks(
+    records,
+    records.participations.filter(
+      participation => participation.eventId === eventId,
+    ),
   );
 }
 
@@ -92,6 +101,17 @@ export function selectNearbyEvents(
     const trucks = listAcceptedTrucks(records, event.id);
     return { event, trucks, truckCount: trucks.length };
   });
+}
+
+/** The cached trucks that have an appearance in `circle`, by name. */
+export function selectTrucksNear(
+  records: SyncedRecords,
+  circle: Circle,
+): Truck[] {
+  const appearances = records.appearances.filter(appearance =>
+    containsPoint(circle, appearance),
+  );
+  return selectTrucks(records, appearances);
 }
 
 function listEventAppearances(

@@ -6,10 +6,9 @@ import { InvitationPicker } from './InviteTrucks/InvitationPicker';
 export function InviteTrucksScreen({
   route,
 }: RootStackScreenProps<'InviteTrucks'>) {
-  const { eventId } = route.params;
-  const { data, error, refetch } = useEventRoster(eventId);
+  const { data, error, refetch } = useEventRoster(route.params.eventId);
   return data ? (
-    <InvitationPicker eventId={eventId} roster={data.roster} />
+    <InvitationPicker {...data} />
   ) : (
     <EventLoadState error={error} refetch={refetch} />
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/layout.constants';
+import { toPaging } from '../../hooks/paging';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { FoodEvent } from '../../types/api.types';
@@ -28,25 +29,20 @@ export function EventList<Item extends { event: FoodEvent }>({
   const bottomInset = useBottomInset();
   const pullToRefresh = usePullToRefresh();
   const isEmpty = items.length === 0;
-
-  function handleEndReached() {
-    if (query?.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
+  const paging = query && toPaging(query);
 
   function renderFooter() {
     if (query?.isPending || query?.isFetchingNextPage) {
       return <SkeletonCards count={isEmpty ? 3 : 1} />;
     }
-    if (query?.isFetchNextPageError) {
+    // A failed refresh leaves the loaded cards as they are.
+    if (paging && (query.isLoadingError || query.isFetchNextPageError)) {
       return (
-        <ErrorState error={query.error} onRetry={handleEndReached} isCompact />
-      );
-    }
-    if (query?.isLoadingError) {
-      return (
-        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+        <ErrorState
+          error={paging.error}
+          onRetry={paging.retry}
+          isCompact={!isEmpty}
+        />
       );
     }
     return isEmpty ? emptyState : null;
@@ -61,7 +57,7 @@ export function EventList<Item extends { event: FoodEvent }>({
         <View style={styles.item}>{renderCard(item)}</View>
       )}
       ListFooterComponent={renderFooter()}
-      onEndReached={handleEndReached}
+      onEndReached={paging?.loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
     />

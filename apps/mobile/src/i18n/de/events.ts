@@ -148,6 +148,9 @@ export const events: Translation<typeof english> = {
   invite: {
     title: 'Trucks einladen',
     placeholder: 'Name oder Essen suchen',
+    scope: 'Angezeigte Trucks',
+    nearby: 'Aus der Gegend',
+    all: 'Alle Trucks',
     selectedCount: '{{count}} ausgewählt',
     selectAll: 'Diese {{count}} wählen',
     deselectAll: 'Diese abwählen',
@@ -171,8 +174,6 @@ export const events: Translation<typeof english> = {
     opensAt: 'Öffnet',
     closesAt: 'Schließt',
     closesNextDay: 'Schließt am nächsten Tag',
-    publishNow: 'Gleich veröffentlichen',
-    publishNowHint: 'Alle können es sehen, und du kannst Trucks einladen.',
     publish: 'Event veröffentlichen',
     saveDraft: 'Entwurf speichern',
     errors: {
@@ -231,10 +232,14 @@ export const events: Translation<typeof english> = {
     replace_one: 'Diesen Termin absagen',
     replace_other: 'Diese Termine absagen',
     skip: 'Tag auslassen',
+    allConflicts: 'An {{count}} Tagen hast du schon Termine',
+    replaceAll: 'Meine Termine absagen',
+    skipAll: 'Diese Tage auslassen',
     unresolved: 'Wähle eine der beiden Möglichkeiten',
     noDays: 'Wähle mindestens einen Tag',
     accept: {
       intro: 'Jeder gewählte Tag kommt in den Kalender deines Trucks.',
+      submit_zero: 'Zusagen',
       submit_one: 'Für {{count}} Tag zusagen',
       submit_other: 'Für {{count}} Tage zusagen',
       done_one: 'Du bist dabei. {{count}} Termin eingetragen.',

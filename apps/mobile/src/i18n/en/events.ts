@@ -111,7 +111,7 @@ export const events = {
     trucksPerDay: 'Trucks per day: {{counts}}',
     emptyTitle: 'No trucks yet',
     emptyMessage:
-      'Invite as many as you like at once. Trucks can also ask to join from the event’s page.',
+      'Invite several at once. Trucks can also ask to join from the event’s page.',
     emptyFilter: 'No trucks in this group',
     showAll: 'Show all trucks',
     moreActions: 'More actions for {{name}}',
@@ -139,6 +139,9 @@ export const events = {
   invite: {
     title: 'Invite trucks',
     placeholder: 'Search by name or food',
+    scope: 'Trucks to show',
+    nearby: 'Near the event',
+    all: 'All trucks',
     selectedCount: '{{count}} selected',
     selectAll: 'Select these {{count}}',
     deselectAll: 'Deselect these',
@@ -162,8 +165,6 @@ export const events = {
     opensAt: 'Opens',
     closesAt: 'Closes',
     closesNextDay: 'Closes the next day',
-    publishNow: 'Publish now',
-    publishNowHint: 'Everyone can see it, and you can invite trucks.',
     publish: 'Publish event',
     saveDraft: 'Save draft',
     errors: {
@@ -222,10 +223,14 @@ export const events = {
     replace_one: 'Cancel that appearance',
     replace_other: 'Cancel those appearances',
     skip: 'Skip this day',
+    allConflicts: '{{count}} days clash with your schedule',
+    replaceAll: 'Cancel my appearances',
+    skipAll: 'Skip those days',
     unresolved: 'Choose one of the two',
     noDays: 'Pick at least one day',
     accept: {
       intro: 'Each day you pick is added to your truck’s schedule.',
+      submit_zero: 'Accept',
       submit_one: 'Accept for {{count}} day',
       submit_other: 'Accept for {{count}} days',
       done_one: 'You’re in. {{count}} appearance added.',

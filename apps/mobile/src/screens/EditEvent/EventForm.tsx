@@ -10,7 +10,6 @@ import {
   IMAGE_PREVIEW_HEIGHTS,
   ImageField,
 } from '../../components/form/ImageField';
-import { SwitchRow } from '../../components/form/SwitchRow';
 import { TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
 import { validateAddress } from '../../domain/address';
@@ -63,14 +62,11 @@ export function EventForm({ event, acceptedCount = 0 }: EventFormProps) {
         ? navigation.goBack()
         : navigation.dispatch(StackActions.replace('ManageEvent', { eventId })),
   });
-  const creationLabel = t(
-    form.values.isPublished ? 'form.publish' : 'form.saveDraft',
-  );
 
   return (
     <FormScreen
       form={form}
-      submitLabel={event ? undefined : creationLabel}
+      submitLabel={event ? undefined : t('form.saveDraft')}
       isSubmitDisabled={isUploadingImage}
     >
       <TextField
@@ -99,13 +95,6 @@ export function EventForm({ event, acceptedCount = 0 }: EventFormProps) {
           <Cover artwork={artwork} height={IMAGE_PREVIEW_HEIGHTS.photo} />
         }
       />
-      {!event && (
-        <SwitchRow
-          {...form.bindField('isPublished')}
-          label={t('form.publishNow')}
-          description={t('form.publishNowHint')}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -7,7 +7,6 @@ import {
   type EventFormValues,
 } from '../../domain/eventForm';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useEnsureTermsAccepted } from '../../hooks/useEnsureTermsAccepted';
 import { useEventMutation } from '../../hooks/useEventMutation';
 import type { FoodEvent, Schemas } from '../../types/api.types';
 import type { EventUpdate } from '../../types/event.types';
@@ -19,7 +18,7 @@ interface SaveEventOptions {
   acceptedCount: number;
 }
 
-/** Returns a function that resolves with false when the user declines a question before the save. */
+/** Returns a function that resolves with false when the user does not confirm a change for the trucks. */
 export function useSaveEvent({
   eventId,
   event,
@@ -28,21 +27,12 @@ export function useSaveEvent({
   const { t } = useTranslation('events');
   const { api } = useServices();
   const confirm = useConfirmation();
-  const ensureTermsAccepted = useEnsureTermsAccepted();
   const creation = useEventMutation((body: Schemas['EventCreateRequest']) =>
     api.post('/events', { body }),
   );
   const edit = useEventMutation((body: EventUpdate) =>
     api.put('/events/{event_id}', { path: { event_id: eventId }, body }),
   );
-
-  async function createEvent(update: EventUpdate, isPublished: boolean) {
-    if (isPublished && !(await ensureTermsAccepted())) {
-      return false;
-    }
-    const status = isPublished ? 'published' : 'draft';
-    return creation.mutateAsync({ ...update, id: eventId, status });
-  }
 
   async function updateEvent(storedEvent: FoodEvent, update: EventUpdate) {
     const affectsTrucks =
@@ -65,6 +55,6 @@ export function useSaveEvent({
     const update = toEventUpdate(values, position);
     return event
       ? updateEvent(event, update)
-      : createEvent(update, values.isPublished);
+      : creation.mutateAsync({ ...update, id: eventId });
   };
 }

@@ -11,13 +11,14 @@ import { useServices } from '../../contexts/ServicesContext';
 import {
   createDaySelection,
   getDayChoice,
-  setDayChoice,
+  setDayChoices,
 } from '../../domain/daySelection';
 import { Type } from '../../domain/typebox';
 import { useEventMutation } from '../../hooks/useEventMutation';
 import { useOwnedTruck } from '../../hooks/useOwnedTrucks';
 import { useToast } from '../../hooks/useToast';
 import type { DaySelection, EventAvailability } from '../../types/event.types';
+import { AllConflictsPicker } from './AllConflictsPicker';
 import { EventDayRow } from './EventDayRow';
 
 const SCHEMA = Type.Object({
@@ -92,6 +93,11 @@ export function EventDaysForm({ truckId, availability }: EventDaysFormProps) {
     >
       <EventSummary event={event} />
       <AppText color="secondaryText">{t(`days.${mode}.intro`)}</AppText>
+      <AllConflictsPicker
+        days={days}
+        selection={form.values}
+        onChange={form.setValues}
+      />
       <RowGroup title={truckName}>
         {days.map(day => (
           <EventDayRow
@@ -101,7 +107,7 @@ export function EventDaysForm({ truckId, availability }: EventDaysFormProps) {
             choice={getDayChoice(form.values, day)}
             conflictError={conflictError}
             onChange={isAttending =>
-              form.setValues(setDayChoice(form.values, day, isAttending))
+              form.setValues(setDayChoices(form.values, [day], isAttending))
             }
           />
         ))}

@@ -82,7 +82,9 @@ export function LineupSection({ event, lineup }: EventDetail) {
             truck={entry.truck}
             badge={getBadge(entry.truck.id)}
             detail={
-              variesByDay ? formatAttendedDays(entry.dates, event) : undefined
+              entry.dates.length < dates.length
+                ? formatAttendedDays(entry.dates, event)
+                : undefined
             }
           />
         </Fragment>

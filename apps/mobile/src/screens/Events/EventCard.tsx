@@ -44,7 +44,12 @@ export function EventCard({
   const address = hasFullAddress
     ? event.address
     : getLocationName({ address: event.address, placeLabel: null });
-  const location = `${address} · ${formatDistance(calculateDistanceKm(origin, event))}`;
+  // A no-break space keeps the unit on the number's line.
+  const distance = formatDistance(calculateDistanceKm(origin, event)).replace(
+    ' ',
+    '\u00A0',
+  );
+  const location = `${address} · ${distance}`;
   const lineupLabel =
     truckCount > 0
       ? t('common:truckCount', { count: truckCount })

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { difference, union, xor } from 'es-toolkit';
 import { useState } from 'react';
@@ -11,61 +10,26 @@ import { InsetDivider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { OfflineEditNotice } from '../../components/OfflineEditNotice';
-import { useForm } from '../../components/form/useForm';
-import { useDiscardPrompt } from '../../components/form/useDiscardPrompt';
 import { KeyboardAvoidingScreen } from '../../components/KeyboardAvoidingScreen';
 import { Notice } from '../../components/Notice';
 import { PinnedFooter } from '../../components/PinnedFooter';
 import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonRows } from '../../components/Skeleton';
 import { GUTTER, SPACING } from '../../constants/layout.constants';
-import { useServices } from '../../contexts/ServicesContext';
-import { Type } from '../../domain/typebox';
-import { useEventMutation } from '../../hooks/useEventMutation';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useToast } from '../../hooks/useToast';
-import { useTruckDirectory } from '../../hooks/useTruckDirectory';
-import type { RosterEntry } from '../../types/event.types';
+import type { EventRoster } from '../../types/event.types';
 import { CandidateRow } from './CandidateRow';
+import { CANDIDATE_SCOPES, useCandidates } from './useCandidates';
+import { useInvitationForm } from './useInvitationForm';
 
-const SCHEMA = Type.Object({
-  truckIds: Type.Array(Type.String(), { maxItems: 200 }),
-});
-
-interface InvitationPickerProps {
-  eventId: string;
-  roster: readonly RosterEntry[];
-}
-
-export function InvitationPicker({ eventId, roster }: InvitationPickerProps) {
-  const { t } = useTranslation(['events', 'common']);
-  const navigation = useNavigation();
-  const { api } = useServices();
-  const { showToast } = useToast();
+export function InvitationPicker({ event, roster }: EventRoster) {
+  const { t } = useTranslation('events');
   const isOffline = useIsOffline();
   const [query, setQuery] = useState('');
-  const { trucks, isLoading, error, loadMore, retry } =
-    useTruckDirectory(query);
-
-  const invitation = useEventMutation((truckIds: string[]) =>
-    api.post('/events/{event_id}/invitations', {
-      path: { event_id: eventId },
-      body: { truckIds },
-    }),
-  );
-  const form = useForm<{ truckIds: string[] }, number>({
-    schema: SCHEMA,
-    initialValues: { truckIds: [] },
-    onSubmit: async ({ truckIds }) => {
-      await invitation.mutateAsync(truckIds);
-      return truckIds.length;
-    },
-    onSaved: count => {
-      showToast(t('invite.done', { count }));
-      navigation.goBack();
-    },
-  });
-  useDiscardPrompt(form.isDirty);
+  const candidates = useCandidates(event, query);
+  const { trucks, isLoading, error, loadMore, retry } = candidates;
+  const form = useInvitationForm(event.id);
 
   const selection = form.bindField('truckIds');
   const submitError = selection.error ?? form.submitError;
@@ -108,6 +72,17 @@ export function InvitationPicker({ eventId, roster }: InvitationPickerProps) {
           onChange={setQuery}
           placeholder={t('invite.placeholder')}
         />
+        {candidates.hasScopeChoice && (
+          <SegmentedControl
+            label={t('invite.scope')}
+            options={CANDIDATE_SCOPES.map(value => ({
+              value,
+              label: t(`invite.${value}`),
+            }))}
+            value={candidates.scope}
+            onChange={candidates.setScope}
+          />
+        )}
         <View style={styles.toolbar}>
           <AppText variant="metadata" aria-live="polite" style={styles.count}>
             {t('invite.selectedCount', { count: selection.value.length })}
@@ -164,7 +139,16 @@ export function InvitationPicker({ eventId, roster }: InvitationPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
-  toolbar: { flexDirection: 'row', alignItems: 'center' },
+  header: {
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.sm,
+  },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -SPACING.sm,
+    marginRight: -SPACING.md,
+  },
   count: { flex: 1 },
 });

@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   tile: {
     flexGrow: 1,
+    minWidth: '23%',
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     paddingHorizontal: 2,

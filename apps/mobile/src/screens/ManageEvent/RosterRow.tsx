@@ -48,7 +48,7 @@ export function RosterRow({ event, entry, isEditable }: RosterRowProps) {
 
   function renderButtons() {
     return state === 'requested' ? (
-      <>
+      <View style={styles.buttons}>
         <IconButton
           icon={faXmark}
           label={t('roster.decline.label', { name })}
@@ -63,7 +63,7 @@ export function RosterRow({ event, entry, isEditable }: RosterRowProps) {
           isDisabled={isDisabled}
           onPress={() => void runAction('accept')}
         />
-      </>
+      </View>
     ) : (
       <IconButton
         icon={faEllipsis}
@@ -79,9 +79,7 @@ export function RosterRow({ event, entry, isEditable }: RosterRowProps) {
       <TruckRow
         truck={truck}
         detail={getDetail()}
-        trailing={
-          <View style={styles.buttons}>{isEditable && renderButtons()}</View>
-        }
+        trailing={isEditable ? renderButtons() : <View />}
       />
       <InsetDivider />
       {isMenuOpen && state !== 'requested' && (
@@ -102,5 +100,10 @@ export function RosterRow({ event, entry, isEditable }: RosterRowProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm, marginRight: SPACING.sm },
+  buttons: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    marginLeft: SPACING.xs,
+    marginRight: SPACING.md,
+  },
 });
