@@ -113,6 +113,7 @@ test('check 8: coffee and open now list only the coffee trucks that are open', a
   await page.getByRole('switch', { name: 'Open now' }).click();
   await page.getByRole('button', { name: 'Apply · 1 truck' }).click();
 
+  await expect(getHearts(page)).toHaveCount(1);
   await expect(getHearts(page)).toHaveAccessibleName('Follow Bohnenbus');
 });
 
@@ -157,6 +158,7 @@ test('a dish finds its truck while offline', async ({
   await page.getByRole('tab', { name: 'List' }).click();
   await page.getByRole('searchbox').fill('doner');
 
+  await expect(getHearts(page)).toHaveCount(1);
   await expect(getHearts(page)).toHaveAccessibleName('Follow Bosporus Bus');
   await expect(
     page.getByRole('button', { name: /Döner €6\.50/ }),

@@ -8,6 +8,7 @@ import {
   SPACING,
 } from '../constants/layout.constants';
 import { SHADOWS } from '../constants/theme.constants';
+import { COMPACT_MAX_FONT_SCALE } from '../constants/typography.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
@@ -64,6 +65,9 @@ export function Chip({
           variant="label"
           color={contentColor}
           numberOfLines={1}
+          maxFontSizeMultiplier={
+            isFloating ? COMPACT_MAX_FONT_SCALE : undefined
+          }
           style={styles.label}
         >
           {label}

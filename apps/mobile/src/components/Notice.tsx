@@ -32,23 +32,25 @@ export function Notice({
       style={[styles.notice, { backgroundColor: fill }, style]}
     >
       <Icon icon={icon} fill={text} />
-      <AppText variant="metadata" style={[styles.message, { color: text }]}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable
-          aria-label={action.label}
-          onPress={() => action.onPress()}
-          style={styles.action}
-        >
-          <AppText
-            variant="label"
-            style={[styles.actionLabel, { color: text }]}
+      <View style={styles.content}>
+        <AppText variant="metadata" style={[styles.message, { color: text }]}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
           >
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+            <AppText
+              variant="label"
+              style={[styles.actionLabel, { color: text }]}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -61,12 +63,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.button,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  // The action moves below the message rather than squeezing it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    maxWidth: '40%',
+    marginVertical: -SPACING.sm,
     justifyContent: 'center',
   },
-  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -11,7 +11,10 @@ import {
 
 import { RADII, SIZES, SPACING } from '../constants/layout.constants';
 import { SHADOWS } from '../constants/theme.constants';
-import { TYPOGRAPHY } from '../constants/typography.constants';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  TYPOGRAPHY,
+} from '../constants/typography.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -63,6 +66,7 @@ export function SearchField({
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={[styles.input, { color: colors.text }]}
       />
       {value !== '' && (
@@ -90,7 +94,5 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.sm,
     fontSize: TYPOGRAPHY.control.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -33,20 +33,22 @@ function ToastBar({ message, isError, action }: ToastContent) {
         icon={isError ? faCircleExclamation : faCircleCheck}
         color="onToast"
       />
-      <AppText color="onToast" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable
-          aria-label={action.label}
-          onPress={handleActionPress}
-          style={styles.action}
-        >
-          <AppText variant="bodyStrong" color="toastAction">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <AppText color="onToast" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={handleActionPress}
+            style={styles.action}
+          >
+            <AppText variant="bodyStrong" color="toastAction">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -84,10 +86,19 @@ const styles = StyleSheet.create({
     borderRadius: RADII.logo,
     boxShadow: SHADOWS.floating,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
+    marginVertical: -SPACING.sm,
     justifyContent: 'center',
   },
 });

@@ -9,7 +9,6 @@ import { formatStatusLabel } from '../domain/statusLabel';
 import type { Truck } from '../types/api.types';
 import { AppText } from './AppText';
 import { HeartButton } from './HeartButton';
-import { MetadataLine, type MetadataPart } from './MetadataLine';
 import { StatusBadge, type StatusBadgeProps } from './StatusBadge';
 import { Touchable } from './Touchable';
 import { TruckLogo, type TruckBranding } from './TruckLogo';
@@ -17,8 +16,8 @@ import { TruckLogo, type TruckBranding } from './TruckLogo';
 interface TruckRowProps {
   truck: Pick<Truck, 'id' | 'name'> & TruckBranding;
   /** Defaults to the truck's categories. */
-  metadata?: string | readonly MetadataPart[];
-  /** Follows `metadata` and is never truncated. */
+  metadata?: string;
+  /** Follows `metadata`, on a line of its own when both do not fit. */
   metadataSuffix?: string;
   /** A cancelled status also strikes the row through. */
   badge?: StatusBadgeProps;
@@ -44,13 +43,9 @@ export function TruckRow({
   const { t: translateStatus } = useTranslation('discovery');
   const navigation = useNavigation();
 
-  const content =
+  const metadataText =
     metadata ??
     truck.categories.map(category => t(`categories.${category}`)).join(' · ');
-  const metadataParts = [
-    ...(typeof content === 'string' ? [{ text: content }] : content),
-    ...(metadataSuffix ? [{ text: metadataSuffix, isFixed: true }] : []),
-  ];
   const isCancelled = badge?.status.kind === 'cancelled';
   const statusLabel =
     badge && formatStatusLabel(badge.status, badge, translateStatus);
@@ -60,7 +55,7 @@ export function TruckRow({
       <Touchable
         aria-label={compact([
           truck.name,
-          metadataParts.map(part => part.text).join(' '),
+          compact([metadataText, metadataSuffix]).join(' · '),
           statusLabel,
           detail,
         ]).join(', ')}
@@ -79,7 +74,20 @@ export function TruckRow({
           >
             {truck.name}
           </AppText>
-          <MetadataLine parts={metadataParts} isStruckThrough={isCancelled} />
+          <View style={styles.metadataRow}>
+            <AppText
+              variant="metadata"
+              numberOfLines={1}
+              isStruckThrough={isCancelled}
+            >
+              {metadataSuffix ? `${metadataText} ·` : metadataText}
+            </AppText>
+            {metadataSuffix !== undefined && (
+              <AppText variant="metadata" isStruckThrough={isCancelled}>
+                {metadataSuffix}
+              </AppText>
+            )}
+          </View>
           {(badge !== undefined || detail !== undefined) && (
             <View style={styles.statusRow}>
               {badge && <StatusBadge {...badge} />}
@@ -110,6 +118,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1, gap: 2 },
+  metadataRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+  },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { publishTruck } from '../../test/createDevice';
 import { createMenuItem } from '../../test/factories';
+import { pressControl } from '../../test/press';
 import { openScreen, renderApp } from '../../test/renderApp';
 import { DEFAULT_FILTERS } from '../domain/filters';
 
@@ -12,17 +13,13 @@ async function renderFilters(filters = {}) {
   return services;
 }
 
-async function pressControl(role, name) {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 describe('FiltersScreen', () => {
   it('counts the trucks that the selection finds', async () => {
     publishTruck({ menu: [createMenuItem({ dietaryTags: ['halal'] })] });
     publishTruck({ menu: [createMenuItem()] });
     await renderFilters();
 
-    await pressControl('checkbox', 'Halal');
+    await pressControl('Halal', 'checkbox');
 
     expect(
       screen.getByRole('button', { name: 'Apply · 1 truck' }),
@@ -31,18 +28,18 @@ describe('FiltersScreen', () => {
 
   it('changes nothing when closed without Apply', async () => {
     const { filters } = await renderFilters();
-    await pressControl('switch', 'At events');
+    await pressControl('At events', 'switch');
 
-    await pressControl('button', 'Close');
+    await pressControl('Close');
 
     expect(filters.store.getState()).toEqual(DEFAULT_FILTERS);
   });
 
   it('applies a radius without changing the default radius', async () => {
     const { filters, settings } = await renderFilters();
-    await pressControl('button', 'Increase radius');
+    await pressControl('Increase radius');
 
-    await pressControl('button', /^Apply/);
+    await pressControl(/^Apply/);
 
     expect(filters.store.getState().radiusKm).toBe(11);
     expect(settings.store.getState().radiusKm).toBe(10);
@@ -50,9 +47,9 @@ describe('FiltersScreen', () => {
 
   it('switches the date to today with "Open now"', async () => {
     await renderFilters({ date: '2027-01-13' });
-    await pressControl('switch', 'Open now');
+    await pressControl('Open now', 'switch');
 
-    await pressControl('button', /^Apply/);
+    await pressControl(/^Apply/);
 
     expect(
       await screen.findByLabelText('Change date: Today'),
@@ -66,9 +63,9 @@ describe('FiltersScreen', () => {
       isFavouritesOnly: true,
       radiusKm: 5,
     });
-    await pressControl('button', 'Reset');
+    await pressControl('Reset');
 
-    await pressControl('button', /^Apply/);
+    await pressControl(/^Apply/);
 
     expect(filters.store.getState()).toEqual(DEFAULT_FILTERS);
   });

@@ -7,6 +7,7 @@ import {
   createTruck,
   offsetFromGraz,
 } from '../../test/factories';
+import { pressControl } from '../../test/press';
 import { openScreen, renderApp } from '../../test/renderApp';
 
 const THURSDAY = {
@@ -18,10 +19,6 @@ async function renderList() {
   const device = await renderApp();
   await openScreen('Tabs', { screen: 'List' });
   return device;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function typeQuery(query) {
@@ -88,7 +85,7 @@ describe('ListScreen', () => {
     publishTruck({}, THURSDAY);
     await renderList();
 
-    await pressButton('Show Thursday · 1 truck');
+    await pressControl('Show Thursday · 1 truck');
 
     expect(await screen.findByText('Murburger')).toBeOnTheScreen();
   });
@@ -97,7 +94,7 @@ describe('ListScreen', () => {
     publishTruck({}, offsetFromGraz(15_000));
     await renderList();
 
-    await pressButton('Widen to 25 km');
+    await pressControl('Widen to 25 km');
 
     expect(await screen.findByText('Murburger')).toBeOnTheScreen();
   });
@@ -105,8 +102,8 @@ describe('ListScreen', () => {
   it('says that a date beyond the cache has no saved data while offline', async () => {
     const device = await renderList();
     await act(async () => setOffline(device, true));
-    await pressButton('Change date: Today');
-    fireEvent.press(screen.getByRole('radio', { name: 'Pick a date' }));
+    await pressControl('Change date: Today');
+    await pressControl('Pick a date', 'radio');
 
     fireEvent.changeText(
       await screen.findByTestId('dateTimePicker'),
@@ -125,7 +122,7 @@ describe('ListScreen', () => {
     await screen.findByText('That didn’t load');
     inMemoryApi.fault = null;
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Murburger')).toBeOnTheScreen();
   });

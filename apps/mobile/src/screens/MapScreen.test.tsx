@@ -3,13 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { inMemoryApi } from '../../test/api/inMemoryApi';
 import { publishTruck, setOffline } from '../../test/createDevice';
 import { createEvent, offsetFromGraz, VIENNA } from '../../test/factories';
+import { pressControl } from '../../test/press';
 import { renderApp } from '../../test/renderApp';
 
 const EARLIER_TODAY = '2027-01-12T11:30:00+01:00';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function getCamera() {
   return JSON.parse(screen.getByTestId('map').props.accessibilityValue.text);
@@ -22,7 +19,7 @@ describe('MapScreen', () => {
     publishTruck({ name: 'Bao Bus' }, offsetFromGraz(900));
     await renderApp();
 
-    await pressButton('2 trucks at Hauptplatz');
+    await pressControl('2 trucks at Hauptplatz');
 
     expect(
       screen
@@ -36,7 +33,7 @@ describe('MapScreen', () => {
     publishTruck({}, position);
     await renderApp();
 
-    await pressButton(/^Murburger: /);
+    await pressControl(/^Murburger: /);
 
     expect(getCamera().center.lng).toBeCloseTo(position.lng);
     expect(getCamera().center.lat).toBeLessThan(position.lat);
@@ -47,7 +44,7 @@ describe('MapScreen', () => {
     publishTruck({ name: 'Bohnenbus' }, offsetFromGraz(8100));
     await renderApp();
 
-    await pressButton('2 trucks in this area, zoom in');
+    await pressControl('2 trucks in this area, zoom in');
 
     expect(await screen.findByLabelText(/^Bohnenbus: /)).toBeOnTheScreen();
   });
@@ -78,7 +75,7 @@ describe('MapScreen', () => {
     inMemoryApi.records.events.push(createEvent({ name: 'Night Market' }));
     await renderApp();
 
-    await pressButton('Night Market, Event');
+    await pressControl('Night Market, Event');
 
     expect(screen.getByText(/No trucks have been announced/)).toBeOnTheScreen();
   });
@@ -87,9 +84,9 @@ describe('MapScreen', () => {
     publishTruck();
     const { dependencies } = await renderApp();
     dependencies.urlOpener.openUrl.mockRejectedValue(new Error('No handler'));
-    await pressButton(/^Murburger: /);
+    await pressControl(/^Murburger: /);
 
-    await pressButton('Navigate');
+    await pressControl('Navigate');
 
     expect(await screen.findByText(/Address copied/)).toBeOnTheScreen();
     expect(dependencies.clipboard.setText).toHaveBeenCalledWith(
@@ -102,14 +99,14 @@ describe('MapScreen', () => {
       { ...VIENNA, region: '', matchType: 'town' },
     ]);
     const { services } = await renderApp();
-    await pressButton(/^Change location/);
-    fireEvent.press(screen.getByRole('radio', { name: 'Another town' }));
+    await pressControl(/^Change location/);
+    await pressControl('Another town', 'radio');
     fireEvent.changeText(
       await screen.findByPlaceholderText('Search for a town'),
       'Wien',
     );
 
-    await pressButton('Wien, Austria');
+    await pressControl('Wien, Austria');
 
     await screen.findByText('Wien · 10 km');
     expect(getCamera().center.lng).toBeCloseTo(VIENNA.lng);
@@ -133,7 +130,7 @@ describe('MapScreen', () => {
     const { dependencies } = await renderApp();
     dependencies.location.requestPermission.mockResolvedValue('blocked');
 
-    await pressButton('Show my position');
+    await pressControl('Show my position');
 
     expect(await screen.findByText(/Location access is off/)).toBeOnTheScreen();
   });

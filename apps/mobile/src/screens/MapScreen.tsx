@@ -42,6 +42,10 @@ function ResultMap({ searchLocation }: ResultMapProps) {
 
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
   const selectedPin = pins.find(pin => pin.id === selectedPinId);
+  if (selectedPinId !== null && selectedPin === undefined) {
+    // Otherwise its sheet would reopen when a filter brings the pin back.
+    setSelectedPinId(null);
+  }
   const clearSelection = useCallback(() => setSelectedPinId(null), []);
 
   const { restingFrame, getPinFrame } = useMapLayout(

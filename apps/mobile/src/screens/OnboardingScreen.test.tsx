@@ -3,14 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { inMemoryApi } from '../../test/api/inMemoryApi';
 import { createDevice } from '../../test/createDevice';
 import { GRAZ } from '../../test/factories';
+import { pressControl } from '../../test/press';
 import { renderApp } from '../../test/renderApp';
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function searchHomeTown(query) {
-  pressButton('Choose home town');
+  await pressControl('Choose home town');
   fireEvent.changeText(
     await screen.findByPlaceholderText('Search for a town'),
     query,
@@ -21,7 +18,7 @@ describe('OnboardingScreen', () => {
   it('opens the map at the position once location is allowed', async () => {
     await renderApp(createDevice());
 
-    pressButton('Use my location');
+    await pressControl('Use my location');
 
     expect(await screen.findByLabelText('Your position')).toBeOnTheScreen();
   });
@@ -30,10 +27,8 @@ describe('OnboardingScreen', () => {
     const { dependencies } = await renderApp(createDevice());
     dependencies.location.requestPermission.mockResolvedValue('blocked');
 
-    pressButton('Use my location');
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Open settings' }),
-    );
+    await pressControl('Use my location');
+    await pressControl('Open settings');
 
     expect(dependencies.urlOpener.openSystemSettings).toHaveBeenCalled();
   });
@@ -42,7 +37,7 @@ describe('OnboardingScreen', () => {
     const { dependencies } = await renderApp(createDevice());
     dependencies.location.getPosition.mockResolvedValue(null);
 
-    pressButton('Use my location');
+    await pressControl('Use my location');
 
     expect(
       await screen.findByText(/We couldn’t find your position/),
@@ -56,9 +51,7 @@ describe('OnboardingScreen', () => {
     await renderApp(createDevice());
 
     await searchHomeTown('graz');
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Graz, Styria, Austria' }),
-    );
+    await pressControl('Graz, Styria, Austria');
 
     expect(await screen.findByText('Graz · 10 km')).toBeOnTheScreen();
   });

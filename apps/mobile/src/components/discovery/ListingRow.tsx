@@ -10,7 +10,6 @@ import { getLocationName } from '../../domain/locationName';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Filters, NearbyListing } from '../../types/listing.types';
-import type { MetadataPart } from '../MetadataLine';
 import { TruckRow } from '../TruckRow';
 
 interface ListingRowProps {
@@ -35,35 +34,20 @@ export const ListingRow = memo(function ListingRow({
   const status = deriveAppearanceStatus(appearance, statusClock);
   const isCancelled = status.kind === 'cancelled';
   const dish = isCancelled ? undefined : selectFeaturedDish(truck, filters);
-
-  function getMetadata(): MetadataPart[] {
-    const hours = formatTimeRange(appearance);
-    const first = isLocationKnown
-      ? { text: hours, isFixed: true }
-      : { text: event?.name ?? getLocationName(appearance) };
-    if (dish) {
-      const price = formatPrice(dish.priceMinor, truck.currency);
-      return [
-        first,
-        { text: `· ${dish.name}` },
-        { text: price, isFixed: true },
-      ];
-    }
-    const categories = truck.categories
-      .map(category => t(`categories.${category}`))
-      .join(', ');
-    return [
-      first,
-      isLocationKnown
-        ? { text: `· ${categories}` }
-        : { text: `· ${hours}`, isFixed: true },
-    ];
-  }
+  const dishLabel =
+    dish && `${dish.name} ${formatPrice(dish.priceMinor, truck.currency)}`;
+  const hours = formatTimeRange(appearance);
+  const categories = truck.categories
+    .map(category => t(`categories.${category}`))
+    .join(', ');
 
   return (
     <TruckRow
       truck={truck}
-      metadata={getMetadata()}
+      metadata={
+        isLocationKnown ? hours : (event?.name ?? getLocationName(appearance))
+      }
+      metadataSuffix={dishLabel ?? (isLocationKnown ? categories : hours)}
       badge={{
         status,
         timezone: appearance.timezone,

@@ -95,7 +95,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  // The surrounding box shows the focus.
   input: {
     flex: 1,
     minWidth: 0,
@@ -103,8 +102,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
     fontSize: TYPOGRAPHY.control.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 120, maxHeight: 200, textAlignVertical: 'top' },
 });

@@ -31,8 +31,7 @@ export const discovery: Translation<typeof english> = {
     otherTownHint:
       'Nur vorübergehend. Heimatort und Hinweise bleiben unverändert.',
     locating: 'Standort wird ermittelt',
-    denied:
-      'Der Standortzugriff ist aus. Erlaube ihn in den Einstellungen oder wähle einen Ort.',
+    denied: 'Der Standortzugriff ist aus. Erlaube ihn oder wähle einen Ort.',
     unavailable:
       'Dein Standort wurde nicht gefunden. Versuche es erneut oder wähle einen Ort.',
   },
@@ -40,7 +39,7 @@ export const discovery: Translation<typeof english> = {
     title: 'Streetfood,\ngenau wo du bist',
     message:
       'Sieh, welche Trucks in deiner Nähe offen haben, was es gibt und wann sie weiterfahren.',
-    useLocation: 'Meinen Standort verwenden',
+    useLocation: 'Standort verwenden',
     privacy: 'Dein Standort wird nur verwendet, solange die App geöffnet ist.',
   },
   townSearch: {

@@ -14,7 +14,7 @@ import type { MapFrame } from '../../domain/mapCamera';
 import type { DiscoveryResults } from '../../hooks/useDiscoveryResults';
 import { ListingSheet } from './ListingSheet';
 
-/** Half of the space between the status bar and the tab bar, plus the tab bar. */
+/** Of the window, including the part behind the tab bar. */
 const HALF_HEIGHT_FRACTION = 0.55;
 
 interface NearbySheetProps {

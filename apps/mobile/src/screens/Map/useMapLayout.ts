@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -7,7 +8,7 @@ import type { MapFrame } from '../../domain/mapCamera';
 import type { Pin } from '../../domain/pins';
 import { useBottomInset } from '../../hooks/useBottomInset';
 
-/** Heights in points at the default text size. With larger text the sheet scrolls. */
+/** Heights in points at the default text size. */
 const CONTROLS_HEIGHT = 108;
 const RESTING_SHEET_HEIGHT = 184;
 const EMPTY_SHEET_HEIGHT = 320;
@@ -19,6 +20,7 @@ const MAX_COVERED_FRACTION = 0.6;
 export function useMapLayout(isSheetEmpty: boolean) {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const textScale = Math.max(useWindowDimensions().fontScale, 1);
   const tabBarHeight = useBottomInset();
 
   function getFrame(sheetHeight: number): MapFrame {
@@ -27,7 +29,7 @@ export function useMapLayout(isSheetEmpty: boolean) {
       height,
       topInset: insets.top + CONTROLS_HEIGHT,
       bottomInset: Math.min(
-        tabBarHeight + sheetHeight,
+        Math.round(tabBarHeight + sheetHeight * textScale),
         Math.round(height * MAX_COVERED_FRACTION),
       ),
     };
