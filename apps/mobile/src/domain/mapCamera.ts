@@ -66,6 +66,11 @@ export function centerCamera(
   };
 }
 
+/** The padding takes at most half, since large text or a short phone leaves little of the map. */
+function subtractFitPadding(lengthPoints: number): number {
+  return Math.max(lengthPoints - 2 * FIT_PADDING_POINTS, lengthPoints / 2, 1);
+}
+
 /** Returns the closest camera that shows all `positions` in the uncovered part of `frame`. */
 export function fitCamera(
   positions: readonly [Coordinates, ...Coordinates[]],
@@ -83,8 +88,8 @@ export function fitCamera(
 
   const uncoveredHeight = frame.height - frame.topInset - frame.bottomInset;
   const worldSizePoints = Math.min(
-    Math.max(frame.width - 2 * FIT_PADDING_POINTS, 1) / (east - west),
-    Math.max(uncoveredHeight - 2 * FIT_PADDING_POINTS, 1) / (south - north),
+    subtractFitPadding(frame.width) / (east - west),
+    subtractFitPadding(uncoveredHeight) / (south - north),
   );
   const zoom = clamp(
     Math.log2(worldSizePoints / TILE_SIZE_POINTS),
