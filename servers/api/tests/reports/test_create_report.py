@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 
 from foodtrucks.models import Report, ReportStatus
-from foodtrucks.services.reports import delete_expired_reports, resolve_reports
+from foodtrucks.services.reports import resolve_reports
+from foodtrucks.tasks.cleanup import delete_expired_data
 from tests.clients import get_field_error_codes
 from tests.factories import EventFactory, NewsPostFactory, TruckFactory
 
@@ -87,6 +88,6 @@ def test_only_resolved_reports_expire(api_client, now, time_machine):
     api_client.post("/reports", build_body(truck))
     time_machine.shift(timedelta(days=181))
 
-    delete_expired_reports()
+    delete_expired_data()
 
     assert Report.objects.get().status == "open"
