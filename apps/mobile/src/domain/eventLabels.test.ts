@@ -30,6 +30,7 @@ describe('formatAttendedDays', () => {
   it.each([
     [FESTIVAL_DATES, 'All days'],
     [[FRIDAY, SUNDAY], 'Fri, Sun'],
+    [[SUNDAY], 'Sun only'],
     [[], undefined],
   ])('labels %j as %s', (dates, expected) => {
     expect(labels.formatAttendedDays(dates, createFestival())).toBe(expected);

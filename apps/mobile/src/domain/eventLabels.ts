@@ -61,9 +61,11 @@ export function createEventLabels(
     if (dates.length === event.openingHours.length) {
       return t('dates.allDays');
     }
-    return hasUniqueWeekdays(event) || dates.length <= 2
-      ? dates.map(date => formatEventDay(date, event)).join(', ')
-      : t('dates.dayCount', { count: dates.length });
+    if (dates.length > 2 && !hasUniqueWeekdays(event)) {
+      return t('dates.dayCount', { count: dates.length });
+    }
+    const days = dates.map(date => formatEventDay(date, event)).join(', ');
+    return dates.length === 1 ? t('dates.only', { day: days }) : days;
   }
 
   return {

@@ -65,15 +65,19 @@ def match_event_days(
 def reschedule_period(period: Period, *, old_day: EventDay, new_day: EventDay) -> Period:
     """Return an appearance's `period` after its event day changed from `old_day` to `new_day`.
 
-    On the same date, a start or end that the operator chose is kept within the new hours.
+    A start or end that the operator chose is kept as far as it lies within the new hours. On a
+    new date it keeps its distance from the opening time.
     """
     if old_day == new_day:
         return period
     old_hours, new_hours = old_day.period, new_day.period
-    if not period.overlaps(new_hours):
-        return new_hours
     has_own_start = period.start != old_hours.start
     has_own_end = period.end != old_hours.end
+    if old_day.date != new_day.date:
+        offset = new_hours.start - old_hours.start
+        period = Period(period.start + offset, period.end + offset)
+    if not period.overlaps(new_hours):
+        return new_hours
     return Period(
         start=max(period.start, new_hours.start) if has_own_start else new_hours.start,
         end=min(period.end, new_hours.end) if has_own_end else new_hours.end,

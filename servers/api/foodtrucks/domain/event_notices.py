@@ -98,7 +98,7 @@ GERMAN_TEXTS = LanguageTexts(
         EventNotice.INVITED: NoticeTexts(
             "Einladung für {truck}: {event}",
             "Das Team von {event} hätte {truck} gern dabei. Öffne in der App „Meine Trucks“ und "
-            "dann „Event-Einladungen“, um deine Tage zu wählen oder abzusagen.",
+            "dann „Einladungen“, um deine Tage zu wählen oder abzusagen.",
         ),
         EventNotice.REQUEST_ACCEPTED: NoticeTexts(
             "{truck} ist bei {event} dabei",
@@ -118,7 +118,7 @@ GERMAN_TEXTS = LanguageTexts(
         EventNotice.EVENT_CHANGED: NoticeTexts(
             "{event}: neuer Ort oder neue Zeit",
             "{event} wurde geändert, und die Tage von {truck} wurden angepasst. Öffne in der App "
-            "„Meine Trucks“ und dann „Event-Einladungen“, um sie zu prüfen oder zu ändern.",
+            "„Meine Trucks“ und dann „Einladungen“, um sie zu prüfen oder zu ändern.",
         ),
         EventNotice.EVENT_CANCELLED: NoticeTexts(
             "{event} ist abgesagt",

@@ -144,13 +144,21 @@ def test_operators_own_appearance_survives_overlap(update_event, truck):
     assert Appearance.objects.get(id=own.id).status == "scheduled"
 
 
-def test_two_shifts_of_one_day_do_not_overlap_after_rescheduling(update_event, event, truck):
-    edit_appearance(FRIDAY, end=build_instant(FRIDAY, 14))
-    create_own_appearance(truck, FRIDAY, start_hour=18, end_hour=22, event=event)
+def test_new_dates_keep_operators_own_times(update_event, event):
+    edit_appearance(FRIDAY, start=build_instant(FRIDAY, 12), end=build_instant(FRIDAY, 15))
 
     update_event(dates=NEXT_WEEKEND)
 
-    assert list_periods(event) == build_periods(NEXT_WEEKEND)
+    assert list_periods(event)[0] == f"{NEXT_WEEKEND[0]} 12:00-15:00"
+
+
+def test_new_hours_never_make_two_linked_appearances_overlap(update_event, event, truck):
+    edit_appearance(FRIDAY, end=build_instant(FRIDAY, 14))
+    create_own_appearance(truck, FRIDAY, start_hour=18, end_hour=22, event=event)
+
+    update_event(opens_at="16:00")
+
+    assert list_periods(event) == build_periods(DATES, "16:00-22:00")
 
 
 def test_new_dates_reschedule_pending_request(update_event, operator_client, operator, event):

@@ -17,6 +17,7 @@ export const events: Translation<typeof english> = {
   },
   dates: {
     until: 'bis {{date}}',
+    only: 'Nur {{day}}',
     allDays: 'Alle Tage',
     noDays: 'Keine Tage gewählt',
     dayCount_one: '{{count}} Tag',
@@ -191,7 +192,7 @@ export const events: Translation<typeof english> = {
     },
   },
   invitations: {
-    title: 'Event-Einladungen',
+    title: 'Einladungen',
     emptyTitle: 'Noch keine Einladungen',
     emptyMessage:
       'Einladungen kommen hier und per E-Mail an. Du kannst auch auf der Seite eines Events anfragen.',

@@ -14,6 +14,7 @@ export const events = {
   },
   dates: {
     until: 'until {{date}}',
+    only: '{{day}} only',
     allDays: 'All days',
     noDays: 'No days picked',
     dayCount_one: '{{count}} day',

@@ -19,7 +19,13 @@ export function EventDateFields({ form }: EventDateFieldsProps) {
   const today = useToday();
   const { startDate } = form.values;
   const hasStarted = startDate !== '' && startDate < today;
-  const maximumDate = addDays(today, MAX_DAYS_AHEAD);
+  const sharedProps = {
+    maximumDate: addDays(today, MAX_DAYS_AHEAD),
+    isCompact: true,
+    // Two fields with icons do not fit a narrow phone.
+    icon: undefined,
+    style: styles.field,
+  };
 
   return (
     <View style={styles.row}>
@@ -28,17 +34,13 @@ export function EventDateFields({ form }: EventDateFieldsProps) {
         onChange={date => form.setValues(changeStartDate(form.values, date))}
         label={t('form.startDate')}
         minimumDate={hasStarted ? startDate : today}
-        maximumDate={maximumDate}
-        isCompact
-        style={styles.field}
+        {...sharedProps}
       />
       <DateField
         {...form.bindField('endDate')}
         label={t('form.endDate')}
         minimumDate={startDate || today}
-        maximumDate={maximumDate}
-        isCompact
-        style={styles.field}
+        {...sharedProps}
       />
     </View>
   );

@@ -1,7 +1,5 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
-import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -81,7 +79,6 @@ export function EventOverviewCard({
           {isEditable && (
             <Button
               label={t('common:actions.edit')}
-              icon={faPen}
               variant="secondary"
               isCompact
               isDisabled={isOffline}
@@ -94,7 +91,6 @@ export function EventOverviewCard({
           {!isDraft && (
             <Button
               label={t('manage.view')}
-              icon={faEye}
               variant="secondary"
               isCompact
               onPress={() =>
