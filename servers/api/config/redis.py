@@ -19,4 +19,10 @@ def build_channel_layer_settings(redis_url: str) -> dict[str, Any]:
     }
 
 
-BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 5, "max_retries": 1}
+BROKER_TRANSPORT_OPTIONS = {
+    "socket_connect_timeout": 1,
+    "socket_timeout": 5,
+    "max_retries": 1,
+    # A request that queues a task waits for this retry; the default delay is 2 s.
+    "interval_start": 0.1,
+}
