@@ -48,10 +48,10 @@ async function waitForPendingAlertCount(
 
 async function waitForPushRegistration(
   eater: Account,
-  expectedProfile: object,
+  expectedProfile: Record<string, unknown>,
 ): Promise<void> {
   await expect
-    .poll(() => eater.send('GET', '/profile'))
+    .poll(() => eater.send<Record<string, unknown>>('GET', '/profile'))
     .toMatchObject(expectedProfile);
   await expect
     .poll(() => eater.send('GET', '/account/export'))
