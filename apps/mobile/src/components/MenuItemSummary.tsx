@@ -23,8 +23,8 @@ export function MenuItemSummary({ item, currency }: MenuItemSummaryProps) {
     .join(', ');
 
   return (
-    <View style={styles.row}>
-      <View style={styles.details}>
+    <View style={styles.summary}>
+      <View style={styles.row}>
         <View style={styles.titleRow}>
           <AppText variant="rowTitle" color={color} style={styles.name}>
             {item.name}
@@ -38,29 +38,39 @@ export function MenuItemSummary({ item, currency }: MenuItemSummaryProps) {
           ))}
           {item.isSoldOut && <Badge label={t('soldOut')} icon={faBan} />}
         </View>
-        {item.description !== '' && (
-          <AppText variant="metadata">{item.description}</AppText>
-        )}
-        {allergens !== '' && (
-          <AppText variant="metadata">{t('contains', { allergens })}</AppText>
-        )}
+        <AppText
+          variant="rowTitle"
+          color={color}
+          isTabular
+          isStruckThrough={item.isSoldOut}
+        >
+          {formatPrice(item.priceMinor, currency)}
+        </AppText>
       </View>
-      <AppText
-        variant="rowTitle"
-        color={color}
-        isTabular
-        isStruckThrough={item.isSoldOut}
-      >
-        {formatPrice(item.priceMinor, currency)}
-      </AppText>
+      {item.description !== '' && (
+        <AppText variant="metadata">{item.description}</AppText>
+      )}
+      {allergens !== '' && (
+        <AppText variant="metadata">{t('contains', { allergens })}</AppText>
+      )}
     </View>
   );
 }
 
+/** Below this width for the name, the price moves to a line of its own. */
+const MIN_TITLE_WIDTH = 140;
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  details: { flex: 1, gap: 2 },
+  summary: { gap: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
   titleRow: {
+    flexGrow: 1,
+    flexBasis: MIN_TITLE_WIDTH,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import Animated, {
   Extrapolation,
   interpolate,
@@ -13,9 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Artwork } from '../../constants/artwork.constants';
-import { useTheme } from '../../contexts/ThemeContext';
 import { Cover } from '../Cover';
 import { useCoverBarHeight } from './CoverBar';
+import { StatusBarScrim } from './StatusBarScrim';
 
 /** The part of the cover below the bar. */
 export const COVER_HEIGHT = 112;
@@ -38,7 +38,6 @@ export function CollapsingCover({
   imageUrl,
   scrollOffset,
 }: CollapsingCoverProps) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const height = useCoverBarHeight() + COVER_HEIGHT;
@@ -78,15 +77,8 @@ export function CollapsingCover({
         height={height}
         topInset={insets.top}
       />
-      {/* Artwork is light in both themes; a photo is darkened under the status bar. */}
-      {imageUrl !== null && (
-        <View
-          style={[
-            styles.scrim,
-            { height: insets.top, backgroundColor: colors.scrim },
-          ]}
-        />
-      )}
+      {imageUrl !== null && <StatusBarScrim />}
+      {/* Artwork is light in both themes. */}
       {isFocused && isExpanded && (
         <StatusBar barStyle={imageUrl ? 'light-content' : 'dark-content'} />
       )}
@@ -102,5 +94,4 @@ const styles = StyleSheet.create({
     right: 0,
     transformOrigin: 'top',
   },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -37,7 +37,9 @@ export function TruckCard({ truck }: TruckCardProps) {
       >
         <TruckLogo truck={truck} size={SIZES.field} />
         <View style={styles.names}>
-          <AppText variant="section">{truck.name}</AppText>
+          <AppText variant="section" numberOfLines={2}>
+            {truck.name}
+          </AppText>
           <AppText variant="metadata">{metadata}</AppText>
         </View>
       </Touchable>

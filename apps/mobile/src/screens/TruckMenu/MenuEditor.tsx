@@ -51,7 +51,7 @@ export function MenuEditor({ truck, onReorder }: MenuEditorProps) {
           <>
             <View style={styles.row}>
               <View style={styles.fill}>
-                <AppText role="heading" variant="section">
+                <AppText role="heading" variant="section" numberOfLines={1}>
                   {truck.name}
                 </AppText>
                 <AppText variant="metadata">

@@ -42,7 +42,12 @@ export function MenuOrderEditor({ truck, onClose }: MenuOrderEditorProps) {
   return (
     <FormScreen form={form} submitLabel={t('editor.saveOrder')}>
       <View style={styles.row}>
-        <AppText role="heading" variant="section" style={styles.name}>
+        <AppText
+          role="heading"
+          variant="section"
+          numberOfLines={1}
+          style={styles.name}
+        >
           {truck.name}
         </AppText>
         <Button
