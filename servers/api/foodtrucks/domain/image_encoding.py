@@ -12,6 +12,8 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
 WEBP_QUALITY = 82
+# Below Pillow's default of 2, which decodes a 50-megapixel JPEG at its full size.
+REDUCING_GAP = 1.5
 
 # A decoded 50-megapixel image takes 200 MB, so each process decodes one image at a time.
 _decoding_lock = threading.Lock()
@@ -42,7 +44,7 @@ def _encode_as_webp(image: Image.Image, max_side_pixels: int) -> bytes:
     icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
     image = _convert_to_resizable_mode(image)
     # Resizing comes first: it decodes a JPEG at a reduced scale, and rotating copies the pixels.
-    image.thumbnail((max_side_pixels, max_side_pixels))
+    image.thumbnail((max_side_pixels, max_side_pixels), reducing_gap=REDUCING_GAP)
     upright_image = ImageOps.exif_transpose(image)
     output = BytesIO()
     # The encoder writes EXIF and XMP only when they are passed.
