@@ -70,7 +70,10 @@ export function ToastHost() {
       type="info"
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 200 }}
+      animationConfig={{
+        enter: { type: 'timing', duration: isMotionReduced ? 0 : 200 },
+        exit: { type: 'timing', duration: 0 },
+      }}
     />
   );
 }

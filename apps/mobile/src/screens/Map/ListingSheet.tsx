@@ -80,6 +80,8 @@ export function ListingSheet({
       snapPoints={snapPoints}
       topInset={insets.top + SPACING.xs}
       enableDynamicSizing={false}
+      // The resting sheet is part of the screen's first frame; only a closable one slides in.
+      animateOnMount={onClose !== undefined}
       enablePanDownToClose={onClose !== undefined}
       onClose={onClose}
       handleComponent={SheetHandle}

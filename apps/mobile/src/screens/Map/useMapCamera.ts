@@ -1,8 +1,8 @@
-import { sortBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { calculateDistanceKm } from '../../domain/distance';
+import { fitNearestPins } from '../../domain/fitNearestPins';
 import {
   calculateBounds,
   fitCamera,
@@ -11,40 +11,34 @@ import {
 } from '../../domain/mapCamera';
 import type { Pin } from '../../domain/pins';
 import type { ZoomCluster } from '../../domain/zoomClusters';
-import type { Coordinates } from '../../types/geo.types';
+import type { SearchLocation } from '../../services/location.service';
 import type { Filters } from '../../types/listing.types';
 import type { MapCamera, MapHandle } from '../../types/map.types';
 
-const FITTED_PIN_COUNT = 6;
 const MAX_EXPANSION_ZOOM = 17.5;
 /** A smaller move of the search centre is GPS drift or a short walk, and leaves the camera alone. */
 const REFIT_DISTANCE_KM = 0.5;
 
 interface MapCameraOptions {
-  center: Coordinates;
+  center: SearchLocation;
   pins: readonly Pin[];
   filters: Filters;
   frame: MapFrame;
-}
-
-function fitNearestPins({ center, pins, frame }: MapCameraOptions): MapCamera {
-  const candidates = pins.map(({ position }) => ({
-    position,
-    distanceKm: calculateDistanceKm(center, position),
-  }));
-  const nearest = sortBy(candidates, ['distanceKm']).slice(0, FITTED_PIN_COUNT);
-  return fitCamera([center, ...nearest.map(({ position }) => position)], frame);
 }
 
 /**
  * Fits the nearest pins at first, when the search moves, when its first pins arrive, and when new
  * filters leave no pin in view. Otherwise the camera stays where the user put it.
  */
-export function useMapCamera(options: MapCameraOptions) {
-  const { center, pins, filters, frame } = options;
+export function useMapCamera({
+  center,
+  pins,
+  filters,
+  frame,
+}: MapCameraOptions) {
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapHandle>(null);
-  const [initialCamera] = useState(() => fitNearestPins(options));
+  const [initialCamera] = useState(() => fitNearestPins(center, pins, frame));
   const [camera, setCamera] = useState(initialCamera);
   const lastFitRef = useRef({ center, hasPins: pins.length > 0 });
   const lastFiltersRef = useRef(filters);
@@ -55,7 +49,7 @@ export function useMapCamera(options: MapCameraOptions) {
 
   function fitResults() {
     lastFitRef.current = { center, hasPins: pins.length > 0 };
-    moveCamera(fitNearestPins(options));
+    moveCamera(fitNearestPins(center, pins, frame));
   }
 
   function expandCluster(cluster: ZoomCluster, targetFrame: MapFrame) {
@@ -77,6 +71,7 @@ export function useMapCamera(options: MapCameraOptions) {
     const isPinInView = pins.some(pin => isInBounds(pin.position, bounds));
 
     const hasCenterMoved =
+      lastFit.center.kind !== center.kind ||
       calculateDistanceKm(lastFit.center, center) > REFIT_DISTANCE_KM;
     const needsPinsInView =
       !lastFit.hasPins || (haveFiltersChanged && !isPinInView);
