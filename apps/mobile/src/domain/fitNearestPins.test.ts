@@ -6,9 +6,9 @@ import { createPinIndex } from './zoomClusters';
 
 const FRAME = { width: 390, height: 844, topInset: 150, bottomInset: 270 };
 
-function listVisibleKinds(northOffsetsMetres) {
+function listVisibleKinds(offsetsMetres) {
   const pins = buildPins(
-    northOffsetsMetres.map(metres => createListing(offsetFromGraz(metres))),
+    offsetsMetres.map(metres => createListing(offsetFromGraz(...metres))),
     [],
   );
   const camera = fitNearestPins(GRAZ, pins, FRAME);
@@ -20,12 +20,20 @@ function listVisibleKinds(northOffsetsMetres) {
 describe('fitNearestPins', () => {
   it('shows the six nearest pins when they are far enough apart', () => {
     expect(
-      listVisibleKinds([-1500, -1000, -500, 500, 1000, 1500, 9000]),
+      listVisibleKinds([
+        [500, 500],
+        [500, -500],
+        [0, 500],
+        [0, -500],
+        [-500, 500],
+        [-500, -500],
+        [9000],
+      ]),
     ).toEqual(Array(6).fill('spot'));
   });
 
   it('leaves out a distant pin rather than clustering the nearest ones', () => {
-    expect(listVisibleKinds([100, 300, 500, 9000])).toEqual([
+    expect(listVisibleKinds([[100], [300], [500], [9000]])).toEqual([
       'spot',
       'spot',
       'spot',

@@ -43,6 +43,20 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   );
 }
 
+interface SheetPlaceholderProps {
+  height: number;
+}
+
+/** Lies behind a sheet, which is invisible for the few frames in which it measures itself. */
+export function SheetPlaceholder({ height }: SheetPlaceholderProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[styles.placeholder, { height, backgroundColor: colors.card }]}
+    />
+  );
+}
+
 interface ListingSheetProps {
   /** Ascending heights below the full one. The sheet opens at the first. */
   heights: readonly (number | string)[];
@@ -123,6 +137,14 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.card,
     boxShadow: SHADOWS.sheet,
     pointerEvents: 'none',
+  },
+  placeholder: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
   },
   header: {
     gap: SPACING.md,

@@ -12,7 +12,7 @@ import { SPACING } from '../../constants/layout.constants';
 import { countServingTrucks } from '../../domain/listings';
 import type { MapFrame } from '../../domain/mapCamera';
 import type { DiscoveryResults } from '../../hooks/useDiscoveryResults';
-import { ListingSheet } from './ListingSheet';
+import { ListingSheet, SheetPlaceholder } from './ListingSheet';
 
 /** Of the window, including the part behind the tab bar. */
 const HALF_HEIGHT_FRACTION = 0.55;
@@ -57,14 +57,17 @@ export function NearbySheet({ results, frame, isOtherTown }: NearbySheetProps) {
   );
 
   return (
-    <ListingSheet
-      heights={heights}
-      header={header}
-      listings={listings}
-      results={results}
-      listHeader={<IncompleteResultsNotice results={results} />}
-      emptyContent={<EmptyResults results={results} isCompact />}
-    />
+    <>
+      <SheetPlaceholder height={restingHeight} />
+      <ListingSheet
+        heights={heights}
+        header={header}
+        listings={listings}
+        results={results}
+        listHeader={<IncompleteResultsNotice results={results} />}
+        emptyContent={<EmptyResults results={results} isCompact />}
+      />
+    </>
   );
 }
 
