@@ -7,13 +7,14 @@ instants are left to orjson, which formats them as DRF does.
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from functools import cache
 from typing import Any
 
 import orjson
 from django.db.models import QuerySet, TextField
 from django.db.models.functions import Cast
-from rest_framework.serializers import Field, ListField, ListSerializer, UUIDField
+from rest_framework.serializers import DateTimeField, Field, ListField, ListSerializer, UUIDField
 
 from foodtrucks.api.common.fields import ClockTimeField, ImageUrlField
 from foodtrucks.api.common.serializers import CamelCaseSerializer
@@ -69,10 +70,12 @@ def _inspect_serializer(
 
 
 def _build_column(json_name: str, source: str, field: Field[Any, Any, Any, Any]) -> Column:
-    # Read as text, UUID and JSON columns skip Django's converters, which dominate the profile.
+    # Read as text, these columns skip Django's converters, which dominate the profile.
     match field:
         case UUIDField():
             return Column(json_name, Cast(source, TextField()), _hyphenate_uuid)
+        case DateTimeField():
+            return Column(json_name, Cast(source, TextField()), _parse_instant)
         case ListField():
             return Column(json_name, Cast(source, TextField()), orjson.loads)
         case ClockTimeField() | ImageUrlField():
@@ -86,6 +89,11 @@ def _hyphenate_uuid(text: str) -> str:
     if "-" in text:
         return text
     return f"{text[:8]}-{text[8:12]}-{text[12:16]}-{text[16:20]}-{text[20:]}"
+
+
+def _parse_instant(text: str) -> datetime:
+    """Both databases give UTC, and SQLite omits the offset."""
+    return datetime.fromisoformat(text).replace(tzinfo=UTC)
 
 
 def _fetch_rows(queryset: QuerySet[Any], columns: list[Column]) -> list[Row]:
