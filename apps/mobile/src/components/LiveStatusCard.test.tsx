@@ -11,6 +11,7 @@ import {
 import { pressControl } from '../../test/press';
 import { openScreen, renderApp } from '../../test/renderApp';
 import { createSignedInDevice } from '../../test/signIn';
+import { MINUTE_MS } from '../constants/time.constants';
 
 let schedule;
 
@@ -81,6 +82,21 @@ describe('LiveStatusCard', () => {
     await renderDashboard();
 
     expect(await screen.findByText('Here since 11:04')).toBeOnTheScreen();
+  });
+
+  it('moves on to the next appearance when one ends', async () => {
+    schedule.addEntry({ end: '2027-01-12T12:01:00+01:00' });
+    await renderDashboard();
+    await screen.findByText('Today 11:00–12:01');
+    schedule.entries = [];
+    schedule.addEntry({
+      start: '2027-01-13T11:00:00+01:00',
+      end: '2027-01-13T14:00:00+01:00',
+    });
+
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    expect(await screen.findByText('Tomorrow 11:00–14:00')).toBeOnTheScreen();
   });
 
   it('explains a refusal', async () => {

@@ -1,12 +1,14 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../constants/layout.constants';
 import { useServices } from '../contexts/ServicesContext';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { useNow } from '../hooks/useNow';
 import { createScheduleSummaryQuery } from '../services/operatorScheduleQueries';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -29,6 +31,16 @@ export function LiveStatusCard({ truckId }: LiveStatusCardProps) {
   const { api } = useServices();
   const isOffline = useIsOffline();
   const summary = useQuery(createScheduleSummaryQuery(api, truckId));
+  const nowMs = useNow();
+  const { refetch } = summary;
+  const end = summary.data?.nextAppearance?.end;
+  const hasEnded = end !== undefined && Date.parse(end) <= nowMs;
+
+  useEffect(() => {
+    if (hasEnded) {
+      void refetch();
+    }
+  }, [hasEnded, refetch]);
 
   if (summary.data === undefined) {
     return summary.isError ? (
@@ -37,7 +49,7 @@ export function LiveStatusCard({ truckId }: LiveStatusCardProps) {
         message={t('live.loadFailed')}
         action={{
           label: t('common:actions.retry'),
-          onPress: () => void summary.refetch(),
+          onPress: () => void refetch(),
         }}
       />
     ) : (

@@ -1,5 +1,6 @@
 import {
   NavigationContainerRefContext,
+  StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -91,7 +92,9 @@ export function useAppearanceForm({
     showToast(t('form.saved', { count }), {
       action: {
         label: t('form.addNextDay'),
-        onPress: () => rootNavigation?.navigate('EditAppearance', params),
+        // `navigate` would replace the parameters of a form that is already open.
+        onPress: () =>
+          rootNavigation?.dispatch(StackActions.push('EditAppearance', params)),
       },
     });
   }
