@@ -89,7 +89,7 @@ export function createEventLinkValues(
     eventId: event.id,
     date: firstDate <= date && date <= event.endDate ? date : firstDate,
     location: { address: event.address, position: pick(event, ['lat', 'lng']) },
-    placeLabel: '',
+    placeLabel: event.name,
     isWeekly: false,
   };
 }

@@ -28,7 +28,7 @@ export function AppearancesScreen({
     <OwnedTruckLoader truckId={truckId}>
       {truck => (
         <Screen>
-          <OfflineBanner />
+          <OfflineBanner style={styles.banner} />
           <View style={styles.header}>
             <TruckLogo truck={truck} size={SIZES.chip} />
             <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
@@ -60,6 +60,7 @@ export function AppearancesScreen({
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: GUTTER },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
