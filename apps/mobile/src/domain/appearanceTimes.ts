@@ -5,7 +5,7 @@ import type { AppearanceTimes } from '../types/schedule.types';
 import { addDays, toInstantMs, toLocalDate, toLocalTime } from './time';
 
 export const MAX_DAYS_AHEAD = 365;
-const MAX_DURATION_MS = 18 * HOUR_MS;
+export const MAX_APPEARANCE_DURATION_MS = 18 * HOUR_MS;
 const MIDNIGHT = '00:00';
 
 /** The server's codes, and `time_skipped` for a time that a DST change leaves out. */
@@ -86,7 +86,7 @@ export function validateTimes(
   if (toLocalTime(endMs, timezone) !== times.endTime) {
     return { endTime: 'time_skipped' };
   }
-  if (endMs - startMs > MAX_DURATION_MS) {
+  if (endMs - startMs > MAX_APPEARANCE_DURATION_MS) {
     return { endTime: 'appearance_too_long' };
   }
   return startMs > nowMs + MAX_DAYS_AHEAD * DAY_MS
