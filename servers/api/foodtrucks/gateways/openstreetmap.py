@@ -80,7 +80,9 @@ def read_address_records(path: Path) -> Iterator[AddressRecord]:
 
 
 def _open_extract(path: Path, index_path: Path) -> osmium.FileProcessor:
-    return osmium.FileProcessor(path).with_locations(f"sparse_file_array,{index_path}")
+    # libosmium detects the format from lowercase suffixes only.
+    file = osmium.io.File(path, "".join(path.suffixes[-2:]).lower().lstrip("."))
+    return osmium.FileProcessor(file).with_locations(f"sparse_file_array,{index_path}")
 
 
 def _read_municipalities(path: Path, index_path: Path) -> MunicipalityIndex:

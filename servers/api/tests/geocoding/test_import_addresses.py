@@ -65,6 +65,15 @@ def test_import_reads_pbf(towns, tmp_path):
     assert Address.objects.count() == 6
 
 
+def test_import_reads_a_file_with_an_uppercase_suffix(towns, tmp_path):
+    path = tmp_path / "EXTRACT.2027.OSM"
+    path.write_bytes(EXTRACT.read_bytes())
+
+    call_command("import_addresses", path)
+
+    assert Address.objects.count() == 6
+
+
 def test_import_reports_progress_and_totals(towns, capsys):
     call_command("import_addresses", EXTRACT)
 
