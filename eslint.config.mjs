@@ -111,4 +111,9 @@ export default defineConfig(
     // Playwright names the callback of a fixture `use`.
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
+  {
+    // The one module that gives the lower layers the generated API types.
+    files: [`${SOURCE_DIRECTORY}/types/api.types.ts`],
+    rules: { 'import/no-restricted-paths': 'off' },
+  },
 );
