@@ -62,11 +62,7 @@ export function EventHeading({ event, lineup }: EventDetail) {
             style={styles.button}
           />
           {isSignedIn && (
-            <JoinButton
-              eventId={event.id}
-              lineup={lineup}
-              style={styles.button}
-            />
+            <JoinButton eventId={event.id} style={styles.button} />
           )}
         </View>
       )}

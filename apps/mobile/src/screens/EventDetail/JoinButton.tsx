@@ -7,60 +7,87 @@ import { ActionMenu } from '../../components/ActionMenu';
 import { Button } from '../../components/Button';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOwnedTrucks } from '../../hooks/useOwnedTrucks';
-import type { LineupEntry } from '../../types/event.types';
+import { useTruckParticipations } from '../../hooks/useParticipations';
+import type { OwnedTruck } from '../../types/api.types';
 
 interface JoinButtonProps {
   eventId: string;
-  lineup: readonly LineupEntry[];
   style: StyleProp<ViewStyle>;
 }
 
-/** Renders nothing unless the user runs a published truck. */
-export function JoinButton({ eventId, lineup, style }: JoinButtonProps) {
+function SingleTruckButton({
+  truckId,
+  eventId,
+  style,
+}: JoinButtonProps & { truckId: string }) {
+  const { t } = useTranslation('events');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const participation = useTruckParticipations(truckId)
+    .data?.pages.flatMap(page => page.results)
+    .find(({ event }) => event.id === eventId);
+
+  return (
+    <Button
+      label={
+        participation && participation.state !== 'declined'
+          ? t(`detail.join.${participation.state}`)
+          : t('detail.join.ask')
+      }
+      variant="secondary"
+      isDisabled={isOffline}
+      onPress={() => navigation.navigate('EventDays', { truckId, eventId })}
+      style={style}
+    />
+  );
+}
+
+function TruckMenuButton({
+  trucks,
+  eventId,
+  style,
+}: JoinButtonProps & { trucks: readonly OwnedTruck[] }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { data: ownedTrucks = [] } = useOwnedTrucks();
-  const trucks = ownedTrucks.filter(truck => truck.status === 'published');
-  const lineupIds = new Set(lineup.map(entry => entry.truck.id));
-  const [firstTruck] = trucks;
 
-  function openEventDays(truckId: string) {
-    navigation.navigate('EventDays', { truckId, eventId });
-  }
-
-  if (!firstTruck) {
-    return null;
-  }
   return (
     <>
       <Button
-        label={t(
-          trucks.every(truck => lineupIds.has(truck.id))
-            ? 'detail.yourDays'
-            : 'detail.askToJoin',
-        )}
+        label={t('detail.join.takePart')}
         variant="secondary"
         isDisabled={isOffline}
-        onPress={() =>
-          trucks.length > 1 ? setIsMenuOpen(true) : openEventDays(firstTruck.id)
-        }
+        onPress={() => setIsMenuOpen(true)}
         style={style}
       />
       {isMenuOpen && (
         <ActionMenu
-          title={t('detail.chooseTruck')}
-          actions={trucks.map(truck => ({
-            label: truck.name,
-            description: lineupIds.has(truck.id)
-              ? t('states.accepted')
-              : undefined,
-            onPress: () => openEventDays(truck.id),
+          title={t('detail.join.chooseTruck')}
+          actions={trucks.map(({ id, name }) => ({
+            label: name,
+            onPress: () =>
+              navigation.navigate('EventDays', { truckId: id, eventId }),
           }))}
           onClose={() => setIsMenuOpen(false)}
         />
       )}
     </>
+  );
+}
+
+/** Renders nothing unless the user runs a published truck. */
+export function JoinButton(props: JoinButtonProps) {
+  const { data: ownedTrucks = [] } = useOwnedTrucks();
+  const trucks = ownedTrucks.filter(truck => truck.status === 'published');
+  const [firstTruck] = trucks;
+
+  if (!firstTruck) {
+    return null;
+  }
+  return trucks.length === 1 ? (
+    <SingleTruckButton {...props} truckId={firstTruck.id} />
+  ) : (
+    <TruckMenuButton {...props} trucks={trucks} />
   );
 }
