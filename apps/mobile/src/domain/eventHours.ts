@@ -2,14 +2,13 @@
 
 import { isEqual, mapKeys, range } from 'es-toolkit';
 
-import { MINUTE_MS } from '../constants/time.constants';
 import type { FoodEvent } from '../types/api.types';
 import type { OpeningHours } from '../types/event.types';
+import { MAX_APPEARANCE_DURATION_MS } from './appearanceTimes';
 import { getOpeningInterval } from './events';
 import { addDays, countDaysBetween } from './time';
 
 export const MAX_EVENT_DAY_COUNT = 60;
-const MAX_OPENING_DURATION_MS = 18 * 60 * MINUTE_MS;
 
 export type DailyHours = Omit<OpeningHours, 'date'>;
 
@@ -111,5 +110,5 @@ export function changeStartDate(
 /** Compares wall-clock times; the server also accounts for a clock change. */
 export function isOpenTooLong(hours: OpeningHours): boolean {
   const { startMs, endMs } = getOpeningInterval(hours, 'UTC');
-  return endMs - startMs > MAX_OPENING_DURATION_MS;
+  return endMs - startMs > MAX_APPEARANCE_DURATION_MS;
 }
