@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useSyncStatus } from '../hooks/useSyncStatus';
@@ -7,8 +8,12 @@ import { AppText } from './AppText';
 /** The delay keeps the label from flickering on a fast connection. */
 const ENTERING_ANIMATION = FadeIn.delay(500);
 
+interface UpdatingLabelProps {
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Shown beside cached data while a sync runs. */
-export function UpdatingLabel() {
+export function UpdatingLabel({ style }: UpdatingLabelProps) {
   const { t } = useTranslation();
   const { isUpdating } = useSyncStatus();
 
@@ -16,7 +21,7 @@ export function UpdatingLabel() {
     return null;
   }
   return (
-    <Animated.View entering={ENTERING_ANIMATION}>
+    <Animated.View entering={ENTERING_ANIMATION} style={style}>
       <AppText variant="metadata" numberOfLines={1}>
         {t('updating')}
       </AppText>

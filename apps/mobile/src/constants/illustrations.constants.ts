@@ -1,11 +1,9 @@
 import avocado from '@iconify-icons/fluent-emoji-flat/avocado';
 import beerMug from '@iconify-icons/fluent-emoji-flat/beer-mug';
-import bell from '@iconify-icons/fluent-emoji-flat/bell';
 import broccoli from '@iconify-icons/fluent-emoji-flat/broccoli';
 import carrot from '@iconify-icons/fluent-emoji-flat/carrot';
 import cheeseWedge from '@iconify-icons/fluent-emoji-flat/cheese-wedge';
 import circusTent from '@iconify-icons/fluent-emoji-flat/circus-tent';
-import compass from '@iconify-icons/fluent-emoji-flat/compass';
 import construction from '@iconify-icons/fluent-emoji-flat/construction';
 import cookie from '@iconify-icons/fluent-emoji-flat/cookie';
 import croissant from '@iconify-icons/fluent-emoji-flat/croissant';
@@ -27,7 +25,6 @@ import newspaper from '@iconify-icons/fluent-emoji-flat/newspaper';
 import pizza from '@iconify-icons/fluent-emoji-flat/pizza';
 import pretzel from '@iconify-icons/fluent-emoji-flat/pretzel';
 import redHeart from '@iconify-icons/fluent-emoji-flat/red-heart';
-import roundPushpin from '@iconify-icons/fluent-emoji-flat/round-pushpin';
 import sandwich from '@iconify-icons/fluent-emoji-flat/sandwich';
 import satelliteAntenna from '@iconify-icons/fluent-emoji-flat/satellite-antenna';
 import softIceCream from '@iconify-icons/fluent-emoji-flat/soft-ice-cream';
@@ -43,12 +40,10 @@ import worldMap from '@iconify-icons/fluent-emoji-flat/world-map';
 export const ILLUSTRATIONS = {
   avocado,
   beerMug,
-  bell,
   broccoli,
   carrot,
   cheeseWedge,
   circusTent,
-  compass,
   construction,
   cookie,
   croissant,
@@ -70,7 +65,6 @@ export const ILLUSTRATIONS = {
   pizza,
   pretzel,
   redHeart,
-  roundPushpin,
   sandwich,
   satelliteAntenna,
   softIceCream,

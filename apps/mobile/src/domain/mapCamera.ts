@@ -5,7 +5,7 @@ import type { MapCamera } from '../types/map.types';
 import { RADIANS_PER_DEGREE } from './distance';
 
 export const TILE_SIZE_POINTS = 256;
-const DEFAULT_ZOOM_RANGE = { minZoom: 8, maxZoom: 16 };
+const DEFAULT_ZOOM_RANGE = { minZoom: 8, maxZoom: 17 };
 /** Shows a town centre. */
 const SINGLE_POSITION_ZOOM = 13;
 /** Room for a pin at the edge of the fitted area. */

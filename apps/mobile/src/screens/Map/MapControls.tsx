@@ -5,11 +5,14 @@ import { AccountButton } from '../../components/AccountButton';
 import { FilterBar } from '../../components/discovery/FilterBar';
 import { QueryField } from '../../components/discovery/QueryField';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { UpdatingLabel } from '../../components/UpdatingLabel';
 import { GUTTER, RADII, SPACING } from '../../constants/layout.constants';
 import { SHADOWS } from '../../constants/theme.constants';
+import { useTheme } from '../../contexts/ThemeContext';
 
 /** Floats over the top of the map. */
 export function MapControls() {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
@@ -20,6 +23,13 @@ export function MapControls() {
       </View>
       <FilterBar isFloating />
       <OfflineBanner style={styles.banner} />
+      <UpdatingLabel
+        style={[
+          styles.banner,
+          styles.updating,
+          { backgroundColor: colors.card },
+        ]}
+      />
     </View>
   );
 }
@@ -35,6 +45,7 @@ const styles = StyleSheet.create({
   },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   search: { flex: 1 },
+  updating: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   banner: {
     alignSelf: 'center',
     borderRadius: RADII.full,

@@ -7,7 +7,6 @@ import { EmptyResults } from '../../components/discovery/EmptyResults';
 import { IncompleteResultsNotice } from '../../components/discovery/IncompleteResultsNotice';
 import { useDayTitle } from '../../components/discovery/useDayTitle';
 import { LocationButton } from '../../components/LocationButton';
-import { UpdatingLabel } from '../../components/UpdatingLabel';
 import { SPACING } from '../../constants/layout.constants';
 import { countServingTrucks } from '../../domain/listings';
 import type { MapFrame } from '../../domain/mapCamera';
@@ -42,16 +41,14 @@ export function NearbySheet({ results, frame, isOtherTown }: NearbySheetProps) {
 
   const header = (
     <View style={styles.header}>
-      <View style={styles.title}>
-        <AppText role="heading" variant="section">
-          {servingCount > 0
-            ? t(isOtherTown ? 'map.openNow' : 'map.openNearYou', {
-                count: servingCount,
-              })
-            : dayTitle}
-        </AppText>
-        <UpdatingLabel />
-      </View>
+      <AppText role="heading" variant="section" style={styles.title}>
+        {servingCount > 0
+          ? t(isOtherTown ? 'map.openNow' : 'map.openNearYou', {
+              count: servingCount,
+            })
+          : dayTitle}
+      </AppText>
+
       <LocationButton radiusKm={circle.radiusKm} />
     </View>
   );
