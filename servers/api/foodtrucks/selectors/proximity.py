@@ -8,13 +8,13 @@ from django.db.models.expressions import Combinable
 from foodtrucks.domain.geometry import EARTH_RADIUS_KM, Position
 
 
-def build_square_filter(center: Position, radius_km: float, *, prefix: str = "") -> Q:
-    """Match the square around the circle of radius_km. prefix leads to a related row."""
+def build_square_filter(center: Position, radius_km: float) -> Q:
+    """Match the square around the circle of radius_km."""
     lat_delta = math.degrees(radius_km / EARTH_RADIUS_KM)
     lng_delta = lat_delta / math.cos(math.radians(center.lat))
     return Q(
-        (f"{prefix}lat__range", (center.lat - lat_delta, center.lat + lat_delta)),
-        (f"{prefix}lng__range", (center.lng - lng_delta, center.lng + lng_delta)),
+        lat__range=(center.lat - lat_delta, center.lat + lat_delta),
+        lng__range=(center.lng - lng_delta, center.lng + lng_delta),
     )
 
 

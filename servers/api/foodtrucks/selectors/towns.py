@@ -1,6 +1,8 @@
 import math
 
-from django.db.models import Case, F, FloatField, Max, Q, Value, When
+from django.db.models import F, FloatField, Func, Max, Q
+from django.db.models.expressions import Combinable
+from django.db.models.lookups import In
 
 from foodtrucks.domain.geocode_query import (
     Tokens,
@@ -10,7 +12,7 @@ from foodtrucks.domain.geocode_query import (
 )
 from foodtrucks.domain.geometry import Position, calculate_distance_km
 from foodtrucks.domain.search import build_search_key
-from foodtrucks.models.gazetteer import Town, TownName
+from foodtrucks.models.gazetteer import Town
 from foodtrucks.selectors.proximity import build_distance_order, build_square_filter
 
 MAX_RESULT_COUNT = 10
@@ -22,12 +24,24 @@ NEAREST_CANDIDATE_COUNT = 100
 INHABITANTS_PER_SQUARE_KM = 6000
 
 
+class Boost(Func):
+    """Boost(value, condition, factor=n) multiplies value by n where condition holds.
+
+    Django takes longer to compile the equivalent Case than the database takes to run the search.
+    """
+
+    template = "(%(expressions)s THEN %(factor)s ELSE 1 END)"
+    arg_joiner = " * CASE WHEN "
+    arity = 2
+    output_field = FloatField()
+
+
 def list_towns_by_prefix(
     *, key: str, country_code: str | None = None, position: Position | None = None
 ) -> list[Town]:
     if not key:
         return []
-    return _rank_towns(Q(key__key_prefix=key), [key], country_code, position)
+    return _rank_towns(Q(names__key__key_prefix=key), [key], country_code, position)
 
 
 def list_towns_named_in(
@@ -35,7 +49,7 @@ def list_towns_named_in(
 ) -> list[Town]:
     """Return the towns that some of tokens name exactly; the other tokens are ignored."""
     for keys in _list_candidate_keys(tokens):
-        towns = _rank_towns(Q(key__in=keys), keys, country_code, position)
+        towns = _rank_towns(Q(names__key__in=keys), keys, country_code, position)
         if towns:
             return sorted(towns, key=lambda town: not _is_region_named(town, tokens))
     return []
@@ -113,18 +127,13 @@ def _list_suffixes(phrase: Tokens) -> list[Tokens]:
 def _rank_towns(
     name_filter: Q, exact_keys: list[str], country_code: str | None, position: Position | None
 ) -> list[Town]:
-    names = TownName.objects.filter(name_filter)
+    towns = Town.objects.filter(name_filter)
     if country_code:
-        names = names.filter(town__country_code=country_code)
-    score = F("weight") * _build_factor(Q(key__in=exact_keys), EXACT_MATCH_FACTOR)
+        towns = towns.filter(country_code=country_code)
+    # A Q object here would make the join an outer one, for which SQLite scans all towns.
+    is_exact = In(F("names__key"), exact_keys)
+    score: Combinable = Max(Boost("names__weight", is_exact, factor=EXACT_MATCH_FACTOR))
     if position:
-        is_nearby = build_square_filter(position, NEARBY_RADIUS_KM, prefix="town__")
-        score *= _build_factor(is_nearby, NEARBY_FACTOR)
-    ranking = names.values("town_id").annotate(score=Max(score)).order_by("-score", "town_id")
-    town_ids = [row["town_id"] for row in ranking[:MAX_RESULT_COUNT]]
-    towns_by_id = Town.objects.in_bulk(town_ids)
-    return [towns_by_id[town_id] for town_id in town_ids]
-
-
-def _build_factor(condition: Q, factor: float) -> Case:
-    return Case(When(condition, then=Value(factor)), default=Value(1.0), output_field=FloatField())
+        is_nearby = build_square_filter(position, NEARBY_RADIUS_KM)
+        score = Boost(score, is_nearby, factor=NEARBY_FACTOR)
+    return list(towns.annotate(score=score).order_by("-score", "id")[:MAX_RESULT_COUNT])
