@@ -1,7 +1,6 @@
 import math
 
 from django.db.models import F, FloatField, Func, Max, Q
-from django.db.models.expressions import Combinable
 from django.db.models.lookups import In
 
 from foodtrucks.domain.geocode_query import (
@@ -132,7 +131,7 @@ def _rank_towns(
         towns = towns.filter(country_code=country_code)
     # A Q object here would make the join an outer one, for which SQLite scans all towns.
     is_exact = In(F("names__key"), exact_keys)
-    score: Combinable = Max(Boost("names__weight", is_exact, factor=EXACT_MATCH_FACTOR))
+    score: Func = Max(Boost("names__weight", is_exact, factor=EXACT_MATCH_FACTOR))
     if position:
         is_nearby = build_square_filter(position, NEARBY_RADIUS_KM)
         score = Boost(score, is_nearby, factor=NEARBY_FACTOR)
