@@ -3449,13 +3449,6 @@ components:
           description: The truck's appearances to cancel where they overlap one of
             dates.
           maxItems: 500
-    DelayMinutes:
-      enum:
-      - 0
-      - 15
-      - 30
-      - 60
-      type: integer
     DietaryTag:
       enum:
       - vegetarian
@@ -4563,9 +4556,10 @@ components:
         isCheckedIn:
           type: boolean
         delayMinutes:
-          allOf:
-          - $ref: '#/components/schemas/DelayMinutes'
-          description: 0 removes the delay.
+          type: integer
+          maximum: 1080
+          minimum: 0
+          description: From start to the expected arrival; 0 removes the delay.
         isSoldOut:
           type: boolean
         isEnded:

@@ -64,6 +64,16 @@ describe('LiveStatusCard', () => {
     );
   });
 
+  it('counts a delay from now once the start has passed', async () => {
+    const entry = schedule.addEntry({ start: '2027-01-12T10:00:00+01:00' });
+    await renderDashboard();
+
+    await pressControl('Running late, 30 minutes', 'checkbox');
+
+    await screen.findByText('Guests now expect you at 12:30');
+    expect(listChanges(entry)).toEqual([{ delayMinutes: 150 }]);
+  });
+
   it('cancels the whole day with Cancel today', async () => {
     schedule.addEntry();
     await renderDashboard();

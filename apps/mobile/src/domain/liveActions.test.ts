@@ -42,7 +42,7 @@ it('listLiveActions offers the check-in before midnight for a start just after i
 describe('listDelayOptions for a start at 11:00', () => {
   it.each([
     ['offers all before the start', '12T10:30', {}, [15, 30, 60]],
-    ['omits those that have passed', '12T11:20', {}, [30, 60]],
+    ['adds the time since the start', '12T12:31', {}, [105, 120, 150]],
     [
       'omits those that reach the end',
       '12T10:30',
@@ -55,9 +55,11 @@ describe('listDelayOptions for a start at 11:00', () => {
       { checkedInAt: REPORTED_AT },
       [],
     ],
-  ])('%s', (_name, now, overrides, expectedOptions) => {
-    expect(listDelayOptions(createAppearance(overrides), toMs(now))).toEqual(
-      expectedOptions,
+  ])('%s', (_name, now, overrides, expectedDelayMinutes) => {
+    const options = listDelayOptions(createAppearance(overrides), toMs(now));
+
+    expect(options.map(option => option.delayMinutes)).toEqual(
+      expectedDelayMinutes,
     );
   });
 });

@@ -2,10 +2,16 @@ import { HOUR_MS, MINUTE_MS } from '../constants/time.constants';
 import type { Appearance } from '../types/api.types';
 import { toLocalDate } from './time';
 
-const DELAY_MINUTES_OPTIONS = [15, 30, 60] as const;
+const DELAY_MINUTES_OPTIONS = [15, 30, 60];
+const ARRIVAL_STEP_MINUTES = 5;
 const CHECK_IN_LEAD_TIME_MS = 2 * HOUR_MS;
 
-export type DelayMinutes = (typeof DELAY_MINUTES_OPTIONS)[number];
+export interface DelayOption {
+  /** The label's value: counted from the start, or from now once the start has passed. */
+  minutes: number;
+  /** The API's value: always counted from the start. */
+  delayMinutes: number;
+}
 
 export type LiveAction = 'checkIn' | 'sellOut' | 'restock' | 'end' | 'cancel';
 
@@ -46,11 +52,11 @@ export function listLiveActions(
   return conditions.filter(([, isOffered]) => isOffered).map(([name]) => name);
 }
 
-/** Delays count from the start, so one is offered only while it names a time yet to come. */
+/** The delays with which the truck still arrives before the end. */
 export function listDelayOptions(
   appearance: Appearance,
   nowMs: number,
-): DelayMinutes[] {
+): DelayOption[] {
   if (
     !isLive(appearance, nowMs) ||
     appearance.checkedInAt !== null ||
@@ -58,16 +64,13 @@ export function listDelayOptions(
   ) {
     return [];
   }
-  return DELAY_MINUTES_OPTIONS.filter(minutes => {
-    const expectedAtMs = Date.parse(appearance.start) + minutes * MINUTE_MS;
-    return nowMs < expectedAtMs && expectedAtMs < Date.parse(appearance.end);
-  });
-}
-
-/** The reported delay, or 0 for none. */
-export function getDelayMinutes(appearance: Appearance): DelayMinutes | 0 {
-  return (
-    DELAY_MINUTES_OPTIONS.find(option => option === appearance.delayMinutes) ??
-    0
-  );
+  const startMs = Date.parse(appearance.start);
+  const durationMinutes = (Date.parse(appearance.end) - startMs) / MINUTE_MS;
+  const elapsedMinutes = Math.max(0, nowMs - startMs) / MINUTE_MS;
+  const offsetMinutes =
+    Math.round(elapsedMinutes / ARRIVAL_STEP_MINUTES) * ARRIVAL_STEP_MINUTES;
+  return DELAY_MINUTES_OPTIONS.map(minutes => ({
+    minutes,
+    delayMinutes: offsetMinutes + minutes,
+  })).filter(({ delayMinutes }) => delayMinutes < durationMinutes);
 }

@@ -10,8 +10,6 @@ from foodtrucks.selectors.schedule import get_owned_appearance
 from foodtrucks.services.appearances import require_no_overlap
 from foodtrucks.services.public_writes import public_write
 
-DELAY_MINUTES_CHOICES = (0, 15, 30, 60)
-
 # Covers the whole day of the start, including the 25-hour day of a DST change.
 MAX_TIME_BEFORE_START = timedelta(hours=25)
 MIN_DURATION = timedelta(seconds=1)

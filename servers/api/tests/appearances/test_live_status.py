@@ -8,7 +8,7 @@ from tests.factories import AppearanceFactory
 
 CHANGES = [
     ({"isCheckedIn": True}, "checkedInAt", "2027-06-07T09:00:00Z"),
-    ({"delayMinutes": 30}, "delayMinutes", 30),
+    ({"delayMinutes": 105}, "delayMinutes", 105),
     ({"isSoldOut": True}, "soldOutAt", "2027-06-07T09:00:00Z"),
     ({"isEnded": True}, "end", "2027-06-07T09:00:00Z"),
 ]
@@ -56,10 +56,11 @@ def test_change_keeps_other_fields(user_client, appearance):
     assert patch_live_status(user_client, appearance, isSoldOut=True).json()["delayMinutes"] == 15
 
 
-def test_delay_rejects_other_durations(user_client, appearance):
-    response = patch_live_status(user_client, appearance, delayMinutes=45)
+@pytest.mark.parametrize(("delay_minutes", "code"), [(-1, "min_value"), (18 * 60 + 1, "max_value")])
+def test_delay_rejects_duration_out_of_range(user_client, appearance, delay_minutes, code):
+    response = patch_live_status(user_client, appearance, delayMinutes=delay_minutes)
 
-    assert get_field_error_codes(response) == {"delayMinutes": "invalid_choice"}
+    assert get_field_error_codes(response) == {"delayMinutes": code}
 
 
 @pytest.mark.parametrize("start_offset", [timedelta(hours=-3), timedelta(hours=26)])

@@ -58,15 +58,15 @@ export function LiveActions({ appearance }: LiveActionsProps) {
             {t('live.runningLate')}
           </AppText>
           <View style={styles.chips}>
-            {delayOptions.map(minutes => (
+            {delayOptions.map(({ minutes, delayMinutes }) => (
               <Chip
                 key={minutes}
                 role="checkbox"
                 label={t('live.delay', { minutes })}
                 accessibilityLabel={t('live.delayLabel', { minutes })}
-                isSelected={appearance.delayMinutes === minutes}
+                isSelected={appearance.delayMinutes === delayMinutes}
                 isDisabled={isDisabled}
-                onPress={() => toggleDelay(minutes)}
+                onPress={() => toggleDelay(delayMinutes)}
               />
             ))}
           </View>

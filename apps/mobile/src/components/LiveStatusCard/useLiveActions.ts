@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
+import { MINUTE_MS } from '../../constants/time.constants';
 import { useServices } from '../../contexts/ServicesContext';
 import { getStartDate } from '../../domain/appearanceTimes';
-import {
-  getDelayMinutes,
-  type DelayMinutes,
-  type LiveAction,
-} from '../../domain/liveActions';
+import type { LiveAction } from '../../domain/liveActions';
+import { toLocalTime } from '../../domain/time';
 import { useCancellationToast } from '../../hooks/useCancellationToast';
 import { useScheduleAction } from '../../hooks/useScheduleAction';
 import { useToast } from '../../hooks/useToast';
@@ -80,9 +78,10 @@ export function useLiveActions(appearance: Appearance) {
     }
   }
 
-  function toggleDelay(minutes: DelayMinutes) {
-    const previousMinutes = getDelayMinutes(appearance);
+  function toggleDelay(minutes: number) {
+    const previousMinutes = appearance.delayMinutes ?? 0;
     const isRemoval = minutes === previousMinutes;
+    const expectedAtMs = Date.parse(appearance.start) + minutes * MINUTE_MS;
     applyChange(
       {
         changes: { delayMinutes: isRemoval ? 0 : minutes },
@@ -90,7 +89,9 @@ export function useLiveActions(appearance: Appearance) {
       },
       isRemoval
         ? t('live.confirmations.onTime')
-        : t('live.confirmations.delay', { minutes }),
+        : t('live.confirmations.delay', {
+            time: toLocalTime(expectedAtMs, appearance.timezone),
+          }),
     );
   }
 

@@ -128,7 +128,7 @@ export const schedule: Translation<typeof english> = {
       sellOut: 'Als ausverkauft markiert',
       restock: 'Nicht mehr als ausverkauft markiert',
       end: 'Termin beendet',
-      delay: '{{minutes}} Min. später gemeldet',
+      delay: 'Gäste erwarten dich jetzt um {{time}}',
       onTime: 'Verspätung zurückgenommen',
     },
   },

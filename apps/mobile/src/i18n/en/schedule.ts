@@ -123,7 +123,7 @@ export const schedule = {
       sellOut: 'Marked as sold out',
       restock: 'No longer marked as sold out',
       end: 'Appearance ended',
-      delay: 'Marked as {{minutes}} minutes late',
+      delay: 'Guests now expect you at {{time}}',
       onTime: 'No longer marked as late',
     },
   },

@@ -1,4 +1,5 @@
 from dataclasses import fields
+from datetime import timedelta
 from typing import Any
 
 from rest_framework import serializers
@@ -13,8 +14,8 @@ from foodtrucks.api.common.fields import (
 from foodtrucks.api.common.paging import PageQuerySerializer, PageSerializer
 from foodtrucks.api.common.records import AppearanceSerializer
 from foodtrucks.api.common.serializers import CamelCaseSerializer
+from foodtrucks.domain.periods import MAX_APPEARANCE_DURATION
 from foodtrucks.services.appearances import AppearanceInput
-from foodtrucks.services.live_status import DELAY_MINUTES_CHOICES
 from foodtrucks.services.schedule import SeriesScope
 from foodtrucks.services.series import MAX_WEEK_COUNT
 
@@ -92,8 +93,11 @@ class CancellationSerializer(CamelCaseSerializer):
 
 class LiveStatusSerializer(CamelCaseSerializer):
     is_checked_in = serializers.BooleanField(required=False)
-    delay_minutes = serializers.ChoiceField(
-        DELAY_MINUTES_CHOICES, required=False, help_text="0 removes the delay."
+    delay_minutes = serializers.IntegerField(
+        min_value=0,
+        max_value=MAX_APPEARANCE_DURATION // timedelta(minutes=1),
+        required=False,
+        help_text="From start to the expected arrival; 0 removes the delay.",
     )
     is_sold_out = serializers.BooleanField(required=False)
     is_ended = serializers.BooleanField(
