@@ -7,6 +7,22 @@ jest.mock('@react-native-community/geolocation', () => ({
   getCurrentPosition: jest.fn(),
 }));
 
+const GPS_POSITION = { lat: 47.07, lng: 15.44 };
+const NETWORK_POSITION = { lat: 47.1, lng: 15.4 };
+
+function mockPositions({ gps, network }) {
+  Geolocation.getCurrentPosition.mockImplementation(
+    (onSuccess, onError, { enableHighAccuracy }) => {
+      const position = enableHighAccuracy ? gps : network;
+      return position
+        ? onSuccess({
+            coords: { latitude: position.lat, longitude: position.lng },
+          })
+        : onError({ code: 3, message: 'Location request timed out' });
+    },
+  );
+}
+
 test('never prompts and never runs in the background', () => {
   createPositionReader();
 
@@ -17,21 +33,43 @@ test('never prompts and never runs in the background', () => {
   });
 });
 
-test('resolves with the coordinates', async () => {
-  const position = createPositionReader().getPosition();
-  const [onSuccess] = Geolocation.getCurrentPosition.mock.lastCall;
+test('prefers the network position', async () => {
+  mockPositions({ gps: GPS_POSITION, network: NETWORK_POSITION });
 
-  onSuccess({ coords: { latitude: 47.07, longitude: 15.44, accuracy: 20 } });
-
-  expect(await position).toEqual({ lat: 47.07, lng: 15.44 });
+  expect(await createPositionReader().getPosition()).toEqual(NETWORK_POSITION);
 });
 
-test('resolves with null after the timeout of 10 s', async () => {
-  const position = createPositionReader().getPosition();
-  const [, onError, options] = Geolocation.getCurrentPosition.mock.lastCall;
+test('falls back to GPS without coverage', async () => {
+  mockPositions({ gps: GPS_POSITION, network: null });
 
-  onError({ code: 3, message: 'Location request timed out' });
+  expect(await createPositionReader().getPosition()).toEqual(GPS_POSITION);
+});
 
-  expect(options.timeout).toBe(10_000);
-  expect(await position).toBeNull();
+test('prefers GPS for a precise position', async () => {
+  mockPositions({ gps: GPS_POSITION, network: NETWORK_POSITION });
+
+  const position = await createPositionReader().getPosition({
+    isPrecise: true,
+  });
+
+  expect(position).toEqual(GPS_POSITION);
+});
+
+test('falls back to the network for a precise position indoors', async () => {
+  mockPositions({ gps: null, network: NETWORK_POSITION });
+
+  const position = await createPositionReader().getPosition({
+    isPrecise: true,
+  });
+
+  expect(position).toEqual(NETWORK_POSITION);
+});
+
+test('resolves with null when both sources time out after 10 s', async () => {
+  mockPositions({ gps: null, network: null });
+
+  const position = await createPositionReader().getPosition();
+
+  expect(Geolocation.getCurrentPosition.mock.lastCall[2].timeout).toBe(10_000);
+  expect(position).toBeNull();
 });

@@ -2,14 +2,25 @@ import Geolocation from '@react-native-community/geolocation';
 
 import { SECOND_MS } from '../constants/time.constants';
 import type { LocationProvider } from '../types/device.types';
+import type { Coordinates } from '../types/geo.types';
 
 const POSITION_OPTIONS = {
   // The library's default is 10 minutes.
   timeout: 10 * SECOND_MS,
   maximumAge: 30 * SECOND_MS,
-  // On Android, high accuracy means GPS only, which fails indoors and with approximate permission.
-  enableHighAccuracy: false,
 };
+
+function readPosition(
+  enableHighAccuracy: boolean,
+): Promise<Coordinates | null> {
+  return new Promise(resolve => {
+    Geolocation.getCurrentPosition(
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      () => resolve(null),
+      { ...POSITION_OPTIONS, enableHighAccuracy },
+    );
+  });
+}
 
 export function createPositionReader(): Pick<LocationProvider, 'getPosition'> {
   Geolocation.setRNConfiguration({
@@ -20,14 +31,9 @@ export function createPositionReader(): Pick<LocationProvider, 'getPosition'> {
   });
 
   return {
-    getPosition: () =>
-      new Promise(resolve => {
-        Geolocation.getCurrentPosition(
-          ({ coords }) =>
-            resolve({ lat: coords.latitude, lng: coords.longitude }),
-          () => resolve(null),
-          POSITION_OPTIONS,
-        );
-      }),
+    // Android uses one source per request. GPS fails indoors and with approximate permission; the
+    // network position fails without coverage.
+    getPosition: async ({ isPrecise = false } = {}) =>
+      (await readPosition(isPrecise)) ?? readPosition(!isPrecise),
   };
 }

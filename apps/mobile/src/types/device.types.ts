@@ -26,8 +26,11 @@ export interface TokenStorage {
 export interface LocationProvider {
   checkPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Resolves with null when no position is available within the timeout. */
-  getPosition(): Promise<Coordinates | null>;
+  /**
+   * Resolves with null when no position is available within the timeout. `isPrecise` prefers GPS to
+   * the faster network position.
+   */
+  getPosition(options?: { isPrecise?: boolean }): Promise<Coordinates | null>;
 }
 
 export interface NetworkStatus {

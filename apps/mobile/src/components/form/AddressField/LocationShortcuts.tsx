@@ -38,7 +38,7 @@ export function LocationShortcuts({
       setStatus('denied');
       return;
     }
-    const position = await location.getPosition();
+    const position = await location.getPosition({ isPrecise: true });
     setStatus(position ? 'idle' : 'unavailable');
     if (position) {
       onPositionFound(position);
