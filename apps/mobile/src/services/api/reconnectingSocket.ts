@@ -35,9 +35,12 @@ export function openReconnectingSocket(
 
   function disconnect(): void {
     clearTimeout(reconnectTimer);
-    socket.onclose = null;
-    socket.onmessage = null;
-    socket.close();
+    const connection = socket;
+    connection.onclose = null;
+    connection.onmessage = null;
+    // Android ignores `close` until the handshake has finished.
+    connection.onopen = () => connection.close();
+    connection.close();
   }
 
   return {
