@@ -1,7 +1,7 @@
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { IconButton } from './IconButton';
 
 interface RadiusSliderProps {
   radiusKm: number;
-  /** Called when a drag ends or a step button is pressed. */
+  /** Not called during a drag, only when it ends. */
   onChange: (radiusKm: number) => void;
   labelVariant?: 'section' | 'control';
 }
@@ -26,13 +26,24 @@ export function RadiusSlider({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [draggedRadiusKm, setDraggedRadiusKm] = useState<number | null>(null);
+  const isDraggingRef = useRef(false);
   const valueLabel = t('radius.value', {
     radiusKm: draggedRadiusKm ?? radiusKm,
   });
 
   function commitRadius(newRadiusKm: number) {
+    isDraggingRef.current = false;
     setDraggedRadiusKm(null);
     onChange(newRadiusKm);
+  }
+
+  function handleValueChange(newRadiusKm: number) {
+    if (isDraggingRef.current) {
+      setDraggedRadiusKm(newRadiusKm);
+    } else {
+      // A screen reader changes the value without starting or completing a drag.
+      commitRadius(newRadiusKm);
+    }
   }
 
   return (
@@ -63,7 +74,10 @@ export function RadiusSlider({
           maximumValue={MAX_RADIUS_KM}
           step={1}
           tapToSeek
-          onValueChange={setDraggedRadiusKm}
+          onSlidingStart={() => {
+            isDraggingRef.current = true;
+          }}
+          onValueChange={handleValueChange}
           onSlidingComplete={commitRadius}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.track}

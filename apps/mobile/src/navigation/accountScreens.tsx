@@ -16,7 +16,11 @@ export function renderAccountScreens(t: TFunction) {
       <RootStack.Screen
         name="Settings"
         component={SettingsScreen}
-        options={{ title: t('title', { ns: 'settings' }) }}
+        options={{
+          title: t('title', { ns: 'settings' }),
+          // From iOS 26 a swipe anywhere goes back, which competes with the radius slider.
+          fullScreenGestureEnabled: false,
+        }}
       />
       <RootStack.Screen
         name="SignIn"
