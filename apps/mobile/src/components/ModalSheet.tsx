@@ -1,7 +1,14 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +30,8 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // An open keyboard would cover the sheet and consume the first tap on it.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal

@@ -11,6 +11,7 @@ import Toast, {
 import { GUTTER, RADII, SIZES, SPACING } from '../constants/layout.constants';
 import { SHADOWS } from '../constants/theme.constants';
 import { useTheme } from '../contexts/ThemeContext';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import type { ToastContent } from '../types/toast.types';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,6 +22,7 @@ const BOTTOM_CLEARANCE = 84;
 
 function ToastBar({ message, isError, action }: ToastContent) {
   const { colors } = useTheme();
+  const keyboardHeight = useKeyboardHeight();
 
   function handleActionPress() {
     Toast.hide();
@@ -28,7 +30,13 @@ function ToastBar({ message, isError, action }: ToastContent) {
   }
 
   return (
-    <View role="alert" style={[styles.bar, { backgroundColor: colors.toast }]}>
+    <View
+      role="alert"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.toast, marginBottom: keyboardHeight },
+      ]}
+    >
       <Icon
         icon={isError ? faCircleExclamation : faCircleCheck}
         color="onToast"
@@ -70,6 +78,8 @@ export function ToastHost() {
       type="info"
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+      // The library avoids the keyboard only on iOS, and there covers a form's pinned button.
+      avoidKeyboard={false}
       animationConfig={{
         enter: { type: 'timing', duration: isMotionReduced ? 0 : 200 },
         exit: { type: 'timing', duration: 0 },
