@@ -102,6 +102,7 @@ export const discovery: Translation<typeof english> = {
   },
   map: {
     label: 'Karte der Foodtrucks',
+    sheetHeight: 'Höhe der Liste',
     showPosition: 'Meinen Standort anzeigen',
     position: 'Dein Standort',
     runningLate: 'Verspätet',

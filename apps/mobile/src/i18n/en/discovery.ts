@@ -96,6 +96,7 @@ export const discovery = {
   },
   map: {
     label: 'Map of food trucks',
+    sheetHeight: 'Height of the list',
     showPosition: 'Show my position',
     position: 'Your position',
     runningLate: 'Running late',

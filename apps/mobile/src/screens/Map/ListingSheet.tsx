@@ -1,8 +1,6 @@
 import BottomSheet, {
   BottomSheetFlatList,
-  BottomSheetHandle,
   type BottomSheetBackgroundProps,
-  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,23 +15,9 @@ import { sortByAvailability } from '../../domain/sortByAvailability';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { DiscoveryResults } from '../../hooks/useDiscoveryResults';
 import type { NearbyListing } from '../../types/listing.types';
+import { SheetHandle } from './SheetHandle';
 
-// The library's handle and background carry English accessibility labels and no actions.
-function SheetHandle(props: BottomSheetHandleProps) {
-  const { colors } = useTheme();
-  return (
-    <BottomSheetHandle
-      {...props}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      accessibilityHint={null}
-      style={styles.handle}
-      indicatorStyle={[styles.indicator, { backgroundColor: colors.track }]}
-    />
-  );
-}
-
+// The library's background carries an English accessibility label and no actions.
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const { colors } = useTheme();
   return (
@@ -130,8 +114,6 @@ export function ListingSheet({
 }
 
 const styles = StyleSheet.create({
-  handle: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
-  indicator: { width: 36, height: 5 },
   background: {
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
