@@ -9,6 +9,7 @@ from django.db.models import Q
 from django.db.models.functions import Lower
 from django.utils import timezone as django_timezone
 
+from foodtrucks.domain.email_addresses import normalise_email_address
 from foodtrucks.domain.geometry import Position
 
 MIN_RADIUS_KM = 1
@@ -33,10 +34,14 @@ class HomeTown(NamedTuple):
 class UserManager(BaseUserManager["User"]):
     def create_user(self, email: str, password: str | None = None) -> "User":
         """Create a user. Without `password`, the user cannot sign in to the admin."""
-        user = self.model(email=email.strip().lower())
+        user = self.model(email=normalise_email_address(email))
         user.set_password(password)
         user.save()
         return user
+
+    def get_by_natural_key(self, username: str | None) -> "User":
+        """Let staff type their address in any case on the admin's login page."""
+        return self.get(email=(username or "").lower())
 
     def create_superuser(self, email: str, password: str | None = None) -> "User":
         user = self.create_user(email, password)

@@ -27,7 +27,7 @@ def delete_account(*, user: User) -> None:
 def delete_account_with_code(*, email: str, code: str) -> bool:
     """Return whether `email` had an account. A suspended account can be deleted too."""
     consume_code(email=email, code=code, purpose=CodePurpose.ACCOUNT_DELETION)
-    user = User.objects.filter(email__iexact=email).first()
+    user = User.objects.filter(email=email).first()
     if user is not None:
         delete_account(user=user)
     return user is not None

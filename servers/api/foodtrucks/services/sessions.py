@@ -27,7 +27,7 @@ def sign_in_with_code(*, email: str, code: str) -> SessionTokens:
     consume_code(email=email, code=code, purpose=CodePurpose.SIGN_IN)
     with write_transaction():
         user, _ = User.objects.get_or_create(
-            email__iexact=email, defaults={"email": email, "password": make_password(None)}
+            email=email, defaults={"password": make_password(None)}
         )
         return create_session(user=user)
 

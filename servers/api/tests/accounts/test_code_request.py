@@ -56,7 +56,17 @@ def test_request_code_keeps_leading_zeros(api_client, monkeypatch):
     assert request_code(api_client) == "000042"
 
 
-@pytest.mark.parametrize("email", ["eater", "eater@example", "a@example.com\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email",
+    [
+        "eater",
+        "eater@example",
+        "a@example.com\nBcc: b@example.com",
+        pytest.param("admın@example.com", id="non-ASCII local part"),
+        pytest.param('"a\x01"@example.com', id="control character"),
+        pytest.param(f"eater@{'ä' * 63}.example", id="domain label too long for IDNA"),
+    ],
+)
 def test_request_code_refuses_a_malformed_address(api_client, email):
     response = api_client.post("/auth/code", {"email": email})
 

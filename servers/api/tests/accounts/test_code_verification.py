@@ -138,3 +138,20 @@ def test_verify_refuses_a_suspended_account(api_client):
     response = verify_code(api_client, request_code(api_client))
 
     assert get_error(response) == (403, "account_suspended")
+
+
+@pytest.mark.parametrize(
+    "typed_email", [f"{EMAIL}\u200b", "eater@ｅxample.com"], ids=["zero-width", "full-width"]
+)
+def test_equivalent_spelling_of_a_domain_opens_the_same_account(api_client, typed_email):
+    client = create_token_client(sign_in(api_client, typed_email))
+
+    assert client.get("/profile").json()["email"] == EMAIL
+
+
+def test_similar_domain_opens_its_own_account(api_client):
+    UserFactory(email="eater@mail.example")
+
+    client = create_token_client(sign_in(api_client, "eater@maıl.example"))
+
+    assert client.get("/profile").json()["email"] == "eater@maıl.example"

@@ -6,6 +6,7 @@ from pytest_django.asserts import assertContains, assertNotContains
 
 from foodtrucks.models import User
 from tests.accounts.helpers import build_incorrect_code, find_code, request_code, verify_code
+from tests.factories import UserFactory
 
 PAGE_PATH = "/account/delete"
 
@@ -85,3 +86,12 @@ def test_json_body_gets_the_page_with_an_error(api_client):
     response = api_client.post(PAGE_PATH, {"email": "eater@example.com"})
 
     assertContains(response, "That didn’t work.", status_code=415)
+
+
+def test_code_for_a_similar_domain_keeps_the_account(api_client):
+    UserFactory(email="eater@mail.example")
+    code = request_deletion_code(api_client, "eater@maıl.example")
+
+    submit_form(api_client, email="eater@maıl.example", code=code)
+
+    assert User.objects.exists()

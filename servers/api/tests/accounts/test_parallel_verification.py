@@ -4,7 +4,7 @@ from rest_framework.test import APIClient
 from tests.accounts.helpers import build_incorrect_code, request_code, verify_code
 from tests.processes import run_in_parallel_processes
 
-pytestmark = pytest.mark.django_db(transaction=True, serialized_rollback=True)
+pytestmark = pytest.mark.django_db(transaction=True)
 
 PROCESS_COUNT = 8
 

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from foodtrucks.models import Report
+from foodtrucks.models import Report, User
 from tests.factories import EventFactory, NewsPostFactory, TruckFactory, UserFactory
 
 FACTORIES = {
@@ -54,3 +54,11 @@ def test_password_attempts_are_throttled(client, staff_user):
     statuses = [client.post("/admin/login/", body).status_code for _ in range(21)]
 
     assert statuses == [200] * 20 + [429]
+
+
+def test_staff_log_in_with_the_address_as_it_was_typed_on_creation(client, db):
+    User.objects.create_superuser("Admin@Example.com", "correct horse")
+
+    client.post("/admin/login/", {"username": "Admin@Example.com", "password": "correct horse"})
+
+    assert client.get("/admin/").status_code == 200

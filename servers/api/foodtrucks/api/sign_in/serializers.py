@@ -4,6 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from foodtrucks.api.common.serializers import CamelCaseSerializer
+from foodtrucks.domain.email_addresses import normalise_email_address
 from foodtrucks.services.email_codes import CODE_LENGTH
 
 
@@ -12,7 +13,10 @@ class EmailAddressField(serializers.EmailField):
         super().__init__(max_length=254, help_text="Trimmed and compared without case.", **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        try:
+            return normalise_email_address(super().to_internal_value(data))
+        except ValueError:
+            self.fail("invalid")
 
 
 class OneTimeCodeField(serializers.RegexField):
