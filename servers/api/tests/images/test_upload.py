@@ -163,3 +163,24 @@ def test_uploaded_url_is_accepted_as_a_logo(user_client):
     response = user_client.post("/trucks", {**body, "logoUrl": url})
 
     assert response.json()["logoUrl"] == url
+
+
+def test_photo_with_a_mistyped_exif_tag_is_stored_upright(user_client):
+    exif = PillowImage.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Phone"
+    # Relabels the text as XResolution, which must be a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    upload(user_client, encode(PillowImage.new("RGB", (200, 100)), "JPEG", exif=malformed_exif))
+
+    assert open_stored_image().size == (100, 200)
+
+
+def test_reduced_image_keeps_its_last_rows(user_client):
+    image = PillowImage.new("RGB", (1000, 2501), "blue")
+    image.paste("red", (0, 2450, 1000, 2501))
+
+    upload(user_client, encode(image, "PNG"), kind="logo")
+
+    assert open_stored_image().getpixel((100, 511)) == pytest.approx((255, 0, 0), abs=10)
