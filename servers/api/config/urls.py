@@ -1,7 +1,8 @@
 from django.contrib import admin
 from django.urls import include, path
-from drf_spectacular.views import SpectacularAPIView, SpectacularSwaggerView
+from drf_spectacular.views import SpectacularSwaggerView
 
+from config.api_docs import serve_openapi_file
 from foodtrucks.admin.login import log_in_throttled
 
 handler400 = "foodtrucks.api.common.errors.render_bad_request"
@@ -11,7 +12,7 @@ handler500 = "foodtrucks.api.common.errors.render_server_error"
 urlpatterns = [
     path("admin/login/", log_in_throttled),
     path("admin/", admin.site.urls),
-    path("openapi.yaml", SpectacularAPIView.as_view(), name="schema"),
+    path("openapi.yaml", serve_openapi_file, name="schema"),
     path("docs", SpectacularSwaggerView.as_view(url_name="schema")),
     path("", include("foodtrucks.api.urls")),
 ]

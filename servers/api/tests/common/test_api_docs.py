@@ -13,3 +13,7 @@ def test_docs_assets_are_served_without_collectstatic(client):
     response = client.head("/static/drf_spectacular_sidecar/swagger-ui-dist/swagger-ui-bundle.js")
 
     assert response.status_code == 200
+
+
+def test_openapi_file_is_served(client):
+    assert client.get("/openapi.yaml").text.startswith("openapi: 3")
