@@ -66,16 +66,20 @@ def reschedule_period(period: Period, *, old_day: EventDay, new_day: EventDay) -
     """Return an appearance's `period` after its event day changed from `old_day` to `new_day`.
 
     A start or end that the operator chose is kept as far as it lies within the new hours. On a
-    new date it keeps its distance from the opening time.
+    new date it keeps its distance from the opening time. A period that lay outside the old hours
+    only follows the date.
     """
     if old_day == new_day:
         return period
     old_hours, new_hours = old_day.period, new_day.period
+    was_outside_hours = not period.overlaps(old_hours)
     has_own_start = period.start != old_hours.start
     has_own_end = period.end != old_hours.end
     if old_day.date != new_day.date:
         offset = new_hours.start - old_hours.start
         period = Period(period.start + offset, period.end + offset)
+    if was_outside_hours:
+        return period
     if not period.overlaps(new_hours):
         return new_hours
     return Period(

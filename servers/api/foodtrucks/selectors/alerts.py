@@ -107,18 +107,19 @@ def list_push_recipients(*, shard_index: int, shard_count: int) -> Iterator[Push
         is_active=True,
         alerts_on=True,
     )
-    for user in users.values(
-        *("id", "alert_lat", "alert_lng", "radius_km", "timezone"),
-        *("quiet_from", "quiet_to", "alerts_favourites_only"),
-    ):
-        if user["alert_lat"] is not None and user["alert_lng"] is not None:
-            yield PushRecipient(
-                user_id=user["id"],
-                area=Area(Position(user["alert_lat"], user["alert_lng"]), user["radius_km"]),
-                timezone=ZoneInfo(user["timezone"]),
-                quiet_hours=build_quiet_hours(user["quiet_from"], user["quiet_to"]),
-                is_favourites_only=user["alerts_favourites_only"],
-            )
+    rows = users.values(
+        *("id", "radius_km", "timezone", "quiet_from", "quiet_to", "alerts_favourites_only"),
+        lat=Coalesce("alert_lat", "home_town_lat"),
+        lng=Coalesce("alert_lng", "home_town_lng"),
+    )
+    for row in rows.filter(lat__isnull=False):
+        yield PushRecipient(
+            user_id=row["id"],
+            area=Area(Position(row["lat"], row["lng"]), row["radius_km"]),
+            timezone=ZoneInfo(row["timezone"]),
+            quiet_hours=build_quiet_hours(row["quiet_from"], row["quiet_to"]),
+            is_favourites_only=row["alerts_favourites_only"],
+        )
 
 
 def lock_users_and_count_alerts(*, user_ids: Collection[UUID]) -> dict[UUID, int]:

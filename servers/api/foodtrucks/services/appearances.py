@@ -131,11 +131,17 @@ def require_no_overlap(appearances: Sequence[Appearance]) -> None:
 
 
 def require_accepted_events(appearances: Sequence[Appearance]) -> None:
-    """Refuse a scheduled appearance whose truck does not take part in its event."""
+    """Refuse a link to an event in which the appearance's truck does not take part.
+
+    A cancelled appearance may keep the link that is already stored.
+    """
+    linked = [item for item in appearances if item.event_id]
+    cancelled_ids = [item.id for item in linked if item.status == AppearanceStatus.CANCELLED]
+    kept_links = dict(Appearance.objects.filter(id__in=cancelled_ids).values_list("id", "event"))
     links = {
-        (appearance.truck_id, appearance.event_id)
-        for appearance in appearances
-        if appearance.event_id and appearance.status == AppearanceStatus.SCHEDULED
+        (item.truck_id, item.event_id)
+        for item in linked
+        if kept_links.get(item.id) != item.event_id
     }
     accepted = EventParticipation.objects.filter(
         truck__in=[truck_id for truck_id, _ in links],

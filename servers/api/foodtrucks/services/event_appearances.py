@@ -79,10 +79,11 @@ def carry_over_changes(
     """
     replacements = match_event_days(old.days, new.days, now=write.now)
     appearances = list(list_upcoming_appearances(event=event, now=write.now).order_by("start"))
+    old_days = {day.date: day for day in old.days}
     dropped = []
     for appearance in appearances:
         period = appearance.period
-        if old_day := find_event_day(period, old.days):
+        if old_day := find_event_day(period, old.days) or old_days.get(appearance.start_date):
             if new_day := replacements.get(old_day.date):
                 period = reschedule_period(period, old_day=old_day, new_day=new_day)
             else:

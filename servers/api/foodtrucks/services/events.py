@@ -125,11 +125,16 @@ def cancel_organised_events(*, organiser: User) -> None:
 
 
 def remove_event(*, event_id: UUID) -> None:
-    """For staff: cancel the event and withdraw its page."""
+    """For staff: cancel the event, and remove its page, its image and its name on appearances."""
     with public_write() as write:
         event = Event.objects.get(id=event_id)
         event.moderated_at = event.moderated_at or write.now
+        event.image = None
         _cancel(write, event)
+        labelled = list(event.appearances.filter(place_label=event.name))
+        for appearance in labelled:
+            appearance.place_label = None
+        write.save_appearances(labelled)
 
 
 def _save_fields(write: PublicWrite, event: Event, fields: EventFields, *, user: User) -> None:

@@ -7,7 +7,7 @@ from uuid import UUID
 from foodtrucks.domain.errors import ConflictError
 from foodtrucks.models import Appearance, AppearanceStatus, User
 from foodtrucks.selectors.schedule import get_owned_appearance
-from foodtrucks.services.appearances import require_no_overlap
+from foodtrucks.services.appearances import require_accepted_events, require_no_overlap
 from foodtrucks.services.public_writes import public_write
 
 # Covers the whole day of the start, including the 25-hour day of a DST change.
@@ -75,4 +75,5 @@ def _resume(appearance: Appearance) -> None:
     if appearance.planned_end is not None:
         appearance.end = appearance.planned_end
         appearance.planned_end = None
+        require_accepted_events([appearance])
         require_no_overlap([appearance])

@@ -8,8 +8,6 @@ from uuid import UUID
 
 from foodtrucks.models import (
     DeviceSession,
-    Event,
-    EventStatus,
     PushToken,
     Report,
     ReportStatus,
@@ -18,9 +16,11 @@ from foodtrucks.models import (
     TruckStatus,
     User,
 )
+from foodtrucks.selectors.events import list_announced_events
 from foodtrucks.services.events import remove_event
 from foodtrucks.services.news import erase_news_post
 from foodtrucks.services.public_writes import public_write
+from foodtrucks.services.push_tokens import unregister_push_tokens
 from foodtrucks.services.reports import resolve_reports
 from foodtrucks.services.transactions import write_transaction
 
@@ -34,7 +34,7 @@ def remove_content(*, target_type: str, target_id: UUID) -> None:
             case ReportTargetType.NEWS:
                 erase_news_post(post_id=target_id)
             case ReportTargetType.EVENT:
-                _remove_event(target_id)
+                remove_event(event_id=target_id)
         reports = Report.objects.filter(target_type=target_type, target_id=target_id)
         resolve_reports(reports=reports, status=ReportStatus.CONTENT_REMOVED)
 
@@ -59,7 +59,7 @@ def suspend_user(*, user_id: UUID) -> None:
     with write_transaction():
         User.objects.filter(id=user_id).update(is_active=False)
         DeviceSession.objects.filter(user=user_id).delete()
-        PushToken.objects.filter(user=user_id).delete()
+        unregister_push_tokens(push_tokens=PushToken.objects.filter(user=user_id))
 
 
 def reinstate_user(*, user_id: UUID) -> None:
@@ -68,12 +68,12 @@ def reinstate_user(*, user_id: UUID) -> None:
 
 
 def remove_user_content(*, user_id: UUID) -> None:
-    """Remove the user's published events, and their trucks that have no other active owner."""
+    """Remove the user's announced events, and their trucks that have no other active owner."""
     other_active_users = User.objects.filter(is_active=True).exclude(id=user_id)
     with public_write():
         for truck in Truck.objects.filter(owners=user_id).exclude(owners__in=other_active_users):
             remove_content(target_type=ReportTargetType.TRUCK, target_id=truck.id)
-        for event in Event.objects.filter(organiser=user_id, status=EventStatus.PUBLISHED):
+        for event in list_announced_events().filter(organiser=user_id):
             remove_content(target_type=ReportTargetType.EVENT, target_id=event.id)
 
 
@@ -84,11 +84,3 @@ def _remove_truck(truck_id: UUID) -> None:
         truck.moderated_at = truck.moderated_at or write.now
         truck.logo = truck.cover = None
         write.save_truck(truck)
-
-
-def _remove_event(event_id: UUID) -> None:
-    with public_write() as write:
-        remove_event(event_id=event_id)
-        event = Event.objects.get(id=event_id)
-        event.image = None
-        write.save_event(event)

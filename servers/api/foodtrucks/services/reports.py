@@ -6,14 +6,13 @@ from django.utils import timezone
 
 from foodtrucks.domain.errors import NotFoundError
 from foodtrucks.models import (
-    Event,
-    EventStatus,
     Report,
     ReportReason,
     ReportStatus,
     ReportTargetType,
 )
 from foodtrucks.selectors import public
+from foodtrucks.selectors.events import list_announced_events
 from foodtrucks.services.transactions import write_transaction
 
 RESOLVED_REPORT_RETENTION = timedelta(days=180)
@@ -29,6 +28,7 @@ def create_report(
 ) -> None:
     """Store a report about public content. A repeated `report_id` stores nothing new."""
     with write_transaction():
+        # Checked first, so that a repeat succeeds after its target has been removed.
         if Report.objects.filter(id=report_id).exists():
             return
         Report.objects.get_or_create(
@@ -60,9 +60,7 @@ def _get_public_text(target_type: ReportTargetType, target_id: UUID) -> str:
     texts_by_type = {
         ReportTargetType.TRUCK: public.list_public_trucks().values_list("name", "description"),
         ReportTargetType.NEWS: public.list_public_news().values_list("truck__name", "body"),
-        ReportTargetType.EVENT: Event.objects.filter(status=EventStatus.PUBLISHED).values_list(
-            "name", "description"
-        ),
+        ReportTargetType.EVENT: list_announced_events().values_list("name", "description"),
     }
     texts = texts_by_type[target_type].filter(id=target_id).first()
     if texts is None:

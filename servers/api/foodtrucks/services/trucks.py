@@ -1,15 +1,19 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from anyascii import anyascii
 from django.utils.text import slugify
 
 from foodtrucks.domain.errors import ConflictError, ForbiddenError
+from foodtrucks.domain.event_notices import EventNotice
 from foodtrucks.domain.prices import rescale_price
-from foodtrucks.models import MenuItem, Truck, TruckStatus, User
+from foodtrucks.models import MenuItem, ParticipationState, Truck, TruckStatus, User
 from foodtrucks.selectors.images import resolve_image_url
+from foodtrucks.selectors.public import list_public_events
 from foodtrucks.selectors.trucks import get_owned_truck, list_owned_trucks
+from foodtrucks.services.event_notices import queue_event_notice
 from foodtrucks.services.public_writes import public_write
 from foodtrucks.services.terms import require_terms_accepted
 
@@ -65,6 +69,7 @@ def delete_truck(*, user: User, truck_id: UUID) -> None:
         if user.trucks.filter(id=truck_id, deleted_at__isnull=False).exists():
             return
         truck = get_owned_truck(user=user, truck_id=truck_id)
+        _notify_organisers_of_withdrawal(truck, now=write.now)
         truck.status = TruckStatus.HIDDEN
         truck.deleted_at = write.now
         truck.description = ""
@@ -79,6 +84,14 @@ def delete_truck(*, user: User, truck_id: UUID) -> None:
         truck.news.update(deleted=True, body="", image=None)
         truck.menu.all().delete()
         truck.favourites.all().delete()
+
+
+def _notify_organisers_of_withdrawal(truck: Truck, *, now: datetime) -> None:
+    events = list_public_events(now=now).filter(
+        participations__truck=truck, participations__state=ParticipationState.ACCEPTED
+    )
+    for event in events:
+        queue_event_notice(EventNotice.TRUCK_WITHDREW, event=event, truck_ids=[truck.id])
 
 
 def _assign_fields(truck: Truck, fields: TruckFields, *, user: User) -> None:

@@ -10,7 +10,7 @@ from foodtrucks.gateways.push import get_push_gateway
 from foodtrucks.models import AlertLog
 from foodtrucks.tasks.alerts import send_due_alerts
 from tests.alerts.arrange import create_appearance_starting_in, create_recipient
-from tests.factories import VIENNA, FavouriteFactory, TruckFactory
+from tests.factories import GRAZ, VIENNA, FavouriteFactory, TruckFactory
 
 pytestmark = pytest.mark.usefixtures("db", "now")
 
@@ -129,3 +129,10 @@ def test_concurrent_workers_send_each_alert_once():
         list(executor.map(run_task_on_own_connection, range(4)))
 
     assert len(send.mock_calls) == AlertLog.objects.count() == 60
+
+
+def test_task_uses_the_home_town_without_an_alert_point():
+    create_recipient(alert_lat=None, alert_lng=None, home_town_lat=GRAZ.lat, home_town_lng=GRAZ.lng)
+    create_appearance_starting_in(30)
+
+    assert run_task() == 1

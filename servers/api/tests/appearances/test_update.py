@@ -1,11 +1,12 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
 from foodtrucks.models import Appearance
 from tests.appearances.helpers import create_series, list_column, put_appearance
 from tests.clients import get_field_error_codes
-from tests.factories import AppearanceFactory, TruckFactory
+from tests.factories import AppearanceFactory, EventFactory, TruckFactory
 
 LIVE_STATUS_KEYS = ("checkedInAt", "delayMinutes", "soldOutAt")
 
@@ -93,3 +94,30 @@ def test_repeated_delete_succeeds(user_client, truck):
     user_client.delete(f"/appearances/{appearance.id}")
 
     assert user_client.delete(f"/appearances/{appearance.id}").status_code == 204
+
+
+@pytest.mark.parametrize("scope", ["this", "following"])
+def test_cancelled_appearance_cannot_link_a_foreign_draft(user_client, truck, now, scope):
+    appearance = AppearanceFactory(truck=truck, cancelled_at=now)
+    draft = EventFactory(status="draft")
+
+    response = put_appearance(user_client, appearance, eventId=draft.id, scope=scope)
+
+    assert get_field_error_codes(response) == {"eventId": "event_not_accepted"}
+
+
+def test_cancelled_appearance_cannot_link_an_unknown_event(user_client, truck, now):
+    appearance = AppearanceFactory(truck=truck, cancelled_at=now)
+
+    response = put_appearance(user_client, appearance, eventId=uuid4())
+
+    assert get_field_error_codes(response) == {"eventId": "event_not_accepted"}
+
+
+def test_cancelled_appearance_keeps_its_cancelled_event(user_client, truck, now):
+    event = EventFactory(status="cancelled")
+    appearance = AppearanceFactory(truck=truck, event=event, cancelled_at=now)
+
+    response = put_appearance(user_client, appearance, eventId=event.id, note="Rained off")
+
+    assert response.status_code == 200

@@ -1,6 +1,7 @@
 import pytest
 
 from foodtrucks.models import Appearance, EventParticipation
+from tests.appearances.helpers import patch_live_status
 from tests.events.festival import (
     DATES,
     FRIDAY,
@@ -179,3 +180,33 @@ def test_cancel_event_cancels_appearances_that_have_not_ended(
     organiser_client.post(f"/events/{event.id}/cancel")
 
     assert list_periods(event, "cancelled") == build_periods([SATURDAY, SUNDAY])
+
+
+def test_new_dates_move_appearance_outside_the_opening_hours(update_event, event):
+    edit_appearance(FRIDAY, start=build_instant(FRIDAY, 8), end=build_instant(FRIDAY, 10))
+
+    update_event(dates=NEXT_WEEKEND)
+
+    assert list_periods(event)[0] == f"{NEXT_WEEKEND[0]} 08:00-10:00"
+
+
+def test_new_hours_keep_appearance_outside_the_opening_hours(update_event, event):
+    edit_appearance(FRIDAY, start=build_instant(FRIDAY, 8), end=build_instant(FRIDAY, 10))
+
+    update_event(closes_at="20:00")
+
+    assert list_periods(event)[0] == f"{FRIDAY} 08:00-10:00"
+
+
+def test_appearance_that_ended_early_cannot_resume_at_a_cancelled_event(
+    organiser_client, operator_client, event, truck, time_machine
+):
+    join_event(event, truck)
+    time_machine.move_to(build_instant(FRIDAY, 15))
+    appearance = Appearance.objects.earliest("start")
+    patch_live_status(operator_client, appearance, isEnded=True)
+    organiser_client.post(f"/events/{event.id}/cancel")
+
+    response = patch_live_status(operator_client, appearance, isEnded=False)
+
+    assert response.json()["code"] == "event_not_accepted"

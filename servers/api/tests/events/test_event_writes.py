@@ -248,3 +248,12 @@ def test_remove_event_cancels_appearances(event, truck):
     remove_event(event_id=event.id)
 
     assert list_periods(event) == []
+
+
+def test_remove_event_removes_its_name_from_appearances(api_client, event, truck):
+    join_event(event, truck)
+
+    remove_event(event_id=event.id)
+
+    appearances = api_client.get(f"/trucks/{truck.id}").json()["appearances"]
+    assert [appearance["placeLabel"] for appearance in appearances] == [None] * 3

@@ -197,3 +197,24 @@ def test_cancellation_skips_trucks_that_declined(
 @pytest.mark.parametrize("language", TEXTS_BY_LANGUAGE)
 def test_language_has_texts_for_every_notice(language):
     assert set(TEXTS_BY_LANGUAGE[language].notices) == set(EventNotice)
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_envelopes"),
+    [
+        (
+            "accepted",
+            [(["organiser@example.com"], "Murburger has withdrawn from Street Food Market")],
+        ),
+        ("invited", []),
+    ],
+)
+def test_deleting_a_truck_notifies_organisers_who_expect_it(
+    operator_client, event, truck, run_commit_hooks, mailoutbox, state, expected_envelopes
+):
+    ParticipationFactory(event=event, truck=truck, state=state)
+
+    with run_commit_hooks():
+        operator_client.delete(f"/trucks/{truck.id}")
+
+    assert list_envelopes(mailoutbox) == expected_envelopes

@@ -1,7 +1,10 @@
+from uuid import uuid4
+
 import pytest
 from django.contrib.admin.models import LogEntry
 
 from foodtrucks.domain.errors import ForbiddenError
+from foodtrucks.gateways.push import get_push_gateway
 from foodtrucks.models import Truck
 from foodtrucks.services.sessions import create_session
 from tests.factories import EventFactory, TruckFactory, UserFactory
@@ -58,8 +61,9 @@ def test_removing_a_users_content_keeps_a_co_owned_truck(run_action, user):
     }
 
 
-def test_removing_a_users_content_withdraws_their_event(run_action, user, api_client):
-    event = EventFactory(organiser=user)
+@pytest.mark.parametrize("status", ["published", "cancelled"])
+def test_removing_a_users_content_withdraws_their_event(run_action, user, api_client, status):
+    event = EventFactory(organiser=user, status=status)
 
     run_action("remove_content", user)
 
@@ -72,3 +76,15 @@ def test_action_is_logged_without_the_email_address(run_action, user, staff_user
     assert list(LogEntry.objects.values_list("user", "object_repr", "change_message")) == [
         (staff_user.id, f"user {user.id}", "Suspend accounts")
     ]
+
+
+def test_suspension_unregisters_push_tokens_from_the_gateway(
+    run_action, user, user_client, django_capture_on_commit_callbacks
+):
+    token = uuid4().hex
+    user_client.post("/push-tokens", {"token": token})
+
+    with django_capture_on_commit_callbacks(execute=True):
+        run_action("suspend", user)
+
+    assert token not in get_push_gateway().tokens

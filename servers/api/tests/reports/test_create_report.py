@@ -91,3 +91,9 @@ def test_only_resolved_reports_expire(api_client, now, time_machine):
     delete_expired_data()
 
     assert Report.objects.get().status == "open"
+
+
+def test_cancelled_event_can_be_reported(api_client):
+    response = api_client.post("/reports", build_body(EventFactory(status="cancelled"), "event"))
+
+    assert response.status_code == 204
