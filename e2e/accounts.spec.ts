@@ -5,22 +5,10 @@ import { readSignInCode, type Account } from './support/Account';
 import { createAppearance, createTruck } from './support/arrange';
 import { API_URL, toInstant } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { getButton, openSettings, openTab } from './support/screens';
 
 const EMAIL = 'eater@example.com';
 const EMPTY_TEXT = 'Tap the heart on a truck to follow it';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
-
-async function openSettings(page: Page) {
-  await getButton(page, 'Account').click();
-  await getButton(page, /^Settings/).click();
-}
 
 async function leaveSettings(page: Page) {
   await page.getByRole('link', { name: /back/i }).click();
@@ -84,7 +72,7 @@ async function signOutAndUsePasskey(page: Page) {
   await getButton(page, 'Sign in with a passkey').click();
 }
 
-test('check 7: a favourite added offline appears on another device', async ({
+test('acceptance 7: a favourite added offline appears on another device', async ({
   page,
   device,
   secondDevice,
@@ -109,7 +97,7 @@ test('check 7: a favourite added offline appears on another device', async ({
   ).toBeVisible();
 });
 
-test('check 12: deleting the account signs out and the next sign-in starts empty', async ({
+test('acceptance 12: deleting the account signs out and the next sign-in starts empty', async ({
   page,
   request,
   device,

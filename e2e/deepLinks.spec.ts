@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTruck } from './support/arrange';
 import { expect, test } from './support/fixtures';
+import { getMap } from './support/screens';
 
 test('a link opens a truck, and Back leads to the map', async ({
   page,
@@ -15,9 +16,7 @@ test('a link opens a truck, and Back leads to the map', async ({
   await expect(page.getByRole('heading', { name: 'Murburger' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(
-    page.getByRole('region', { name: 'Map of food trucks' }),
-  ).toBeVisible();
+  await expect(getMap(page)).toBeVisible();
 });
 
 test('a link to a missing event says so', async ({ page, device }) => {

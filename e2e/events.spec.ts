@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { FoodEvent, Truck } from '../apps/mobile/src/types/api.types';
 import type { EventDetail } from '../apps/mobile/src/types/event.types';
 import { listEmails, type Account } from './support/Account';
 import { createAppearance, createTruck, HAUPTPLATZ } from './support/arrange';
 import { expect, test } from './support/fixtures';
+import {
+  getButton,
+  openDashboard,
+  openTab,
+  pickValue,
+} from './support/screens';
 
 const EVENT_NAME = 'Street Food Market';
 const [FRIDAY, SATURDAY, SUNDAY] = ['2027-06-18', '2027-06-19', '2027-06-20'];
@@ -51,12 +57,8 @@ async function fetchAttendedDates(account: Account, event: FoodEvent) {
   return detail.lineup.map(entry => entry.dates);
 }
 
-function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 async function openEventDetail(page: Page) {
-  await page.getByRole('tab', { name: 'Events' }).click();
+  await openTab(page, 'Events');
   await getButton(page, new RegExp(`^${EVENT_NAME},`)).click();
 }
 
@@ -71,19 +73,11 @@ async function openManageEvent(page: Page) {
 }
 
 async function openInvitations(page: Page) {
-  await getButton(page, 'Account').click();
-  await getButton(page, /^My trucks/).click();
+  await openDashboard(page);
   await getButton(page, /^Event invitations/).click();
 }
 
-async function pickDate(page: Page, label: string, date: string) {
-  await getButton(page, new RegExp(`^${label},`)).click();
-  const dialog = page.getByRole('dialog', { name: label });
-  await dialog.getByLabel(label).fill(date);
-  await getButton(dialog, 'Done').click();
-}
-
-test('acceptance check 9: an event lists an invited truck only after it accepts', async ({
+test('acceptance 9: an event lists an invited truck only after it accepts', async ({
   page,
   device,
   secondDevice,
@@ -128,14 +122,14 @@ test('an event created as a draft reaches eaters once it is published', async ({
   await openOrganiserEvents(page);
   await getButton(page, 'New event').click();
   await page.getByLabel('Name', { exact: true }).fill(EVENT_NAME);
-  await pickDate(page, 'First day', FRIDAY);
-  await pickDate(page, 'Last day', SUNDAY);
+  await pickValue(page, 'First day', FRIDAY);
+  await pickValue(page, 'Last day', SUNDAY);
   await page.getByLabel('Address', { exact: true }).fill('Hauptplatz');
   await getButton(page, 'Place pin here').click();
   await getButton(page, 'Save draft').click();
   await expect(page.getByText('Only you can see this draft')).toBeVisible();
   await secondDevice.launch();
-  await secondDevice.page.getByRole('tab', { name: 'Events' }).click();
+  await openTab(secondDevice.page, 'Events');
   await expect(
     secondDevice.page.getByText(/^No upcoming events/),
   ).toBeVisible();
@@ -233,7 +227,7 @@ test('postponing an event moves the appearances of its trucks', async ({
   await openManageEvent(page);
   await getButton(page, 'Edit').click();
 
-  await pickDate(page, 'First day', '2027-06-25');
+  await pickValue(page, 'First day', '2027-06-25');
   await getButton(page, 'Save').click();
   await getButton(page.getByRole('alertdialog'), 'Save and notify').click();
 
@@ -254,7 +248,7 @@ test('an event and its line-up open offline after a relaunch', async ({
   await inviteTruck(organiser, event, truck);
   await acceptInvitation(operator, event, truck);
   await device.launch();
-  await page.getByRole('tab', { name: 'Events' }).click();
+  await openTab(page, 'Events');
   await expect(getButton(page, /1 truck$/)).toBeVisible();
 
   await device.goOffline();

@@ -7,14 +7,7 @@ import type { Schemas } from '../apps/mobile/src/types/api.types';
 import { createAppearance, createTruck } from './support/arrange';
 import { toInstant } from './support/environment';
 import { expect, test } from './support/fixtures';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-async function openDashboard(page: Page): Promise<void> {
-  await getButton(page, 'Account').click();
-  await getButton(page, /^My trucks/).click();
-}
+import { getButton, openDashboard, openTab } from './support/screens';
 
 async function pickPhoto(
   page: Page,
@@ -158,7 +151,7 @@ test('a post with a photo reaches the News tab and opens full screen', async ({
   await page.getByText('Post published').waitFor();
 
   await secondDevice.launch();
-  await secondDevice.page.getByRole('tab', { name: 'News' }).click();
+  await openTab(secondDevice.page, 'News');
   await secondDevice.page
     .getByText('Pumpkin week <b>starts</b> today')
     .waitFor();
@@ -192,7 +185,7 @@ test('the News tab loads older posts on scrolling', async ({
     ),
   );
   await device.launch();
-  await page.getByRole('tab', { name: 'News' }).click();
+  await openTab(page, 'News');
   await page
     .getByText(/^Post \d+$/)
     .first()

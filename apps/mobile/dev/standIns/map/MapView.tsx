@@ -6,7 +6,7 @@ import {
   type Point,
   type TileComponentProps,
 } from 'pigeon-maps';
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '../../../src/types/geo.types';
@@ -81,6 +81,8 @@ export function MapView({
   onPress,
 }: MapViewProps) {
   const mapRef = useRef<PigeonMap>(null);
+  // The end-to-end tests read it from `data-center`.
+  const [reportedCenter, setReportedCenter] = useState(initialCamera.center);
 
   useImperativeHandle(ref, () => ({
     moveCamera({ center, zoom }, { isAnimated }) {
@@ -98,6 +100,7 @@ export function MapView({
   const handleBoundsChanged: MapProps['onBoundsChanged'] = viewport => {
     const [north, east] = viewport.bounds.ne;
     const [south, west] = viewport.bounds.sw;
+    setReportedCenter(toCoordinates(viewport.center));
     onViewportChange?.({
       center: toCoordinates(viewport.center),
       zoom: viewport.zoom,
@@ -126,6 +129,7 @@ export function MapView({
       </View>
       <span
         className="preview-map-notice"
+        data-center={JSON.stringify(reportedCenter)}
         style={{ bottom: bottomInset + 6, colorScheme }}
       >
         Schematic map
