@@ -1,4 +1,5 @@
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -35,6 +36,7 @@ function ResultMap({ searchLocation }: ResultMapProps) {
   const { t } = useTranslation('discovery');
   const { MapView } = useDependencies();
   const { colorScheme } = useTheme();
+  const isFocused = useIsFocused();
   const { selectPosition, isLocating } = useSelectPosition();
   const results = useDiscoveryResults(searchLocation);
   const { listings, events, filters, statusClock, availability } = results;
@@ -103,6 +105,7 @@ function ResultMap({ searchLocation }: ResultMapProps) {
         initialCamera={initialCamera}
         markers={markers}
         colorScheme={colorScheme}
+        isVisible={isFocused}
         bottomInset={restingFrame.bottomInset}
         accessibilityLabel={t('map.label')}
         onViewportChange={onViewportChange}

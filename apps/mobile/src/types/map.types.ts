@@ -43,6 +43,8 @@ export interface MapViewProps {
   colorScheme: 'light' | 'dark';
   /** False disables panning and zooming. Default true. */
   isInteractive?: boolean;
+  /** False while another screen covers the map. Default true. */
+  isVisible?: boolean;
   /** Height covered by other views; the map's legal notices stay above it. */
   bottomInset?: number;
   accessibilityLabel: string;

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
 
 import { MapView } from './MapView';
@@ -97,6 +97,76 @@ test('keeps the camera when the theme changes', () => {
     toRegion(OTHER_CAMERA, FRAME),
     0,
   );
+});
+
+test('removes a map that is covered before it is ready', () => {
+  const { updateProps } = renderMap();
+
+  updateProps({ isVisible: false });
+
+  expect(screen.UNSAFE_queryByType(NativeMap)).toBeNull();
+});
+
+test('keeps a map that is covered after it is ready', () => {
+  const { updateProps } = renderMap();
+  reportMapReady();
+
+  updateProps({ isVisible: false });
+
+  expect(screen.UNSAFE_queryByType(NativeMap)).not.toBeNull();
+});
+
+describe('when the bottom inset changes on Android', () => {
+  const PADDED_FRAME = { ...FRAME, bottomPadding: 200 };
+  let replacedPlatform;
+
+  function renderMapAndChangeInset() {
+    const { ref, updateProps } = renderMap();
+    reportMapReady();
+    updateProps({ bottomInset: PADDED_FRAME.bottomPadding });
+    return ref;
+  }
+
+  beforeEach(() => {
+    replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => replacedPlatform.restore());
+
+  test('keeps the camera', () => {
+    renderMapAndChangeInset();
+
+    expect(animateToRegion.mock.lastCall[0].latitude).toBeCloseTo(
+      toRegion(CAMERA, PADDED_FRAME).latitude,
+      6,
+    );
+  });
+
+  test('moves the camera without an animation', () => {
+    const ref = renderMapAndChangeInset();
+
+    ref.current.moveCamera(OTHER_CAMERA, { isAnimated: true });
+
+    expect(animateToRegion).toHaveBeenLastCalledWith(
+      toRegion(OTHER_CAMERA, PADDED_FRAME),
+      0,
+    );
+  });
+
+  test('animates again once the map has reported its region', () => {
+    const ref = renderMapAndChangeInset();
+    fireEvent(
+      getNativeMap(),
+      'regionChangeComplete',
+      toRegion(CAMERA, PADDED_FRAME),
+    );
+
+    ref.current.moveCamera(OTHER_CAMERA, { isAnimated: true });
+
+    expect(animateToRegion).toHaveBeenLastCalledWith(
+      toRegion(OTHER_CAMERA, PADDED_FRAME),
+      300,
+    );
+  });
 });
 
 test('reports a press on the map', () => {

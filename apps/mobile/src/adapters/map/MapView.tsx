@@ -1,4 +1,10 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {
   Platform,
   StyleSheet,
@@ -8,7 +14,7 @@ import {
 import NativeMap, { type MapPressEvent, type Region } from 'react-native-maps';
 
 import { SPACING } from '../../constants/layout.constants';
-import type { MapViewProps } from '../../types/map.types';
+import type { MapCamera, MapViewProps } from '../../types/map.types';
 import { MarkerView } from './MarkerView';
 import { toRegion, toViewport } from './regions';
 
@@ -21,6 +27,7 @@ export function MapView({
   markers,
   colorScheme,
   isInteractive = true,
+  isVisible = true,
   bottomInset = 0,
   accessibilityLabel,
   style,
@@ -28,6 +35,8 @@ export function MapView({
   onPress,
 }: MapViewProps) {
   const [size, setSize] = useState({ width: 0, height: 0 });
+  const [readyColorScheme, setReadyColorScheme] =
+    useState<MapViewProps['colorScheme']>();
   const mapRef = useRef<NativeMap>(null);
   const cameraRef = useRef(initialCamera);
   // Android ignores camera commands until the map is ready.
@@ -41,15 +50,30 @@ export function MapView({
   const appleInsets = { ...NO_INSETS, bottom: noticeInset + SPACING.sm };
   const frame = { ...size, bottomPadding };
 
-  useImperativeHandle(ref, () => ({
-    moveCamera(camera, { isAnimated }) {
-      cameraRef.current = camera;
-      if (isReady()) {
-        const durationMs = isAnimated ? ANIMATION_DURATION_MS : 0;
-        mapRef.current?.animateToRegion(toRegion(camera, frame), durationMs);
-      }
-    },
-  }));
+  // On Android, a map that is detached from the window before it is ready never shows markers.
+  const hasNativeMap =
+    size.width > 0 && (isVisible || readyColorScheme === colorScheme);
+  const isPaddingChangingRef = useRef(false);
+
+  function moveCamera(
+    camera: MapCamera,
+    { isAnimated }: { isAnimated: boolean },
+  ) {
+    cameraRef.current = camera;
+    if (isReady()) {
+      const durationMs =
+        isAnimated && !isPaddingChangingRef.current ? ANIMATION_DURATION_MS : 0;
+      mapRef.current?.animateToRegion(toRegion(camera, frame), durationMs);
+    }
+  }
+  useImperativeHandle(ref, () => ({ moveCamera }));
+
+  // A new padding shifts the camera, and cancels an animation that starts in the same frame.
+  const restoreCamera = useEffectEvent(() => {
+    isPaddingChangingRef.current = isReady();
+    moveCamera(cameraRef.current, { isAnimated: false });
+  });
+  useEffect(() => restoreCamera(), [bottomPadding]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (layout.width > 0 && layout.height > 0) {
@@ -61,6 +85,7 @@ export function MapView({
     if (isReady()) {
       const viewport = toViewport(region, frame);
       cameraRef.current = viewport;
+      isPaddingChangingRef.current = false;
       onViewportChange?.(viewport);
     }
   }
@@ -68,6 +93,7 @@ export function MapView({
   function handleMapReady() {
     const region = toRegion(cameraRef.current, frame);
     readyMapRef.current = mapRef.current;
+    setReadyColorScheme(colorScheme);
     mapRef.current?.animateToRegion(region, 0);
     handleRegionChangeComplete(region);
   }
@@ -85,7 +111,7 @@ export function MapView({
       style={[style, !isInteractive && styles.inert]}
       onLayout={handleLayout}
     >
-      {size.width > 0 && (
+      {hasNativeMap && (
         <NativeMap
           // Android reads `userInterfaceStyle` only when it creates the map.
           key={colorScheme}
