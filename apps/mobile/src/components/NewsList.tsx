@@ -10,6 +10,7 @@ import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { NewsFeedItem } from '../types/api.types';
 import { NewsCard } from './NewsCard';
 import { Notice } from './Notice';
+import { ListCell } from './ListCell';
 import { SkeletonCards } from './Skeleton';
 
 function PagingFooter({ isLoadingMore, error, retry }: Paging) {
@@ -60,6 +61,7 @@ export function NewsList({
       data={posts}
       keyExtractor={post => post.id}
       getItemType={post => (post.imageUrl ? 'image' : 'text')}
+      CellRendererComponent={ListCell}
       renderItem={({ item: post }) => (
         <View style={styles.item}>
           <NewsCard

@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { InsetDivider } from '../components/Divider';
+import { ListCell } from '../components/ListCell';
 import { Notice } from '../components/Notice';
 import { Screen, ScrollScreen } from '../components/Screen';
 import { TabHeader } from '../components/TabHeader';
@@ -63,6 +64,7 @@ export function FavouritesScreen() {
           {...pullToRefresh}
           data={followedTrucks}
           keyExtractor={({ truck }) => truck.id}
+          CellRendererComponent={ListCell}
           renderItem={renderRow}
           // A newly followed truck may sort first, and must not be inserted above the viewport.
           maintainVisibleContentPosition={{ disabled: true }}

@@ -11,6 +11,7 @@ import { ListingRow } from '../components/discovery/ListingRow';
 import { QueryField } from '../components/discovery/QueryField';
 import { useDayTitle } from '../components/discovery/useDayTitle';
 import { InsetDivider } from '../components/Divider';
+import { ListCell } from '../components/ListCell';
 import { LocationButton } from '../components/LocationButton';
 import { Screen } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
@@ -95,6 +96,7 @@ function ResultList({ searchLocation }: ResultListProps) {
         {...pullToRefresh}
         ref={listRef}
         data={items}
+        CellRendererComponent={ListCell}
         renderItem={renderItem}
         keyExtractor={item => item.key}
         getItemType={item => item.type}

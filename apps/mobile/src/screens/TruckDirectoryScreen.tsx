@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { InsetDivider } from '../components/Divider';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
+import { ListCell } from '../components/ListCell';
 import { Notice } from '../components/Notice';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { Screen } from '../components/Screen';
@@ -74,6 +75,7 @@ export function TruckDirectoryScreen() {
         {...pullToRefresh}
         data={trucks}
         keyExtractor={truck => truck.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <TruckRow truck={item} />}
         ItemSeparatorComponent={InsetDivider}
         ListFooterComponent={renderFooter()}

@@ -9,6 +9,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { FoodEvent } from '../../types/api.types';
 import { ErrorState } from '../ErrorState';
+import { ListCell } from '../ListCell';
 import { SkeletonCards } from '../Skeleton';
 
 interface EventListProps<Item> {
@@ -53,6 +54,7 @@ export function EventList<Item extends { event: FoodEvent }>({
       {...pullToRefresh}
       data={items}
       keyExtractor={item => item.event.id}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => (
         <View style={styles.item}>{renderCard(item)}</View>
       )}

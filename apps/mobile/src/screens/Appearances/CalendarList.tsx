@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { ListCell } from '../../components/ListCell';
 import { Notice } from '../../components/Notice';
 import { SkeletonRows } from '../../components/Skeleton';
 import { GUTTER } from '../../constants/layout.constants';
@@ -84,6 +85,7 @@ export function CalendarList({ truckId }: CalendarListProps) {
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
         maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) =>
           item.kind === 'week' ? (
             <WeekHeader monday={item.monday} />

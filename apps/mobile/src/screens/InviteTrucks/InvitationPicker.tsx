@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { InsetDivider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { ListCell } from '../../components/ListCell';
 import { OfflineEditNotice } from '../../components/OfflineEditNotice';
 import { KeyboardAvoidingScreen } from '../../components/KeyboardAvoidingScreen';
 import { Notice } from '../../components/Notice';
@@ -103,6 +104,7 @@ export function InvitationPicker({ event, roster }: EventRoster) {
       <FlashList
         data={trucks}
         keyExtractor={truck => truck.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <CandidateRow
             truck={item}

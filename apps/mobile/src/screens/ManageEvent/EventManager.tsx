@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
+import { ListCell } from '../../components/ListCell';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -94,6 +95,7 @@ export function EventManager({ event, roster, moderatedAt }: EventRoster) {
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
+        CellRendererComponent={ListCell}
         renderItem={renderItem}
         ListHeaderComponent={
           <View style={styles.header}>
