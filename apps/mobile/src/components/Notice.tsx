@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../constants/layout.constants';
 import { useTheme } from '../contexts/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Tone } from '../types/theme.types';
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
@@ -25,6 +26,7 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { text, fill } = useTheme().tones[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View

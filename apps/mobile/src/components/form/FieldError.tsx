@@ -2,6 +2,7 @@ import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleE
 import { StyleSheet, View } from 'react-native';
 
 import { ICON_SIZES, SPACING } from '../../constants/layout.constants';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -10,8 +11,9 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps) {
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <View role="alert" style={styles.error}>
       <Icon icon={faCircleExclamation} size={ICON_SIZES.sm} color="error" />
       <AppText variant="metadata" color="error" style={styles.message}>
         {message}
