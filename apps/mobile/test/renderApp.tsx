@@ -3,6 +3,7 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import { App } from '../App';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { createDeviceInGraz, type Device } from './createDevice';
+import { runUntilSettled } from './runUntilSettled';
 
 /** Launches the whole app and waits for its first sync to succeed or fail. */
 export async function renderApp(
@@ -10,7 +11,7 @@ export async function renderApp(
 ): Promise<Device> {
   render(<App dependencies={device.dependencies} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  await act(() => device.services.sync.requestSync());
+  await runUntilSettled(() => device.services.sync.requestSync());
   return device;
 }
 

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { setUpTests } from 'react-native-reanimated';
@@ -17,14 +18,18 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+// The default, a zero timeout, would deliver a query's result after the `act` that caused it.
+notifyManager.setScheduler(queueMicrotask);
 axios.defaults.adapter = inMemoryApi.handleRequest;
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 beforeEach(() => {
-  // Fake timers that also follow real time: the date is fixed, and `findBy…` skips retry delays.
+  // A service test awaits the API client's retry delays. In a component test time passes only
+  // inside `act` and `findBy…`, so no timer fires between two steps, however slow the machine is.
+  const isComponentTest = expect.getState().testPath?.endsWith('.tsx');
   jest.useFakeTimers({
     now: NOW_MS,
-    advanceTimers: true,
+    advanceTimers: !isComponentTest,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
   inMemoryApi.reset();

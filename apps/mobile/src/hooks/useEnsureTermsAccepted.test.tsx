@@ -1,17 +1,18 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
 
 import { inMemoryApi } from '../../test/api/inMemoryApi';
 import type { Device } from '../../test/createDevice';
+import { runUntilSettled } from '../../test/runUntilSettled';
 import { createSignedInDevice } from '../../test/signIn';
 import { AppProviders } from '../contexts/AppProviders';
 import { useEnsureTermsAccepted } from './useEnsureTermsAccepted';
 
 async function ensureTermsAccepted(device: Device): Promise<boolean> {
-  await device.services.configuration.syncConfiguration();
+  await runUntilSettled(device.services.configuration.syncConfiguration);
   const { result } = renderHook(useEnsureTermsAccepted, {
     wrapper: props => <AppProviders {...device} {...props} />,
   });
-  return act(result.current);
+  return runUntilSettled(result.current);
 }
 
 const createNewUserDevice = () =>
