@@ -6,12 +6,13 @@ import { useSearchLocation } from '../hooks/useSearchLocation';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { renderAccountScreens } from './accountScreens';
 import { BottomTabNavigator } from './BottomTabNavigator';
+import { renderDetailScreens } from './detailScreens';
 import { renderDiscoveryScreens } from './discoveryScreens';
-import { renderReportScreens } from './reportScreens';
 import { renderEventScreens } from './eventScreens';
 import { RootStack } from './RootStack';
 import { renderScheduleScreens } from './scheduleScreens';
 import { renderTruckScreens } from './truckScreens';
+import { useEndedSessionCount } from './useEndedSessionCount';
 
 function TabsOrOnboarding() {
   return useSearchLocation() ? <BottomTabNavigator /> : <OnboardingScreen />;
@@ -20,6 +21,7 @@ function TabsOrOnboarding() {
 export function RootNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const endedSessionCount = useEndedSessionCount();
 
   return (
     <RootStack.Navigator
@@ -42,11 +44,14 @@ export function RootNavigator() {
         options={{ headerShown: false, title: t('appName') }}
       />
       {renderDiscoveryScreens(t)}
+      {renderDetailScreens(t)}
       {renderAccountScreens(t)}
-      {renderTruckScreens(t)}
-      {renderScheduleScreens(t)}
-      {renderEventScreens(t)}
-      {renderReportScreens(t)}
+      {/* A new key closes these screens, whose state and parameters hold the account's data. */}
+      <RootStack.Group navigationKey={String(endedSessionCount)}>
+        {renderTruckScreens(t)}
+        {renderScheduleScreens(t)}
+        {renderEventScreens(t)}
+      </RootStack.Group>
     </RootStack.Navigator>
   );
 }

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import { EditEventScreen } from '../screens/EditEventScreen';
 import { EventDaysScreen } from '../screens/EventDaysScreen';
-import { EventDetailScreen } from '../screens/EventDetailScreen';
 import { InviteTrucksScreen } from '../screens/InviteTrucksScreen';
 import { ManageEventScreen } from '../screens/ManageEventScreen';
 import { OrganiserEventsScreen } from '../screens/OrganiserEventsScreen';
@@ -14,11 +13,6 @@ const ns = 'events';
 export function renderEventScreens(t: TFunction) {
   return (
     <RootStack.Group>
-      <RootStack.Screen
-        name="EventDetail"
-        component={EventDetailScreen}
-        options={{ headerShown: false, title: t('detail.title', { ns }) }}
-      />
       <RootStack.Screen
         name="OrganiserEvents"
         component={OrganiserEventsScreen}

@@ -2,32 +2,15 @@ import type { TFunction } from 'i18next';
 
 import { EditMenuItemScreen } from '../screens/EditMenuItemScreen';
 import { EditTruckScreen } from '../screens/EditTruckScreen';
-import { ImageViewerScreen } from '../screens/ImageViewerScreen';
 import { OperatorDashboardScreen } from '../screens/OperatorDashboardScreen';
 import { PostNewsScreen } from '../screens/PostNewsScreen';
 import { TruckMenuScreen } from '../screens/TruckMenuScreen';
 import { TruckNewsScreen } from '../screens/TruckNewsScreen';
-import { TruckProfileScreen } from '../screens/TruckProfileScreen';
 import { RootStack } from './RootStack';
 
 export function renderTruckScreens(t: TFunction) {
   return (
     <RootStack.Group>
-      <RootStack.Screen
-        name="TruckProfile"
-        component={TruckProfileScreen}
-        options={{ title: t('title', { ns: 'profile' }), headerShown: false }}
-      />
-      <RootStack.Screen
-        name="ImageViewer"
-        component={ImageViewerScreen}
-        options={{
-          title: t('viewer.title', { ns: 'news' }),
-          headerShown: false,
-          presentation: 'fullScreenModal',
-          animation: 'fade',
-        }}
-      />
       <RootStack.Screen
         name="OperatorDashboard"
         component={OperatorDashboardScreen}

@@ -61,10 +61,10 @@ export function startAccountSync(services: Services): Unsubscribe[] {
       }
     }),
     session.subscribeToAccountChange(({ account }) => {
+      // Also on a sign-in: a write of the previous account may have finished after its sign-out.
+      queryClient.removeQueries({ queryKey: ['account'] });
       if (account) {
         syncAccount();
-      } else {
-        queryClient.removeQueries({ queryKey: ['account'] });
       }
     }),
   ];
