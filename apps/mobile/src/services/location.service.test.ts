@@ -46,4 +46,25 @@ describe('location', () => {
 
     expect(location.getAlertPoint()).toEqual({ lat: 47.071, lng: 15.438 });
   });
+
+  it('keeps a town that was selected while the GPS was answering', async () => {
+    const device = createDevice();
+    const positionRequest = device.services.location.selectPosition();
+
+    device.services.location.selectHomeTown(VIENNA);
+    await positionRequest;
+
+    expect(getSearchLocation(device)?.kind).toBe('homeTown');
+  });
+
+  it('stores no position that arrives after the home town was selected', async () => {
+    const { location } = createDeviceInGraz().services;
+    await location.selectPosition();
+    const positionRefresh = location.refreshPosition();
+
+    location.selectHomeTown();
+    await positionRefresh;
+
+    expect(location.positionStore.getState().lastPosition).toBeNull();
+  });
 });

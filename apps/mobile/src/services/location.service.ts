@@ -40,6 +40,7 @@ export function createLocationService(
   const otherTownStore = createStore<{ town: Town | null }>(() => ({
     town: null,
   }));
+  let townSelectionCount = 0;
 
   /** Ignores the other town. Null means that onboarding is needed. */
   function getOwnLocation(): SearchLocation | null {
@@ -72,9 +73,12 @@ export function createLocationService(
   positionStore.subscribe(updateSearchLocation);
   otherTownStore.subscribe(updateSearchLocation);
 
+  const isFollowingPosition = () =>
+    settings.store.getState().locationMode === 'position';
+
   /** Reads the position when the app follows it. Never prompts. */
   async function refreshPosition(): Promise<void> {
-    if (settings.store.getState().locationMode !== 'position') {
+    if (!isFollowingPosition()) {
       return;
     }
     if ((await location.checkPermission()) !== 'granted') {
@@ -82,13 +86,14 @@ export function createLocationService(
       return;
     }
     const lastPosition = await location.getPosition();
-    if (lastPosition) {
+    if (lastPosition && isFollowingPosition()) {
       positionStore.setState({ lastPosition });
     }
   }
 
   /** Asks for the permission; on success the app follows the position from now on. */
   async function selectPosition(): Promise<PositionRequestResult> {
+    const initialTownSelectionCount = townSelectionCount;
     const permission = await location.requestPermission();
     if (permission !== 'granted') {
       return permission;
@@ -97,14 +102,18 @@ export function createLocationService(
     if (!lastPosition) {
       return 'unavailable';
     }
-    positionStore.setState({ lastPosition });
-    settings.updateSettings({ locationMode: 'position' });
-    otherTownStore.setState({ town: null });
+    // The GPS can take seconds, and a town selected meanwhile is the later choice.
+    if (townSelectionCount === initialTownSelectionCount) {
+      positionStore.setState({ lastPosition });
+      settings.updateSettings({ locationMode: 'position' });
+      otherTownStore.setState({ town: null });
+    }
     return 'located';
   }
 
   /** Centres on the home town, after replacing it with `town` if given. */
   function selectHomeTown(town?: Town): void {
+    townSelectionCount += 1;
     const homeTown = town
       ? pick(town, ['name', 'lat', 'lng', 'countryCode', 'placeId'])
       : settings.store.getState().homeTown;
@@ -115,6 +124,7 @@ export function createLocationService(
 
   /** Lasts until the app restarts, and changes neither the home town nor alerts. */
   function selectOtherTown(town: Town): void {
+    townSelectionCount += 1;
     otherTownStore.setState({ town });
   }
 
