@@ -73,6 +73,22 @@ describe('alerts', () => {
     expect(notifications.scheduled).toEqual([]);
   });
 
+  it('removes the pending notification of a truck that is unfollowed offline', async () => {
+    const { alerts, notifications, services } = createAlertDevice();
+    const alert = createAlert();
+    services.settings.updateSettings({ alertsFavouritesOnly: true });
+    services.favourites.toggleFavourite(alert.truckId);
+    serveSchedule(alert);
+    await alerts.refreshSchedule();
+    alerts.startAlerts();
+
+    inMemoryApi.fault = 'unreachable';
+    services.favourites.toggleFavourite(alert.truckId);
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(notifications.scheduled).toEqual([]);
+  });
+
   it('sends no alert point while alerts are off', async () => {
     await createDeviceInGraz().services.alerts.refreshSchedule();
 

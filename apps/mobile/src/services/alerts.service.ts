@@ -166,12 +166,23 @@ export function createAlertsService(
     }
   }
 
+  /** Offline there is no new schedule, so an unfollowed truck's alerts are dropped here. */
+  async function handleFavouritesChange(): Promise<void> {
+    const { truckIds } = favourites.store.getState();
+    const { pending } = getPlan();
+    const followed = pending.filter(alert => truckIds.includes(alert.truckId));
+    if (getRules().alertsFavouritesOnly && followed.length < pending.length) {
+      await applyAlerts(followed);
+    }
+    await refreshSchedule();
+  }
+
   function startAlerts(): Unsubscribe {
     void updateBackgroundRefresh();
     return combineSubscriptions([
       settings.store.subscribe(handleSettingsChange),
       cache.store.subscribe(() => void refreshSchedule()),
-      favourites.store.subscribe(() => void refreshSchedule()),
+      favourites.store.subscribe(() => void handleFavouritesChange()),
       location.store.subscribe(() => void refreshSchedule()),
     ]);
   }
