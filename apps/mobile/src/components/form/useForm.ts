@@ -89,7 +89,9 @@ export function useForm<Values extends object, Result = void>({
   const formik = useFormik<Values>({
     initialValues,
     validate: validateValues,
+    // Each render derives `errors`, so formik validates only to block a submission.
     validateOnBlur: false,
+    validateOnChange: false,
     onSubmit: async (values, { resetForm }) => {
       setSubmitErrors(NO_SUBMIT_ERRORS);
       try {
@@ -112,7 +114,10 @@ export function useForm<Values extends object, Result = void>({
     setSubmitErrors(current => ({
       fields: omit(current.fields, Object.keys(changes)),
     }));
-    void formik.setValues(current => ({ ...current, ...changes }));
+    // `formik.setValues` starts from the last render, so a second call in one event would undo the first.
+    for (const [name, value] of Object.entries(changes)) {
+      void formik.setFieldValue(name, value);
+    }
   }
 
   const errors = validateValues(formik.values);
