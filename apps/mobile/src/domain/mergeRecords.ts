@@ -3,6 +3,13 @@ import type { SyncedRecords } from '../types/records.types';
 import { isVisibleToEaters } from './appearanceStatus';
 
 const MAX_NEWS_COUNT = 100;
+const COLLECTION_NAMES = [
+  'trucks',
+  'appearances',
+  'events',
+  'participations',
+  'news',
+] as const;
 
 export const EMPTY_RECORDS: SyncedRecords = {
   trucks: [],
@@ -49,6 +56,17 @@ function pruneRecords(records: SyncedRecords, nowMs: number): SyncedRecords {
   return { trucks, appearances, events, participations, news };
 }
 
+function hasSameRows(
+  left: readonly object[],
+  right: readonly object[],
+): boolean {
+  return (
+    left.length === right.length &&
+    left.every((row, index) => row === right[index])
+  );
+}
+
+/** Returns `cachedRecords` itself when nothing has changed, so that what is derived from them stays memoised. */
 export function mergeSyncResponse(
   cachedRecords: SyncedRecords,
   response: Schemas['SyncResponse'],
@@ -57,7 +75,7 @@ export function mergeSyncResponse(
   const base = response.isFullSnapshot ? EMPTY_RECORDS : cachedRecords;
   const { trucks, appearances, events, participations, news, removedIds } =
     response;
-  return pruneRecords(
+  const records = pruneRecords(
     {
       trucks: mergeCollection(base.trucks, trucks, removedIds.trucks),
       appearances: mergeCollection(
@@ -75,4 +93,8 @@ export function mergeSyncResponse(
     },
     nowMs,
   );
+  const isUnchanged = COLLECTION_NAMES.every(name =>
+    hasSameRows(records[name], cachedRecords[name]),
+  );
+  return isUnchanged ? cachedRecords : records;
 }

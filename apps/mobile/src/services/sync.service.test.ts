@@ -113,6 +113,18 @@ describe('sync', () => {
     expect(getSnapshot(device)?.area.lat).toBe(48.2);
   });
 
+  it('keeps the identity of the records after an empty delta', async () => {
+    const device = await createSyncedDevice();
+    const records = getSnapshot(device)?.records;
+    inMemoryApi.on('get', '/sync', () =>
+      createSyncResponse({ isFullSnapshot: false }),
+    );
+
+    await device.services.sync.requestSync();
+
+    expect(getSnapshot(device)?.records).toBe(records);
+  });
+
   it('recovers by itself when the API answers again', async () => {
     const { services } = await createSyncedDevice();
     inMemoryApi.fault = 'unreachable';
