@@ -61,6 +61,8 @@ export const errors: Translation<typeof english> = {
     not_authenticated: 'Melde dich erneut an, um fortzufahren.',
     not_found: 'Das ist nicht mehr verfügbar.',
     null: 'Fülle dieses Feld aus',
+    opening_hours_out_of_range:
+      'Jeder Tag mit Öffnungszeiten muss im Zeitraum des Events liegen',
     opening_hours_overlap: 'Jeder Tag muss enden, bevor der nächste beginnt',
     participation_not_found:
       'Diese Einladung oder Anfrage wurde zurückgezogen.',
@@ -71,6 +73,8 @@ export const errors: Translation<typeof english> = {
       'Wir konnten diesen Passkey nicht prüfen. Versuche es erneut.',
     passkey_unknown:
       'Dieser Passkey gehört zu keinem Konto mehr. Melde dich per E-Mail an.',
+    passkeys_not_configured:
+      'Passkeys sind gerade nicht verfügbar. Verwende stattdessen deine E-Mail-Adresse.',
     permission_denied: 'Dein Konto darf das nicht.',
     removed_by_staff:
       'Unser Team hat das nach einer Meldung entfernt. Es lässt sich nicht veröffentlichen.',

@@ -49,6 +49,8 @@ export const errors = {
     not_authenticated: 'Sign in again to continue.',
     not_found: 'This is no longer available.',
     null: 'Fill in this field',
+    opening_hours_out_of_range:
+      'Each day with opening hours must be within the event’s dates',
     opening_hours_overlap: 'Each day must close before the next one opens',
     participation_not_found: 'This invitation or request has been withdrawn.',
     participation_state_changed: 'This has been answered in the meantime.',
@@ -57,6 +59,8 @@ export const errors = {
     passkey_invalid: 'We couldn’t verify this passkey. Try again.',
     passkey_unknown:
       'This passkey no longer belongs to an account. Sign in with your email.',
+    passkeys_not_configured:
+      'Passkeys aren’t available right now. Use your email instead.',
     permission_denied: 'Your account isn’t allowed to do this.',
     removed_by_staff:
       'Our team removed this after a report, so it can’t be published.',
