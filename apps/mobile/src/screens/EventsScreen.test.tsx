@@ -5,6 +5,7 @@ import { inMemoryApi } from '../../test/api/inMemoryApi';
 import { setOffline } from '../../test/createDevice';
 import { createTruck, VIENNA } from '../../test/factories';
 import { openScreen, renderApp } from '../../test/renderApp';
+import { TruckLogoStack } from '../components/TruckLogoStack';
 
 function createPage(name: string, nextCursor: string | null) {
   const event = createFestival({ name, lat: VIENNA.lat, lng: VIENNA.lng });
@@ -59,5 +60,20 @@ describe('EventsScreen', () => {
     expect(
       await screen.findByText('No saved events for this area'),
     ).toBeOnTheScreen();
+  });
+
+  it('omits the logo of a hidden truck', async () => {
+    const hiddenTruck = createTruck();
+    const otherTruck = createTruck();
+    publishEvent(createFestival(), [hiddenTruck, otherTruck]);
+    const { services } = await renderApp();
+    await act(async () => services.settings.hideTruck(hiddenTruck));
+
+    await openScreen('Tabs', { screen: 'Events' });
+
+    // The logos are decorative, so they have no role or label.
+    expect(screen.UNSAFE_getByType(TruckLogoStack).props.trucks).toEqual([
+      otherTruck,
+    ]);
   });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createFestival,
@@ -15,8 +15,9 @@ const event = createFestival();
 
 async function openInviteTrucks() {
   inMemoryApi.on('post', '/events/{event_id}/invitations', () => {});
-  await renderApp(await createSignedInDevice());
+  const device = await renderApp(await createSignedInDevice());
   await openScreen('InviteTrucks', { eventId: event.id });
+  return device;
 }
 
 function getInvitationBody() {
@@ -64,5 +65,19 @@ describe('InviteTrucksScreen', () => {
 
     await screen.findByText('1 truck invited');
     expect(getInvitationBody()).toEqual({ truckIds: [truck.id] });
+  });
+
+  it('does not offer a hidden truck near the event', async () => {
+    const { truck } = publishTruck({ name: 'Bao Bus' });
+    publishTruck();
+    serveRoster(event);
+    const { services } = await openInviteTrucks();
+    await screen.findByRole('checkbox', { name: 'Bao Bus' });
+
+    await act(async () => services.settings.hideTruck(truck));
+
+    expect(
+      screen.queryByRole('checkbox', { name: 'Bao Bus' }),
+    ).not.toBeOnTheScreen();
   });
 });

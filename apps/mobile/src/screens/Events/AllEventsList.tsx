@@ -22,7 +22,7 @@ export function AllEventsList({ origin }: AllEventsListProps) {
     if (isSignedIn) {
       navigation.navigate('EditEvent', {});
     } else {
-      navigation.navigate('SignIn');
+      navigation.navigate('SignIn', { nextRouteName: 'OrganiserEvents' });
     }
   }
 

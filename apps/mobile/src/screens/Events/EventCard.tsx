@@ -17,6 +17,7 @@ import { getEventPhase } from '../../domain/events';
 import { getLocationName } from '../../domain/locationName';
 import { useEventLabels } from '../../hooks/useEventLabels';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHiddenTruckIds } from '../../hooks/useHiddenTruckIds';
 import { useNow } from '../../hooks/useNow';
 import type { EventPreview } from '../../types/event.types';
 import type { Coordinates } from '../../types/geo.types';
@@ -39,6 +40,8 @@ export function EventCard({
   const navigation = useNavigation();
   const { formatDistance } = useFormatter();
   const { formatDateRange } = useEventLabels();
+  const hiddenTruckIds = useHiddenTruckIds();
+  const visibleTrucks = trucks.filter(({ id }) => !hiddenTruckIds.has(id));
   const isOpenNow = getEventPhase(event, useNow()) === 'openNow';
 
   const address = hasFullAddress
@@ -79,7 +82,9 @@ export function EventCard({
         )}
         <View style={styles.body}>
           <EventSummary event={event} location={location}>
-            {truckCount > 0 && <TruckLogoStack trucks={trucks} />}
+            {visibleTrucks.length > 0 && (
+              <TruckLogoStack trucks={visibleTrucks} />
+            )}
             <AppText variant="metadata">{lineupLabel}</AppText>
           </EventSummary>
         </View>
