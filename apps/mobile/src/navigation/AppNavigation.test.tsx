@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createDeviceInGraz, publishTruck } from '../../test/createDevice';
-import { renderApp } from '../../test/renderApp';
+import { openScreen, renderApp } from '../../test/renderApp';
 import { navigationRef } from './navigationRef';
 
 describe('alert taps', () => {
@@ -29,6 +29,19 @@ describe('alert taps', () => {
     expect(navigationRef.getRootState().routes).toMatchObject([
       { name: 'Tabs' },
       { name: 'TruckProfile', params: { truckId: truck.id } },
+    ]);
+  });
+
+  it('closes a modal before it opens the truck', async () => {
+    const { truck } = publishTruck();
+    const { dependencies } = await renderApp();
+    await openScreen('Filters');
+
+    await act(async () => dependencies.notifications.press(truck.id));
+
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      { name: 'Tabs' },
+      { name: 'TruckProfile' },
     ]);
   });
 

@@ -29,6 +29,15 @@ function toNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {
   };
 }
 
+function openAlertedTruck(truckId: string): void {
+  // iOS presents a screen above a modal as another modal, which would cover the toasts.
+  const routeName = navigationRef.getCurrentRoute()?.name;
+  if (routeName === 'Filters' || routeName === 'ImageViewer') {
+    navigationRef.goBack();
+  }
+  navigationRef.navigate('TruckProfile', { truckId });
+}
+
 export function AppNavigation() {
   const theme = useTheme();
   const { notifications } = useDependencies();
@@ -38,9 +47,7 @@ export function AppNavigation() {
   // A tap that launched the app is reported on subscribing, which must wait for the navigator.
   useEffect(() => {
     if (isReady) {
-      return notifications.subscribeToPresses(truckId =>
-        navigationRef.navigate('TruckProfile', { truckId }),
-      );
+      return notifications.subscribeToPresses(openAlertedTruck);
     }
   }, [isReady, notifications]);
 
