@@ -59,6 +59,14 @@ describe('AddressField', () => {
     ).toBeOnTheScreen();
   });
 
+  it('saves a fully typed address in the spelling of the gazetteer', async () => {
+    await renderAddressField([LENDPLATZ]);
+    await typeAddress(' LENDPLATZ 1,  graz ');
+    await screen.findByLabelText('Pin');
+
+    expect(await saveForm()).toMatchObject({ address: LENDPLATZ.name });
+  });
+
   it('removes the pin and the place name of a replaced address', async () => {
     await renderAddressField();
     await pressControl('Hauptplatz');

@@ -61,7 +61,7 @@ export function useAddressEntry(
     isSettled && otherExactMatches.length === 0 ? exactMatch : undefined;
 
   const placePinAtMatch = useEffectEvent((match: GeocodeResult) =>
-    onChange({ ...value, position: getPosition(match) }),
+    onChange({ address: match.name, position: getPosition(match) }),
   );
   useEffect(() => {
     if (unambiguousMatch) {
