@@ -22,6 +22,7 @@ const STATUS_STYLES: Record<
   runningLate: { tone: 'warning', icon: faHourglassHalf },
   settingUp: { tone: 'info', icon: faCircleCheck },
   upcoming: { tone: 'info', icon: faClock },
+  overnight: { tone: 'info', icon: faMoon },
   soldOut: { tone: 'neutral', icon: faBan },
   ended: { tone: 'neutral', icon: faMoon },
   cancelled: { tone: 'danger', icon: faXmark },

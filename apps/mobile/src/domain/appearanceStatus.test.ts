@@ -78,3 +78,19 @@ describe('isVisibleToEaters', () => {
     },
   );
 });
+
+describe('deriveAppearanceStatus for 12 January 20:00 to 13 January 02:00', () => {
+  it.each([
+    ['upcoming', '2027-01-12', '12:00'],
+    ['overnight', '2027-01-13', '12:00'],
+    ['open', '2027-01-13', '21:00'],
+  ])('is %s with %s selected at %s', (expectedKind, selectedDate, time) => {
+    const appearance = createAppearance({
+      start: '2027-01-12T20:00:00+01:00',
+      end: '2027-01-13T02:00:00+01:00',
+    });
+    const clock = { nowMs: toMs(time), confirmedAtMs: 0, selectedDate };
+
+    expect(deriveAppearanceStatus(appearance, clock).kind).toBe(expectedKind);
+  });
+});

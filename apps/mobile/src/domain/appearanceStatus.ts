@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../constants/time.constants';
 import type { Appearance } from '../types/api.types';
+import { toLocalDate } from './time';
 
 const CLOSING_SOON_MINUTES = 30;
 const MAX_CHECK_IN_DATA_AGE_MS = 30 * MINUTE_MS;
@@ -8,6 +9,8 @@ const CANCELLATION_VISIBILITY_MS = DAY_MS;
 export type AppearanceStatus =
   | { kind: 'cancelled' | 'ended' | 'soldOut' }
   | { kind: 'upcoming'; startMs: number }
+  /** Upcoming, and starts on the day before the selected date. */
+  | { kind: 'overnight'; endMs: number }
   /** Checked in before the start. */
   | { kind: 'settingUp'; startMs: number }
   | { kind: 'runningLate'; expectedAtMs: number }
@@ -18,12 +21,14 @@ export interface StatusClock {
   nowMs: number;
   /** When the server last confirmed the appearance. */
   confirmedAtMs: number;
+  /** The date that the map or the list shows, as `YYYY-MM-DD`. */
+  selectedDate?: string;
 }
 
 /** The one source of the badge on pins, rows, the sheet and the profile. */
 export function deriveAppearanceStatus(
   appearance: Appearance,
-  { nowMs, confirmedAtMs }: StatusClock,
+  { nowMs, confirmedAtMs, selectedDate }: StatusClock,
 ): AppearanceStatus {
   const startMs = Date.parse(appearance.start);
   const endMs = Date.parse(appearance.end);
@@ -48,6 +53,12 @@ export function deriveAppearanceStatus(
     appearance.checkedInAt !== null &&
     nowMs - confirmedAtMs <= MAX_CHECK_IN_DATA_AGE_MS;
   if (nowMs < startMs) {
+    if (
+      selectedDate &&
+      toLocalDate(startMs, appearance.timezone) < selectedDate
+    ) {
+      return { kind: 'overnight', endMs };
+    }
     return { kind: isConfirmedOnSite ? 'settingUp' : 'upcoming', startMs };
   }
 

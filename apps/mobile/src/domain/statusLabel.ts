@@ -27,6 +27,10 @@ export function formatStatusLabel(
       return t(`status.${status.kind}`, {
         time: toLocalTime(status.startMs, timezone),
       });
+    case 'overnight':
+      return t('status.overnight', {
+        time: toLocalTime(status.endMs, timezone),
+      });
     case 'runningLate':
       return t('status.runningLate', {
         time: toLocalTime(status.expectedAtMs, timezone),

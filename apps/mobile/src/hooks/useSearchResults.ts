@@ -80,7 +80,7 @@ export function useSearchResults(center: Coordinates, filters: Filters) {
           ? findNextDateWithTrucks(allListings, criteria, lastDate)
           : null,
       availability,
-      statusClock: { nowMs, confirmedAtMs },
+      statusClock: { nowMs, confirmedAtMs, selectedDate: date },
       circle,
       date,
       today,

@@ -42,6 +42,8 @@ function getCaption(
     case 'upcoming':
     case 'settingUp':
       return toLocalTime(status.startMs, timezone);
+    case 'overnight':
+      return t('map.until', { time: toLocalTime(status.endMs, timezone) });
     case 'runningLate':
       return t('map.runningLate');
     default:

@@ -52,6 +52,7 @@ const PIN_STYLES: Record<AppearanceStatus['kind'], PinStyle> = {
     captionTone: 'warning',
   },
   upcoming: { size: PIN_SIZES.small, ringColor: PIN_COLORS.upcoming },
+  overnight: { size: PIN_SIZES.small, ringColor: PIN_COLORS.upcoming },
   settingUp: {
     size: PIN_SIZES.small,
     ringColor: PIN_COLORS.upcoming,
