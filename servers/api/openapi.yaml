@@ -7,7 +7,7 @@ paths:
     delete:
       operationId: deleteAccount
       description: |-
-        Deletes the account at once, with its favourites, tokens, passkeys and alert log.
+        Delete the account at once, with its favourites, tokens, passkeys and alert log.
 
         Trucks with no other owner are deleted, and events that have not ended are cancelled.
       tags:
@@ -107,7 +107,7 @@ paths:
   /account/export:
     get:
       operationId: exportAccount
-      description: Returns the personal data stored about the user, without secrets.
+      description: Return the personal data stored about the user, without secrets.
       tags:
       - account
       security:
@@ -168,7 +168,7 @@ paths:
   /alerts/schedule:
     post:
       operationId: listUpcomingAlerts
-      description: Returns the alerts of the next 24 hours in order of priority, and
+      description: Return the alerts of the next 24 hours in order of priority, and
         stores nothing.
       tags:
       - alerts
@@ -204,8 +204,7 @@ paths:
   /appearances:
     get:
       operationId: getDaySchedule
-      description: Returns what overlaps `date`, in its own timezone, and has not
-        ended.
+      description: Return what overlaps `date`, in its own timezone, and has not ended.
       parameters:
       - in: query
         name: date
@@ -456,7 +455,7 @@ paths:
     post:
       operationId: sendSignInCode
       description: |-
-        Emails a six-digit code, whether or not the address has an account.
+        Email a six-digit code, whether or not the address has an account.
 
         The email is in the language of Accept-Language.
 
@@ -489,7 +488,7 @@ paths:
   /auth/passkey/options:
     post:
       operationId: beginPasskeySignIn
-      description: 'Begins a sign-in with any discoverable passkey. Error: `passkeys_not_configured`.'
+      description: 'Begin a sign-in with any discoverable passkey. Error: `passkeys_not_configured`.'
       tags:
       - auth
       security:
@@ -517,7 +516,7 @@ paths:
     post:
       operationId: verifyPasskeySignIn
       description: |-
-        Completes a sign-in.
+        Complete a sign-in.
 
         Errors: `challenge_expired`, `passkey_unknown`, `passkey_invalid`, `account_suspended`.
       tags:
@@ -553,7 +552,7 @@ paths:
     post:
       operationId: refreshAccessToken
       description: |-
-        Answers 401 after sign-out or expiry, and for a suspended account.
+        Answer 401 after sign-out or expiry, and for a suspended account.
 
         For a deleted account the 401 has the code `account_deleted`.
       tags:
@@ -588,7 +587,7 @@ paths:
   /auth/sign-out:
     post:
       operationId: signOut
-      description: Revokes the refresh token and the device's push token. Can be repeated.
+      description: Revoke the refresh token and the device's push token. Can be repeated.
       tags:
       - auth
       requestBody:
@@ -618,7 +617,7 @@ paths:
     post:
       operationId: verifySignInCode
       description: |-
-        Signs in, and creates the account if it is new. A code works once, for 10 minutes.
+        Sign in, and create the account if it is new. A code works once, for 10 minutes.
 
         Errors: `code_incorrect` and `code_expired` (400), `account_suspended` (403), and
         `address_locked` (429) for 15 minutes after the fifth incorrect code.
@@ -718,7 +717,7 @@ paths:
   /configuration:
     get:
       operationId: getConfiguration
-      description: Returns this deployment's legal and contact addresses; null where
+      description: Return this deployment's legal and contact addresses; null where
         one is not set.
       tags:
       - configuration
@@ -925,8 +924,8 @@ paths:
   /events/{event_id}/cancel:
     post:
       operationId: cancelEvent
-      description: Cancel an event and its appearances for good, and email the trucks.
-        Organiser only.
+      description: Cancel an event and its appearances permanently, and email the
+        trucks. Organiser only.
       parameters:
       - in: path
         name: event_id
@@ -1143,7 +1142,7 @@ paths:
   /favourites:
     get:
       operationId: listFavourites
-      description: Lists the trucks that the user follows, oldest first, without deleted
+      description: List the trucks that the user follows, oldest first, without deleted
         ones.
       parameters:
       - in: query
@@ -1178,7 +1177,7 @@ paths:
   /favourites/{truck_id}:
     put:
       operationId: addFavourite
-      description: 'Follows the truck. Error: `truck_gone` (404) for an unknown or
+      description: 'Follow the truck. Error: `truck_gone` (404) for an unknown or
         deleted truck.'
       parameters:
       - in: path
@@ -1208,7 +1207,7 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
     delete:
       operationId: removeFavourite
-      description: Unfollows the truck. Succeeds also when it was not followed.
+      description: Unfollow the truck. Succeeds also when it was not followed.
       parameters:
       - in: path
         name: truck_id
@@ -1239,7 +1238,7 @@ paths:
     get:
       operationId: geocode
       description: |-
-        Returns up to 10 towns, streets and addresses, the best match first.
+        Return up to 10 towns, streets and addresses, the best match first.
 
         Case, accents, postcodes and unrecognised trailing words are ignored. An unknown house
         number gives its street, and an unknown street its town: see `matchType`.
@@ -1302,7 +1301,7 @@ paths:
     post:
       operationId: findNearestPlace
       description: |-
-        Returns the nearest address within 100 m, else the town, else null.
+        Return the nearest address within 100 m, else the town, else null.
 
         It stores nothing; POST keeps the exact position out of URLs.
       tags:
@@ -1311,7 +1310,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NearestPlaceRequest'
+              $ref: '#/components/schemas/PositionRequest'
         required: true
       security:
       - jwtAuth: []
@@ -1371,7 +1370,7 @@ paths:
   /health:
     get:
       operationId: getHealth
-      description: Answers 200 when the database answers, else 503.
+      description: Answer 200 when the database answers, else 503.
       tags:
       - health
       security:
@@ -1438,7 +1437,7 @@ paths:
         Store an image as WebP: upright, resized and without EXIF data.
 
         Send the returned URL with a truck, post or event within 24 hours; unused images are then
-        deleted. Codes: `image_too_large`, `image_too_many_pixels`, `image_format_unsupported`,
+        deleted. Errors: `image_too_large`, `image_too_many_pixels`, `image_format_unsupported`,
         `image_damaged`, `id_taken`.
       tags:
       - images
@@ -1515,7 +1514,7 @@ paths:
       description: |-
         Publish a post of an owned truck. The owner's repeat updates that post.
 
-        Codes: `id_taken`, `image_not_found`, `terms_not_accepted`.
+        Errors: `id_taken`, `image_not_found`, `terms_not_accepted`.
       tags:
       - news
       requestBody:
@@ -1618,7 +1617,7 @@ paths:
   /passkeys:
     get:
       operationId: listPasskeys
-      description: Lists the user's passkeys, oldest first. An account has at most
+      description: List the user's passkeys, oldest first. An account has at most
         10.
       tags:
       - passkeys
@@ -1648,7 +1647,7 @@ paths:
     post:
       operationId: registerPasskey
       description: |-
-        Completes a registration. A repeat returns the same passkey.
+        Complete a registration. A repeat returns the same passkey.
 
         Errors: `challenge_expired` and `passkey_invalid`.
       tags:
@@ -1683,7 +1682,7 @@ paths:
   /passkeys/{passkey_id}:
     delete:
       operationId: deletePasskey
-      description: Removes the passkey if it is the user's.
+      description: Remove the passkey if it is the user's.
       parameters:
       - in: path
         name: passkey_id
@@ -1713,7 +1712,7 @@ paths:
   /passkeys/options:
     post:
       operationId: beginPasskeyRegistration
-      description: 'Begins a registration. Errors: `passkeys_not_configured`, `too_many_passkeys`.'
+      description: 'Begin a registration. Errors: `passkeys_not_configured`, `too_many_passkeys`.'
       tags:
       - passkeys
       security:
@@ -1740,7 +1739,7 @@ paths:
   /profile:
     get:
       operationId: getProfile
-      description: Returns the signed-in user's account and settings.
+      description: Return the signed-in user's account and settings.
       tags:
       - profile
       security:
@@ -1766,7 +1765,7 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
     patch:
       operationId: updateProfile
-      description: Changes the given settings and leaves the others.
+      description: Change the given settings and leave the others.
       tags:
       - profile
       requestBody:
@@ -1798,7 +1797,7 @@ paths:
   /profile/terms-acceptance:
     put:
       operationId: acceptTerms
-      description: Accepts the terms of use. Until then, publishing fails with `terms_not_accepted`.
+      description: Accept the terms of use. Until then, publishing fails with `terms_not_accepted`.
       tags:
       - profile
       security:
@@ -1825,7 +1824,7 @@ paths:
   /push-tokens:
     post:
       operationId: registerPushToken
-      description: Registers this device for the user's alerts. Signing out revokes
+      description: Register this device for the user's alerts. Signing out revokes
         the token.
       tags:
       - push-tokens
@@ -1856,7 +1855,7 @@ paths:
     post:
       operationId: createReport
       description: |-
-        Reports a public truck, post or event to the staff, anonymously.
+        Report a public truck, post or event to the staff, anonymously.
 
         Answers 404 when the target is not public, and 429 after 20 reports an hour per client.
       tags:
@@ -1964,7 +1963,7 @@ paths:
     get:
       operationId: sync
       description: |-
-        Returns a snapshot of an area, or its changes since a cursor.
+        Return a snapshot of an area, or its changes since a cursor.
 
         A snapshot holds the area's appearances of the next 14 days, its events with their
         accepted participations, the newest 100 posts of all trucks, and the trucks that these
@@ -2026,7 +2025,7 @@ paths:
   /truck-schedules:
     get:
       operationId: listTruckSchedules
-      description: Returns the published trucks among `ids` and the next appearances
+      description: Return the published trucks among `ids` and the next appearances
         of each, anywhere.
       parameters:
       - in: query
@@ -2062,7 +2061,7 @@ paths:
   /trucks:
     get:
       operationId: listTrucks
-      description: Lists the published trucks by name.
+      description: List the published trucks by name.
       parameters:
       - in: query
         name: categories
@@ -2113,7 +2112,7 @@ paths:
       description: |-
         Create a truck and grant the operator role. The owner's repeat updates that truck.
 
-        Codes: `id_taken`, `image_not_found`, and `terms_not_accepted` when `status` is published.
+        Errors: `id_taken`, `image_not_found`, and `terms_not_accepted` when `status` is published.
       tags:
       - trucks
       requestBody:
@@ -2146,7 +2145,7 @@ paths:
   /trucks/{truck_id}:
     get:
       operationId: getTruck
-      description: Returns a published truck with its next 100 appearances and newest
+      description: Return a published truck with its next 100 appearances and newest
         10 posts.
       parameters:
       - in: path
@@ -2184,7 +2183,7 @@ paths:
       description: |-
         Replace an owned truck's profile. Omitted optional fields are cleared.
 
-        Codes: `image_not_found`, and `terms_not_accepted` or `removed_by_staff` when `status` is
+        Errors: `image_not_found`, and `terms_not_accepted` or `removed_by_staff` when `status` is
         published.
       parameters:
       - in: path
@@ -2346,7 +2345,7 @@ paths:
       description: |-
         Replace a dish of an owned truck, or append it under a client-generated id.
 
-        Codes: `menu_full` beyond 60 dishes, `id_taken`.
+        Errors: `menu_full` beyond 60 dishes, `id_taken`.
       parameters:
       - in: path
         name: item_id
@@ -3573,14 +3572,6 @@ components:
     EventCreateRequest:
       type: object
       properties:
-        name:
-          type: string
-          minLength: 2
-          maxLength: 120
-        description:
-          type: string
-          default: ''
-          maxLength: 2000
         lat:
           type: number
           format: double
@@ -3591,6 +3582,14 @@ components:
           format: double
           maximum: 180
           minimum: -180
+        name:
+          type: string
+          minLength: 2
+          maxLength: 120
+        description:
+          type: string
+          default: ''
+          maxLength: 2000
         address:
           type: string
           minLength: 1
@@ -3612,7 +3611,8 @@ components:
         imageUrl:
           type: string
           nullable: true
-          description: A URL from POST /images.
+          description: The record's current image, or a URL from POST /images. Null
+            removes it.
           maxLength: 500
         id:
           type: string
@@ -3653,7 +3653,8 @@ components:
         trucks:
           type: array
           items:
-            $ref: '#/components/schemas/EventTruck'
+            $ref: '#/components/schemas/TruckSummary'
+          readOnly: true
           description: The first 4, by name.
       required:
       - event
@@ -3697,38 +3698,9 @@ components:
       - published
       - cancelled
       type: string
-    EventTruck:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        name:
-          type: string
-        categories:
-          type: array
-          items:
-            $ref: '#/components/schemas/Category'
-        logoUrl:
-          type: string
-          format: uri
-          nullable: true
-      required:
-      - categories
-      - id
-      - logoUrl
-      - name
     EventUpdateRequest:
       type: object
       properties:
-        name:
-          type: string
-          minLength: 2
-          maxLength: 120
-        description:
-          type: string
-          default: ''
-          maxLength: 2000
         lat:
           type: number
           format: double
@@ -3739,6 +3711,14 @@ components:
           format: double
           maximum: 180
           minimum: -180
+        name:
+          type: string
+          minLength: 2
+          maxLength: 120
+        description:
+          type: string
+          default: ''
+          maxLength: 2000
         address:
           type: string
           minLength: 1
@@ -3760,7 +3740,8 @@ components:
         imageUrl:
           type: string
           nullable: true
-          description: A URL from POST /images.
+          description: The record's current image, or a URL from POST /images. Null
+            removes it.
           maxLength: 500
       required:
       - address
@@ -3937,9 +3918,6 @@ components:
     HomeTown:
       type: object
       properties:
-        name:
-          type: string
-          maxLength: 200
         lat:
           type: number
           format: double
@@ -3950,6 +3928,9 @@ components:
           format: double
           maximum: 180
           minimum: -180
+        name:
+          type: string
+          maxLength: 200
         countryCode:
           type: string
           maxLength: 2
@@ -3965,10 +3946,6 @@ components:
     HomeTownRequest:
       type: object
       properties:
-        name:
-          type: string
-          minLength: 1
-          maxLength: 200
         lat:
           type: number
           format: double
@@ -3979,6 +3956,10 @@ components:
           format: double
           maximum: 180
           minimum: -180
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
         countryCode:
           type: string
           minLength: 1
@@ -4129,22 +4110,6 @@ components:
           maxItems: 60
       required:
       - itemIds
-    NearestPlaceRequest:
-      type: object
-      properties:
-        lat:
-          type: number
-          format: double
-          maximum: 90
-          minimum: -90
-        lng:
-          type: number
-          format: double
-          maximum: 180
-          minimum: -180
-      required:
-      - lat
-      - lng
     NearestPlaceResult:
       type: object
       properties:
@@ -4154,27 +4119,6 @@ components:
           nullable: true
       required:
       - result
-    NewsAuthor:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        name:
-          type: string
-        categories:
-          type: array
-          items:
-            $ref: '#/components/schemas/Category'
-        logoUrl:
-          type: string
-          format: uri
-          nullable: true
-      required:
-      - categories
-      - id
-      - logoUrl
-      - name
     NewsFeedItem:
       type: object
       properties:
@@ -4194,7 +4138,7 @@ components:
           type: string
           format: date-time
         truck:
-          $ref: '#/components/schemas/NewsAuthor'
+          $ref: '#/components/schemas/TruckSummary'
       required:
       - body
       - id
@@ -4818,7 +4762,7 @@ components:
             format: date
           description: The days that the truck attends or asks for.
         truck:
-          $ref: '#/components/schemas/EventTruck'
+          $ref: '#/components/schemas/TruckSummary'
       required:
       - dates
       - declinedBy
@@ -5240,6 +5184,27 @@ components:
       - published
       - hidden
       type: string
+    TruckSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - categories
+      - id
+      - logoUrl
+      - name
     TruckUpdateRequest:
       type: object
       properties:

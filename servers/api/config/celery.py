@@ -6,4 +6,3 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 app = Celery("foodtrucks")
 app.config_from_object("django.conf:settings", namespace="CELERY")
-app.autodiscover_tasks()

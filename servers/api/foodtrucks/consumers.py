@@ -13,8 +13,8 @@ from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 
 from foodtrucks.api.alerts.serializers import AlertSerializer
-from foodtrucks.api.common.area_query import AreaQuerySerializer
 from foodtrucks.api.common.fields import OptionalTextField
+from foodtrucks.api.common.positions import AreaQuerySerializer
 from foodtrucks.gateways.live_updates import build_area_group_name
 from foodtrucks.gateways.push import build_user_group_name
 from foodtrucks.selectors.alerts import find_push_token_user_id

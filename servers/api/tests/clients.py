@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 from rest_framework.test import APIClient
 from rest_framework_simplejwt.tokens import AccessToken
 
@@ -17,8 +19,8 @@ class SignedInClient(APIClient):
         )
 
 
-def create_signed_in_client(user):
-    return SignedInClient(user)
+def get_error(response):
+    return response.status_code, response.json()["code"]
 
 
 def get_field_error_codes(response):
@@ -28,3 +30,11 @@ def get_field_error_codes(response):
 
 def list_ids(records):
     return [UUID(record["id"]) for record in records]
+
+
+def count_queries(send_request):
+    """Return the number of queries of a request, which must succeed."""
+    with CaptureQueriesContext(connection) as queries:
+        response = send_request()
+    assert response.status_code < 300, response.json()
+    return len(queries)

@@ -17,11 +17,10 @@ from foodtrucks.domain.errors import ConflictError
 from foodtrucks.models import Appearance
 from foodtrucks.selectors.schedule import find_conflicting_appearances
 from foodtrucks.services.appearances import (
-    AppearanceInput,
-    apply_input,
+    AppearanceFields,
+    assign_fields,
     cancel_appearances,
     create_appearance,
-    delete_appearances,
 )
 from foodtrucks.services.live_status import LiveStatusChanges, update_live_status
 from foodtrucks.services.public_writes import public_write
@@ -40,7 +39,8 @@ CHANGES_BY_STATUS = {
 
 def delete_demo_appearances() -> None:
     id_range = (UUID(ID_PREFIX.ljust(32, "0")), UUID(ID_PREFIX.ljust(32, "f")))
-    delete_appearances(appearances=Appearance.objects.filter(id__range=id_range))
+    with public_write() as write:
+        write.delete_appearances(Appearance.objects.filter(id__range=id_range))
 
 
 def schedule_trucks(demo_trucks: list[DemoTruck], now: datetime) -> None:
@@ -60,7 +60,7 @@ def _create_current(truck_name: str, current: DemoCurrentAppearance, now: dateti
         end = _round_down(now, minutes=5) + timedelta(minutes=25)
     appearance = create_appearance(
         appearance_id=_generate_id(),
-        values=_build_input(truck_name, current["location"], start, end),
+        fields=_build_fields(truck_name, current["location"], start, end),
     )
     if status == "cancelled":
         cancel_appearances(appearances=[appearance])
@@ -79,7 +79,7 @@ def _create_route(demo_truck: DemoTruck, now: datetime, *, rest_weekday: int) ->
             start = datetime.combine(day, route["start"], LOCAL_TIMEZONE)
             end = start + timedelta(hours=route["hours"])
             appearance = Appearance(id=_generate_id())
-            apply_input(appearance, _build_input(demo_truck["name"], place_label, start, end))
+            assign_fields(appearance, _build_fields(demo_truck["name"], place_label, start, end))
             appearances.append(appearance)
     # One write per truck instead of one per appearance keeps each start short.
     with public_write() as write:
@@ -87,11 +87,11 @@ def _create_route(demo_truck: DemoTruck, now: datetime, *, rest_weekday: int) ->
         write.save_appearances(item for item in appearances if item not in conflicts)
 
 
-def _build_input(
+def _build_fields(
     truck_name: str, place_label: str, start: datetime, end: datetime
-) -> AppearanceInput:
+) -> AppearanceFields:
     location = read_locations()[place_label]
-    return AppearanceInput(
+    return AppearanceFields(
         truck_id=build_demo_id(truck_name),
         start=start,
         end=end,

@@ -1,4 +1,4 @@
-from typing import Any
+from typing import Any, TypeVar
 
 from django.contrib import admin
 from django.db.models import QuerySet
@@ -8,19 +8,43 @@ from django.template.response import TemplateResponse
 
 from foodtrucks.admin.base import ModerationAdmin, render_image
 from foodtrucks.models import Event, NewsPost, ReportTargetType, Truck
+from foodtrucks.models.base import SyncedModel
 from foodtrucks.services import moderation
 
-TRUCK_REMOVAL_CONSEQUENCE = (
-    "A truck is hidden with its appearances and news and loses its logo and cover; "
-    "its owners cannot publish it until staff restore it."
-)
-NEWS_REMOVAL_CONSEQUENCE = "A post's text and image are erased permanently."
-EVENT_REMOVAL_CONSEQUENCE = (
-    "An event is withdrawn permanently, its appearances are cancelled and its trucks are told."
-)
+ContentT = TypeVar("ContentT", bound=SyncedModel)
+
+REMOVAL_CONSEQUENCES = {
+    ReportTargetType.TRUCK: (
+        "A truck is hidden with its appearances and news and loses its logo and cover; "
+        "its owners cannot publish it until staff restore it."
+    ),
+    ReportTargetType.NEWS: "A post's text and image are erased permanently.",
+    ReportTargetType.EVENT: (
+        "An event is withdrawn permanently, its appearances are cancelled and its trucks are told."
+    ),
+}
 
 
-class TruckAdmin(ModerationAdmin[Truck]):
+class ContentAdmin(ModerationAdmin[ContentT]):
+    target_type: ReportTargetType
+    actions = ["remove_content"]
+
+    @admin.action(description="Remove the selected content", permissions=["moderate"])
+    def remove_content(
+        self, request: HttpRequest, records: QuerySet[ContentT]
+    ) -> TemplateResponse | None:
+        return self.run_action(
+            request,
+            records,
+            lambda record: moderation.remove_content(
+                target_type=self.target_type, target_id=record.id
+            ),
+            consequence=REMOVAL_CONSEQUENCES[self.target_type],
+        )
+
+
+class TruckAdmin(ContentAdmin[Truck]):
+    target_type = ReportTargetType.TRUCK
     list_display = ["name", "status", "moderated_at", "deleted_at", "updated_at"]
     list_filter = ["status", ("moderated_at", admin.EmptyFieldListFilter)]
     search_fields = ["name", "=id", "=owners__email"]
@@ -40,7 +64,7 @@ class TruckAdmin(ModerationAdmin[Truck]):
     ]
     fields = ["owners", *readonly_fields]
     autocomplete_fields = ["owners"]
-    actions = ["remove", "restore"]
+    actions = ["remove_content", "restore_trucks"]
 
     def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return self.has_moderate_permission(request)
@@ -68,19 +92,10 @@ class TruckAdmin(ModerationAdmin[Truck]):
     def list_dishes(self, truck: Truck) -> str:
         return "\n".join(f"{item.name}: {item.description}" for item in truck.menu.all())
 
-    @admin.action(description="Remove trucks", permissions=["moderate"])
-    def remove(self, request: HttpRequest, trucks: QuerySet[Truck]) -> TemplateResponse | None:
-        return self.run_action(
-            request,
-            trucks,
-            lambda truck: moderation.remove_content(
-                target_type=ReportTargetType.TRUCK, target_id=truck.id
-            ),
-            consequence=TRUCK_REMOVAL_CONSEQUENCE,
-        )
-
     @admin.action(description="Restore trucks", permissions=["moderate"])
-    def restore(self, request: HttpRequest, trucks: QuerySet[Truck]) -> TemplateResponse | None:
+    def restore_trucks(
+        self, request: HttpRequest, trucks: QuerySet[Truck]
+    ) -> TemplateResponse | None:
         return self.run_action(
             request,
             trucks,
@@ -89,32 +104,22 @@ class TruckAdmin(ModerationAdmin[Truck]):
         )
 
 
-class NewsPostAdmin(ModerationAdmin[NewsPost]):
+class NewsPostAdmin(ContentAdmin[NewsPost]):
+    target_type = ReportTargetType.NEWS
     list_display = ["published_at", "truck", "__str__", "deleted"]
     list_filter = ["deleted"]
     list_select_related = ["truck"]
     search_fields = ["body", "truck__name", "=id"]
     ordering = ["-published_at"]
     fields = ["truck", "body", "render_post_image", "published_at", "deleted"]
-    actions = ["remove"]
 
     @admin.display(description="Image")
     def render_post_image(self, post: NewsPost) -> str:
         return render_image(post.image)
 
-    @admin.action(description="Remove posts", permissions=["moderate"])
-    def remove(self, request: HttpRequest, posts: QuerySet[NewsPost]) -> TemplateResponse | None:
-        return self.run_action(
-            request,
-            posts,
-            lambda post: moderation.remove_content(
-                target_type=ReportTargetType.NEWS, target_id=post.id
-            ),
-            consequence=NEWS_REMOVAL_CONSEQUENCE,
-        )
 
-
-class EventAdmin(ModerationAdmin[Event]):
+class EventAdmin(ContentAdmin[Event]):
+    target_type = ReportTargetType.EVENT
     list_display = ["name", "start_date", "address", "status", "moderated_at"]
     list_filter = ["status", ("moderated_at", admin.EmptyFieldListFilter)]
     search_fields = ["name", "=id", "=organiser__email"]
@@ -130,19 +135,7 @@ class EventAdmin(ModerationAdmin[Event]):
         "end_date",
         "moderated_at",
     ]
-    actions = ["remove"]
 
     @admin.display(description="Image")
     def render_event_image(self, event: Event) -> str:
         return render_image(event.image)
-
-    @admin.action(description="Remove events", permissions=["moderate"])
-    def remove(self, request: HttpRequest, events: QuerySet[Event]) -> TemplateResponse | None:
-        return self.run_action(
-            request,
-            events,
-            lambda event: moderation.remove_content(
-                target_type=ReportTargetType.EVENT, target_id=event.id
-            ),
-            consequence=EVENT_REMOVAL_CONSEQUENCE,
-        )

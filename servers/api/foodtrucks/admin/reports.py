@@ -6,8 +6,8 @@ from django.urls import reverse
 from django.utils.html import format_html
 from django.utils.text import Truncator
 
-from foodtrucks.admin import content
 from foodtrucks.admin.base import ModerationAdmin
+from foodtrucks.admin.content import REMOVAL_CONSEQUENCES
 from foodtrucks.models import Report, ReportStatus, ReportTargetType
 from foodtrucks.services.moderation import remove_content
 from foodtrucks.services.reports import resolve_reports
@@ -35,7 +35,7 @@ class ReportAdmin(ModerationAdmin[Report]):
         "created_at",
         "resolved_at",
     ]
-    actions = ["remove_targets", "dismiss"]
+    actions = ["remove_targets", "dismiss_reports"]
 
     @admin.display(description="Content")
     def render_link(self, report: Report) -> str:
@@ -56,14 +56,13 @@ class ReportAdmin(ModerationAdmin[Report]):
             lambda report: remove_content(
                 target_type=report.target_type, target_id=report.target_id
             ),
-            consequence=(
-                f"{content.TRUCK_REMOVAL_CONSEQUENCE} {content.NEWS_REMOVAL_CONSEQUENCE} "
-                f"{content.EVENT_REMOVAL_CONSEQUENCE}"
-            ),
+            consequence=" ".join(REMOVAL_CONSEQUENCES.values()),
         )
 
     @admin.action(description="Dismiss reports", permissions=["moderate"])
-    def dismiss(self, request: HttpRequest, reports: QuerySet[Report]) -> TemplateResponse | None:
+    def dismiss_reports(
+        self, request: HttpRequest, reports: QuerySet[Report]
+    ) -> TemplateResponse | None:
         return self.run_action(
             request,
             reports,

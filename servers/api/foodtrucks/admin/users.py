@@ -18,7 +18,7 @@ class UserAdmin(ModerationAdmin[User]):
     search_fields = ["email", "trucks__name", "events__name"]
     ordering = ["email"]
     fields = [*SUMMARY_FIELDS, "terms_accepted_at", "list_truck_names", "list_event_names"]
-    actions = ["suspend", "remove_content", "reinstate"]
+    actions = ["suspend_users", "remove_content", "reinstate_users"]
 
     @admin.display(description="Trucks")
     def list_truck_names(self, user: User) -> str:
@@ -29,7 +29,7 @@ class UserAdmin(ModerationAdmin[User]):
         return "\n".join(user.events.values_list("name", flat=True))
 
     @admin.action(description="Suspend accounts", permissions=["moderate"])
-    def suspend(self, request: HttpRequest, users: QuerySet[User]) -> TemplateResponse | None:
+    def suspend_users(self, request: HttpRequest, users: QuerySet[User]) -> TemplateResponse | None:
         return self.run_action(
             request,
             users.exclude(email=request.user.get_username()),
@@ -49,13 +49,15 @@ class UserAdmin(ModerationAdmin[User]):
             users,
             lambda user: moderation.remove_user_content(user_id=user.id),
             consequence=(
-                "Their published events are withdrawn permanently. "
+                "Their published and cancelled events are withdrawn permanently. "
                 "Their trucks that have no other active owner are removed."
             ),
         )
 
     @admin.action(description="Reinstate accounts", permissions=["moderate"])
-    def reinstate(self, request: HttpRequest, users: QuerySet[User]) -> TemplateResponse | None:
+    def reinstate_users(
+        self, request: HttpRequest, users: QuerySet[User]
+    ) -> TemplateResponse | None:
         return self.run_action(
             request,
             users,

@@ -8,6 +8,7 @@ snake_case, and the API reports it in camelCase:
 
 from datetime import date
 from typing import TypedDict
+from uuid import UUID
 
 
 class ErrorDetails(TypedDict, total=False):
@@ -64,6 +65,15 @@ class ConflictError(DomainError):
     """The input is valid but conflicts with stored records (409)."""
 
     default_code = "conflict"
+
+
+class IdTakenError(ConflictError):
+    """The client-generated id names a record that the request may not update."""
+
+    default_code = "id_taken"
+
+    def __init__(self, record_id: UUID) -> None:
+        super().__init__(f"id {record_id} belongs to another record.", field="id")
 
 
 class RateLimitedError(DomainError):

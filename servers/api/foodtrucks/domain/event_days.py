@@ -6,7 +6,7 @@ from datetime import date, datetime
 from itertools import pairwise
 
 from foodtrucks.domain.errors import InvalidInputError
-from foodtrucks.domain.periods import Period, validate_period
+from foodtrucks.domain.periods import Period, validate_date_order, validate_period
 
 MAX_EVENT_DAY_COUNT = 60
 
@@ -89,9 +89,7 @@ def reschedule_period(period: Period, *, old_day: EventDay, new_day: EventDay) -
 
 
 def _validate_date_range(start_date: date, end_date: date) -> None:
-    if end_date < start_date:
-        message = "endDate must not be before startDate."
-        raise InvalidInputError(message, code="end_date_before_start_date", field="end_date")
+    validate_date_order(start_date, end_date)
     if (end_date - start_date).days >= MAX_EVENT_DAY_COUNT:
         message = f"startDate to endDate must span at most {MAX_EVENT_DAY_COUNT} days."
         raise InvalidInputError(message, code="event_too_long", field="end_date")

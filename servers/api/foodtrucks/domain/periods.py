@@ -35,6 +35,12 @@ def validate_period(period: Period, *, now: datetime) -> None:
         )
 
 
+def validate_date_order(start_date: date, end_date: date) -> None:
+    if end_date < start_date:
+        message = "endDate must not be before startDate."
+        raise InvalidInputError(message, code="end_date_before_start_date", field="end_date")
+
+
 def convert_to_local_date(instant: datetime, timezone: str) -> date:
     return instant.astimezone(ZoneInfo(timezone)).date()
 

@@ -1,5 +1,6 @@
 """Appearances as their operators see them."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -44,20 +45,30 @@ def list_overlapping_appearances(*, truck_id: UUID, period: Period) -> QuerySet[
 
 
 def find_conflicting_appearances(candidates: Sequence[Appearance]) -> list[Appearance]:
-    """Return the `candidates`, all of one truck, that would overlap another once all are saved."""
+    """Return the `candidates` that overlap a stored appearance or an earlier candidate.
+
+    All trucks are checked with one query, so the cost does not grow with an event's line-up.
+    """
     scheduled = [item for item in candidates if item.status == AppearanceStatus.SCHEDULED]
     if not scheduled:
         return []
-    span = Period(min(item.start for item in scheduled), max(item.end for item in scheduled))
-    stored = list_overlapping_appearances(truck_id=scheduled[0].truck_id, period=span).exclude(
-        id__in=[item.id for item in candidates]
-    )
-    others = [*stored, *scheduled]
-    return [
-        item
-        for item in scheduled
-        if any(other.id != item.id and other.period.overlaps(item.period) for other in others)
-    ]
+    stored = Appearance.objects.filter(
+        truck__in={item.truck_id for item in scheduled},
+        status=AppearanceStatus.SCHEDULED,
+        start__lt=max(item.end for item in scheduled),
+        end__gt=min(item.start for item in scheduled),
+    ).exclude(id__in=[item.id for item in candidates])
+    periods_by_truck = defaultdict(list)
+    for appearance in stored:
+        periods_by_truck[appearance.truck_id].append(appearance.period)
+    conflicts = []
+    for appearance in scheduled:
+        periods = periods_by_truck[appearance.truck_id]
+        if any(appearance.period.overlaps(period) for period in periods):
+            conflicts.append(appearance)
+        else:
+            periods.append(appearance.period)
+    return conflicts
 
 
 def list_this_and_following(appearance: Appearance, *, now: datetime) -> list[Appearance]:

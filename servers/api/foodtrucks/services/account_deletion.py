@@ -13,7 +13,7 @@ def delete_account(*, user: User) -> None:
 
     Favourites, sessions, passkeys and the alert log are deleted by cascade.
     """
-    # The public write lock keeps two owners who leave at once from orphaning their truck.
+    # The public write lock keeps two concurrent deletions from leaving a truck without owners.
     with public_write():
         other_ownerships = Truck.owners.through.objects.exclude(user=user)
         for truck in list_owned_trucks(user=user).exclude(id__in=other_ownerships.values("truck")):

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from foodtrucks.domain.errors import ConflictError, ErrorDetails, InvalidInputError
+from foodtrucks.domain.errors import ConflictError, ErrorDetails, IdTakenError, InvalidInputError
 from foodtrucks.domain.geometry import Position
 from foodtrucks.domain.periods import Period, validate_period
 from foodtrucks.domain.timezones import find_timezone
@@ -21,7 +21,7 @@ from foodtrucks.services.public_writes import public_write
 
 
 @dataclass(frozen=True, kw_only=True)
-class AppearanceInput:
+class AppearanceFields:
     truck_id: UUID
     start: datetime
     end: datetime
@@ -41,20 +41,20 @@ class AppearanceInput:
         return Position(self.lat, self.lng)
 
 
-def create_appearance(*, appearance_id: UUID, values: AppearanceInput) -> Appearance:
+def create_appearance(*, appearance_id: UUID, fields: AppearanceFields) -> Appearance:
     """Update the truck's appearance instead when `appearance_id` exists, as after a retry."""
     with public_write():
         existing = Appearance.objects.filter(id=appearance_id).first()
-        if existing and existing.truck_id != values.truck_id:
-            raise build_id_taken_error(appearance_id)
-        return update_appearance(appearance=existing or Appearance(id=appearance_id), values=values)
+        if existing and existing.truck_id != fields.truck_id:
+            raise IdTakenError(appearance_id)
+        return update_appearance(appearance=existing or Appearance(id=appearance_id), fields=fields)
 
 
-def update_appearance(*, appearance: Appearance, values: AppearanceInput) -> Appearance:
+def update_appearance(*, appearance: Appearance, fields: AppearanceFields) -> Appearance:
     """Load `appearance` inside the caller's public_write block."""
     with public_write() as write:
-        validate_period(values.period, now=write.now)
-        apply_input(appearance, values)
+        validate_period(fields.period, now=write.now)
+        assign_fields(appearance, fields)
         require_accepted_events([appearance])
         require_no_overlap([appearance])
         write.save_appearances([appearance])
@@ -88,35 +88,30 @@ def restore_appearances(*, appearances: Iterable[Appearance]) -> None:
         write.save_appearances(cancelled)
 
 
-def delete_appearances(*, appearances: Iterable[Appearance]) -> None:
-    with public_write() as write:
-        write.delete_appearances(appearances)
-
-
-def apply_input(appearance: Appearance, values: AppearanceInput) -> None:
-    """Copy `values` to `appearance` without saving, and reset the state that they make stale."""
-    if appearance.truck_id != values.truck_id:
+def assign_fields(appearance: Appearance, fields: AppearanceFields) -> None:
+    """Copy `fields` to `appearance` without saving, and reset the state that they make stale."""
+    if appearance.truck_id != fields.truck_id:
         appearance.series_id = None
         appearance.series_index = None
         appearance.cancellation_id = None
-    previous_stop = (appearance.truck_id, appearance.start, appearance.position)
-    if previous_stop != (values.truck_id, values.start, values.position):
+    previous_values = (appearance.truck_id, appearance.start, appearance.position)
+    if previous_values != (fields.truck_id, fields.start, fields.position):
         appearance.checked_in_at = None
         appearance.delay_minutes = None
         appearance.sold_out_at = None
-    if appearance.period != values.period:
+    if appearance.period != fields.period:
         appearance.planned_end = None
 
-    appearance.truck_id = values.truck_id
-    appearance.start = values.start
-    appearance.end = values.end
-    appearance.lat = values.lat
-    appearance.lng = values.lng
-    appearance.timezone = find_timezone(values.position)
-    appearance.address = values.address
-    appearance.place_label = values.place_label
-    appearance.note = values.note
-    appearance.event_id = values.event_id
+    appearance.truck_id = fields.truck_id
+    appearance.start = fields.start
+    appearance.end = fields.end
+    appearance.lat = fields.lat
+    appearance.lng = fields.lng
+    appearance.timezone = find_timezone(fields.position)
+    appearance.address = fields.address
+    appearance.place_label = fields.place_label
+    appearance.note = fields.note
+    appearance.event_id = fields.event_id
 
 
 def require_no_overlap(appearances: Sequence[Appearance]) -> None:
@@ -154,7 +149,3 @@ def require_accepted_events(appearances: Sequence[Appearance]) -> None:
             code="event_not_accepted",
             field="event_id",
         )
-
-
-def build_id_taken_error(record_id: UUID) -> ConflictError:
-    return ConflictError(f"id {record_id} belongs to another record.", code="id_taken", field="id")

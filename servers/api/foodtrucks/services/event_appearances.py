@@ -1,4 +1,4 @@
-"""Creates a truck's appearances at an event and keeps them in step with the event.
+"""Creates a truck's appearances at an event and updates them when the event changes.
 
 Callers hold a public_write block.
 """
@@ -21,7 +21,8 @@ from foodtrucks.domain.geometry import Position
 from foodtrucks.domain.periods import Period
 from foodtrucks.models import Appearance, AppearanceStatus, Event
 from foodtrucks.selectors.participations import DayAvailability
-from foodtrucks.services.appearances import AppearanceInput, apply_input, cancel_appearances
+from foodtrucks.selectors.schedule import find_conflicting_appearances
+from foodtrucks.services.appearances import AppearanceFields, assign_fields, cancel_appearances
 from foodtrucks.services.public_writes import PublicWrite
 
 
@@ -35,7 +36,7 @@ class EventSnapshot:
     days: list[EventDay]
 
 
-def take_snapshot(event: Event) -> EventSnapshot:
+def build_event_snapshot(event: Event) -> EventSnapshot:
     return EventSnapshot(
         name=event.name, position=event.position, address=event.address, days=event.list_days()
     )
@@ -45,7 +46,7 @@ def list_upcoming_appearances(*, event: Event, now: datetime) -> QuerySet[Appear
     return event.appearances.filter(end__gt=now)
 
 
-def book_days(
+def set_attended_days(
     write: PublicWrite,
     *,
     event: Event,
@@ -90,9 +91,9 @@ def carry_over_changes(
                 dropped.append(appearance)
         _apply_changes(appearance, period=period, old=old, new=new)
 
-    # In this order, an appearance on a removed day is no obstacle to one that moves onto it.
+    # In this order, an appearance on a removed day does not conflict with one that moves there.
     cancelled = cancel_appearances(appearances=dropped)
-    cancelled += cancel_appearances(appearances=_find_overlapping(appearances))
+    cancelled += cancel_appearances(appearances=find_conflicting_appearances(appearances))
     write.save_appearances(appearances)
 
     dates_by_truck = defaultdict(set)
@@ -103,7 +104,7 @@ def carry_over_changes(
 
 def _build_appearance(event: Event, truck_id: UUID, period: Period) -> Appearance:
     appearance = Appearance()
-    values = AppearanceInput(
+    fields = AppearanceFields(
         truck_id=truck_id,
         start=period.start,
         end=period.end,
@@ -113,7 +114,7 @@ def _build_appearance(event: Event, truck_id: UUID, period: Period) -> Appearanc
         place_label=event.name,
         event_id=event.id,
     )
-    apply_input(appearance, values)
+    assign_fields(appearance, fields)
     return appearance
 
 
@@ -125,7 +126,7 @@ def _apply_changes(
     position = new.position if has_moved else appearance.position
     follows_address = has_moved or appearance.address == old.address
     follows_name = has_moved or appearance.place_label == old.name
-    values = AppearanceInput(
+    fields = AppearanceFields(
         truck_id=appearance.truck_id,
         start=period.start,
         end=period.end,
@@ -136,32 +137,4 @@ def _apply_changes(
         note=appearance.note,
         event_id=appearance.event_id,
     )
-    apply_input(appearance, values)
-
-
-def _find_overlapping(candidates: Sequence[Appearance]) -> list[Appearance]:
-    """Return the `candidates` that overlap a stored appearance or an earlier candidate.
-
-    All trucks are checked with one query, so the cost does not grow with the line-up.
-    """
-    scheduled = [item for item in candidates if item.status == AppearanceStatus.SCHEDULED]
-    if not scheduled:
-        return []
-    stored = Appearance.objects.filter(
-        truck__in={item.truck_id for item in scheduled},
-        status=AppearanceStatus.SCHEDULED,
-        start__lt=max(item.end for item in scheduled),
-        end__gt=min(item.start for item in scheduled),
-    ).exclude(id__in=[item.id for item in candidates])
-    periods_by_truck = defaultdict(list)
-    for appearance in stored:
-        periods_by_truck[appearance.truck_id].append(appearance.period)
-
-    overlapping = []
-    for appearance in scheduled:
-        periods = periods_by_truck[appearance.truck_id]
-        if any(appearance.period.overlaps(period) for period in periods):
-            overlapping.append(appearance)
-        else:
-            periods.append(appearance.period)
-    return overlapping
+    assign_fields(appearance, fields)

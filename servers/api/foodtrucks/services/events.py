@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, time
 from uuid import UUID
 
-from foodtrucks.domain.errors import ConflictError
+from foodtrucks.domain.errors import ConflictError, IdTakenError
 from foodtrucks.domain.event_days import match_event_days, validate_event_days
 from foodtrucks.domain.event_notices import EventNotice
 from foodtrucks.domain.timezones import find_timezone
@@ -20,9 +20,9 @@ from foodtrucks.selectors.images import resolve_image_url
 from foodtrucks.services.appearances import cancel_appearances
 from foodtrucks.services.event_appearances import (
     EventSnapshot,
+    build_event_snapshot,
     carry_over_changes,
     list_upcoming_appearances,
-    take_snapshot,
 )
 from foodtrucks.services.event_notices import queue_event_notice
 from foodtrucks.services.public_writes import PublicWrite, public_write
@@ -57,7 +57,7 @@ def create_event(
         if Event.objects.filter(id=event_id, organiser=user).exists():
             event = update_event(user=user, event_id=event_id, fields=fields)
         elif Event.objects.filter(id=event_id).exists():
-            raise ConflictError("id belongs to another event.", code="id_taken", field="id")
+            raise IdTakenError(event_id)
         else:
             event = Event(id=event_id, organiser=user)
             _save_fields(write, event, fields, user=user)
@@ -74,11 +74,11 @@ def update_event(*, user: User, event_id: UUID, fields: EventFields) -> Event:
         event = get_organised_event(user=user, event_id=event_id)
         if event.status != EventStatus.DRAFT:
             require_open_event(event, now=write.now)
-        old = take_snapshot(event)
+        old = build_event_snapshot(event)
         # Discards the prefetched opening hours, which are about to be replaced.
         event.refresh_from_db()
         _save_fields(write, event, fields, user=user)
-        new = take_snapshot(event)
+        new = build_event_snapshot(event)
         if old != new:
             _propagate_changes(write, event, old=old, new=new)
     return event
@@ -101,7 +101,7 @@ def cancel_event(*, user: User, event_id: UUID) -> Event:
         event = get_organised_event(user=user, event_id=event_id)
         if event.status != EventStatus.CANCELLED:
             require_open_event(event, now=write.now)
-            _cancel(write, event)
+            _cancel_with_appearances(write, event)
     return event
 
 
@@ -121,7 +121,7 @@ def cancel_organised_events(*, organiser: User) -> None:
     with public_write() as write:
         organiser.events.filter(status=EventStatus.DRAFT).delete()
         for event in organiser.events.filter(status=EventStatus.PUBLISHED, ends_at__gt=write.now):
-            _cancel(write, event)
+            _cancel_with_appearances(write, event)
 
 
 def remove_event(*, event_id: UUID) -> None:
@@ -130,7 +130,7 @@ def remove_event(*, event_id: UUID) -> None:
         event = Event.objects.get(id=event_id)
         event.moderated_at = event.moderated_at or write.now
         event.image = None
-        _cancel(write, event)
+        _cancel_with_appearances(write, event)
         labelled = list(event.appearances.filter(place_label=event.name))
         for appearance in labelled:
             appearance.place_label = None
@@ -194,7 +194,7 @@ def _reschedule_requests(
     EventParticipation.objects.bulk_update(requests, ["requested_dates"])
 
 
-def _cancel(write: PublicWrite, event: Event) -> None:
+def _cancel_with_appearances(write: PublicWrite, event: Event) -> None:
     was_upcoming = event.status == EventStatus.PUBLISHED and event.ends_at > write.now
     event.status = EventStatus.CANCELLED
     write.save_event(event)

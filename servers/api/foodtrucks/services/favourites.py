@@ -6,7 +6,7 @@ from foodtrucks.services.transactions import write_transaction
 
 
 def add_favourite(*, user: User, truck_id: UUID) -> None:
-    """Accept a hidden truck too: a queued toggle may arrive while its operator takes a break."""
+    """Accept a hidden truck too: a queued toggle may arrive before it is published again."""
     with write_transaction():
         if not Truck.objects.filter(id=truck_id, deleted_at__isnull=True).exists():
             raise NotFoundError(f"Truck {truck_id} does not exist.", code="truck_gone")

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
-from foodtrucks.domain.errors import ConflictError
+from foodtrucks.domain.errors import IdTakenError
 from foodtrucks.domain.image_encoding import encode_image
 from foodtrucks.models import Image, ImageKind, User
 from foodtrucks.models.images import IMAGE_DIRECTORY
@@ -31,7 +31,7 @@ def create_image(*, user: User, image_id: UUID, kind: ImageKind, file: IO[bytes]
     if not is_new:
         default_storage.delete(file_name)
     if image.uploader_id != user.id:
-        raise ConflictError("id belongs to another image.", code="id_taken", field="id")
+        raise IdTakenError(image_id)
     return image
 
 

@@ -45,7 +45,7 @@ def update_live_status(
             if changes.is_ended:
                 _end_early(appearance, now=now)
             else:
-                _resume(appearance)
+                _restore_planned_end(appearance)
         write.save_appearances([appearance])
     return appearance
 
@@ -71,7 +71,7 @@ def _end_early(appearance: Appearance, *, now: datetime) -> None:
         appearance.end = max(now.replace(second=0, microsecond=0), appearance.start + MIN_DURATION)
 
 
-def _resume(appearance: Appearance) -> None:
+def _restore_planned_end(appearance: Appearance) -> None:
     if appearance.planned_end is not None:
         appearance.end = appearance.planned_end
         appearance.planned_end = None

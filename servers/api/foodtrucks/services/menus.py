@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from foodtrucks.domain.errors import ConflictError
+from foodtrucks.domain.errors import ConflictError, IdTakenError
 from foodtrucks.models import MenuItem, Truck, User
 from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.services.public_writes import public_write
@@ -58,7 +58,7 @@ def reorder_menu(*, user: User, truck_id: UUID, item_ids: Sequence[UUID]) -> Tru
 
 def _build_last_item(truck: Truck, item_id: UUID) -> MenuItem:
     if MenuItem.objects.filter(id=item_id).exists():
-        raise ConflictError(f"Item {item_id} belongs to another menu.", code="id_taken")
+        raise IdTakenError(item_id)
     sort_indexes = list(truck.menu.values_list("sort_index", flat=True))
     if len(sort_indexes) >= MAX_MENU_ITEM_COUNT:
         raise ConflictError(f"A menu holds at most {MAX_MENU_ITEM_COUNT} items.", code="menu_full")

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from foodtrucks.domain.errors import ConflictError, NotFoundError
+from foodtrucks.domain.errors import IdTakenError, NotFoundError
 from foodtrucks.models import NewsPost, User
 from foodtrucks.selectors.images import resolve_image_url
 from foodtrucks.selectors.trucks import get_owned_truck
@@ -18,7 +18,7 @@ def create_news_post(
         if post is None:
             post = NewsPost(id=post_id, truck=truck, published_at=write.now)
         elif post.truck_id != truck.id or post.deleted:
-            raise ConflictError("id belongs to another post.", code="id_taken", field="id")
+            raise IdTakenError(post_id)
         _assign_content(post, user=user, body=body, image_url=image_url)
         write.save_news_post(post)
     return post

@@ -37,7 +37,7 @@ from foodtrucks.services.day_selection import (
     find_blocked_dates,
     resolve_dates,
 )
-from foodtrucks.services.event_appearances import book_days, list_upcoming_appearances
+from foodtrucks.services.event_appearances import list_upcoming_appearances, set_attended_days
 from foodtrucks.services.event_notices import queue_event_notice
 from foodtrucks.services.public_writes import public_write
 
@@ -61,7 +61,7 @@ def invite_trucks(*, user: User, event_id: UUID, truck_ids: Collection[UUID]) ->
         if list_public_trucks().filter(id__in=truck_ids).count() < len(set(truck_ids)):
             message = "truckIds must name published trucks."
             raise InvalidInputError(message, code="truck_not_found", field="truck_ids")
-        added_ids = _admit_trucks(event, truck_ids)
+        added_ids = _select_new_truck_ids(event, truck_ids)
         # Invitations are not public, so they need no sync version.
         event.participations.filter(truck__in=added_ids).delete()
         EventParticipation.objects.bulk_create(
@@ -84,7 +84,7 @@ def request_participation(
             participation = EventParticipation(event=event, truck_id=truck_id)
         elif participation.state in (ParticipationState.INVITED, ParticipationState.ACCEPTED):
             raise _build_state_error(participation)
-        is_new_request = bool(_admit_trucks(event, [truck_id]))
+        is_new_request = bool(_select_new_truck_ids(event, [truck_id]))
         days = list_day_availabilities(event=event, truck_id=truck_id, now=write.now)
 
         participation.set_state(ParticipationState.REQUESTED)
@@ -102,12 +102,14 @@ def accept_invitation(
     side = ParticipationSide.OPERATOR
     with public_write() as write:
         event = _get_open_event(user, side, event_id, truck_id, write.now)
-        participation = _get_answerable(event, truck_id, side, result=ParticipationState.ACCEPTED)
+        participation = _get_answerable_participation(
+            event, truck_id, side, result=ParticipationState.ACCEPTED
+        )
         days = list_day_availabilities(event=event, truck_id=truck_id, now=write.now)
         dates = resolve_dates(selection, days)
         participation.set_state(ParticipationState.ACCEPTED)
         write.save_participation(participation)
-        book_days(write, event=event, truck_id=truck_id, days=days, dates=dates)
+        set_attended_days(write, event=event, truck_id=truck_id, days=days, dates=dates)
 
 
 def accept_request(*, user: User, event_id: UUID, truck_id: UUID) -> None:
@@ -115,7 +117,9 @@ def accept_request(*, user: User, event_id: UUID, truck_id: UUID) -> None:
     side = ParticipationSide.ORGANISER
     with public_write() as write:
         event = _get_open_event(user, side, event_id, truck_id, write.now)
-        participation = _get_answerable(event, truck_id, side, result=ParticipationState.ACCEPTED)
+        participation = _get_answerable_participation(
+            event, truck_id, side, result=ParticipationState.ACCEPTED
+        )
         if participation.state == ParticipationState.ACCEPTED:
             return
         days = list_day_availabilities(event=event, truck_id=truck_id, now=write.now)
@@ -128,7 +132,7 @@ def accept_request(*, user: User, event_id: UUID, truck_id: UUID) -> None:
 
         participation.set_state(ParticipationState.ACCEPTED)
         write.save_participation(participation)
-        book_days(write, event=event, truck_id=truck_id, days=days, dates=dates)
+        set_attended_days(write, event=event, truck_id=truck_id, days=days, dates=dates)
         queue_event_notice(
             EventNotice.REQUEST_ACCEPTED,
             event=event,
@@ -142,7 +146,9 @@ def decline_participation(
 ) -> None:
     with public_write() as write:
         event = _get_open_event(user, side, event_id, truck_id, write.now)
-        participation = _get_answerable(event, truck_id, side, result=ParticipationState.DECLINED)
+        participation = _get_answerable_participation(
+            event, truck_id, side, result=ParticipationState.DECLINED
+        )
         if participation.state == ParticipationState.DECLINED:
             return
         participation.set_state(ParticipationState.DECLINED, declined_by=side)
@@ -185,7 +191,7 @@ def _get_open_event(
     return event
 
 
-def _get_answerable(
+def _get_answerable_participation(
     event: Event, truck_id: UUID, side: ParticipationSide, *, result: ParticipationState
 ) -> EventParticipation:
     """Return the participation if it awaits `side`'s answer or is already in state `result`."""
@@ -200,8 +206,8 @@ def _get_answerable(
     raise _build_state_error(participation)
 
 
-def _admit_trucks(event: Event, truck_ids: Collection[UUID]) -> set[UUID]:
-    """Return those of `truck_ids` that are not yet involved, if the event has room for them."""
+def _select_new_truck_ids(event: Event, truck_ids: Collection[UUID]) -> set[UUID]:
+    """Return those of `truck_ids` without an active participation, up to MAX_TRUCK_COUNT."""
     active = event.participations.exclude(state=ParticipationState.DECLINED)
     active_ids = set(active.values_list("truck_id", flat=True))
     if len(active_ids.union(truck_ids)) > MAX_TRUCK_COUNT:

@@ -21,10 +21,9 @@ rescheduling with one rule.
 
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from datetime import UTC, datetime, time, timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -32,6 +31,7 @@ from django.utils import timezone
 
 from foodtrucks.domain.geometry import Position, calculate_grid_cell
 from foodtrucks.domain.search import build_search_key
+from foodtrucks.domain.timezones import calculate_day_bounds
 from foodtrucks.gateways import live_updates
 from foodtrucks.models import (
     Appearance,
@@ -117,7 +117,7 @@ class PublicWrite:
         truck.name_key = build_search_key(truck.name)
         # The separator cannot occur in a query's key, so no match spans two names.
         truck.search_key = " ".join(build_search_key(name) for name in names)
-        self._save(truck)
+        self._save_record(truck)
 
         if is_public and not was_public:
             Tombstone.objects.filter(collection=Collection.TRUCKS, record_id=truck.id).delete()
@@ -134,14 +134,14 @@ class PublicWrite:
         self._retire_located(Collection.EVENTS, public_version)
         self._retire_participations(participations)
         event.ends_at = _calculate_event_end(event)
-        self._save(event)
+        self._save_record(event)
         participations.update(updated_at=self.version)
         self._report_positions(public_version)
 
     def save_participation(self, participation: EventParticipation) -> None:
         public_version = public.list_public_participations().filter(id=participation.id)
         self._retire_participations(public_version)
-        self._save(participation)
+        self._save_record(participation)
         self._report_positions(public_version, "event__")
 
     def delete_participation(self, participation: EventParticipation) -> None:
@@ -151,7 +151,7 @@ class PublicWrite:
     def save_news_post(self, post: NewsPost) -> None:
         public_version = public.list_public_news().filter(id=post.id)
         self._retire_unlocated(Collection.NEWS, public_version.values_list("id", flat=True))
-        self._save(post)
+        self._save_record(post)
         self.concerns_all_areas = True
         self._report_positions(
             public.list_public_appearances(now=self.now).filter(truck=post.truck_id)
@@ -161,7 +161,7 @@ class PublicWrite:
         ids = [appearance.id for appearance in appearances]
         return public.list_public_appearances(now=self.now).filter(id__in=ids)
 
-    def _save(self, record: SyncedModel) -> None:
+    def _save_record(self, record: SyncedModel) -> None:
         record.updated_at = self.version
         record.save()
 
@@ -211,7 +211,6 @@ class PublicWrite:
 
 def _calculate_event_end(event: Event) -> datetime:
     """Return the midnight after the last day, or that day's closing time when it is later."""
+    _, midnight = calculate_day_bounds(event.end_date, event.timezone)
     hours = event.opening_hours.filter(date=event.end_date).first()
-    end_time = hours.closes_at if hours and hours.closes_at <= hours.opens_at else time.min
-    next_day = event.end_date + timedelta(days=1)
-    return datetime.combine(next_day, end_time, ZoneInfo(event.timezone)).astimezone(UTC)
+    return max(midnight, hours.build_day(event.timezone).period.end) if hours else midnight

@@ -5,7 +5,8 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from foodtrucks.domain.errors import InvalidInputError
+from foodtrucks.domain.errors import IdTakenError
+from foodtrucks.domain.periods import validate_date_order
 from foodtrucks.models import Appearance, User
 from foodtrucks.selectors.schedule import (
     get_owned_appearance,
@@ -14,7 +15,7 @@ from foodtrucks.selectors.schedule import (
 )
 from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.services import appearances, series
-from foodtrucks.services.appearances import AppearanceInput
+from foodtrucks.services.appearances import AppearanceFields
 from foodtrucks.services.public_writes import public_write
 
 
@@ -23,27 +24,27 @@ class SeriesScope(StrEnum):
     FOLLOWING = "following"
 
 
-def add_appearance(*, user: User, appearance_id: UUID, values: AppearanceInput) -> Appearance:
+def add_appearance(*, user: User, appearance_id: UUID, fields: AppearanceFields) -> Appearance:
     with public_write():
-        get_owned_truck(user=user, truck_id=values.truck_id)
-        return appearances.create_appearance(appearance_id=appearance_id, values=values)
+        get_owned_truck(user=user, truck_id=fields.truck_id)
+        return appearances.create_appearance(appearance_id=appearance_id, fields=fields)
 
 
 def edit_appearance(
     *,
     user: User,
     appearance_id: UUID,
-    values: AppearanceInput,
+    fields: AppearanceFields,
     scope: SeriesScope = SeriesScope.THIS,
     skip_dates: Collection[date] = (),
 ) -> Appearance:
     with public_write():
         appearance = get_owned_appearance(user=user, appearance_id=appearance_id)
-        get_owned_truck(user=user, truck_id=values.truck_id)
+        get_owned_truck(user=user, truck_id=fields.truck_id)
         if scope == SeriesScope.THIS:
-            return appearances.update_appearance(appearance=appearance, values=values)
+            return appearances.update_appearance(appearance=appearance, fields=fields)
         series.update_this_and_following(
-            appearance=appearance, values=values, skip_dates=skip_dates
+            appearance=appearance, fields=fields, skip_dates=skip_dates
         )
         # `skip_dates` may have excluded this appearance from the write.
         appearance.refresh_from_db()
@@ -79,12 +80,7 @@ def cancel_date_range(
     *, user: User, cancellation_id: UUID, truck_id: UUID, start_date: date, end_date: date
 ) -> int:
     """Cancel the appearances that start on the inclusive local dates, and return their number."""
-    if end_date < start_date:
-        raise InvalidInputError(
-            "endDate must not be before startDate.",
-            code="end_date_before_start_date",
-            field="end_date",
-        )
+    validate_date_order(start_date, end_date)
     with public_write() as write:
         get_owned_truck(user=user, truck_id=truck_id)
         upcoming = list_scheduled_appearances(truck_id=truck_id).filter(end__gt=write.now)
@@ -120,5 +116,5 @@ def _cancel_once(cancellation_id: UUID, truck_id: UUID, candidates: list[Appeara
             appearances.cancel_appearances(appearances=candidates, cancellation_id=cancellation_id)
         )
     if already_cancelled[0].truck_id != truck_id:
-        raise appearances.build_id_taken_error(cancellation_id)
+        raise IdTakenError(cancellation_id)
     return len(already_cancelled)

@@ -5,16 +5,15 @@ from dataclasses import replace
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from foodtrucks.domain.errors import ErrorDetails, InvalidInputError, NotFoundError
+from foodtrucks.domain.errors import ErrorDetails, IdTakenError, InvalidInputError, NotFoundError
 from foodtrucks.domain.periods import shift_by_weeks, validate_period
 from foodtrucks.domain.timezones import find_timezone
 from foodtrucks.models import Appearance, User
 from foodtrucks.selectors.schedule import list_this_and_following
 from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.services.appearances import (
-    AppearanceInput,
-    apply_input,
-    build_id_taken_error,
+    AppearanceFields,
+    assign_fields,
     require_accepted_events,
     require_no_overlap,
 )
@@ -27,20 +26,20 @@ def create_series(
     *,
     user: User,
     series_id: UUID,
-    values: AppearanceInput,
+    fields: AppearanceFields,
     week_count: int,
     skip_dates: Collection[date] = (),
 ) -> list[Appearance]:
-    """Repeat `values` weekly. Return the stored series when `series_id` already exists."""
+    """Repeat `fields` weekly. Return the stored series when `series_id` already exists."""
     with public_write() as write:
-        get_owned_truck(user=user, truck_id=values.truck_id)
+        get_owned_truck(user=user, truck_id=fields.truck_id)
         if existing := list(Appearance.objects.filter(series_id=series_id).order_by("start")):
-            if existing[0].truck_id != values.truck_id:
-                raise build_id_taken_error(series_id)
+            if existing[0].truck_id != fields.truck_id:
+                raise IdTakenError(series_id)
             return existing
-        validate_period(values.period, now=write.now)
+        validate_period(fields.period, now=write.now)
         occurrences = [
-            _build_occurrence(_shift_input(values, week), series_id=series_id, series_index=week)
+            _build_occurrence(_shift_fields(fields, week), series_id=series_id, series_index=week)
             for week in range(week_count)
         ]
         return _save_occurrences(occurrences, skip_dates=skip_dates)
@@ -55,7 +54,7 @@ def extend_series(
         if last is None or last.series_index is None:
             raise NotFoundError(f"Series {series_id} does not exist.")
         get_owned_truck(user=user, truck_id=last.truck_id)
-        values = AppearanceInput(
+        fields = AppearanceFields(
             truck_id=last.truck_id,
             start=last.start,
             end=last.planned_end or last.end,
@@ -68,7 +67,7 @@ def extend_series(
         elapsed_weeks = (write.now - last.start) // timedelta(weeks=1)
         occurrences = [
             _build_occurrence(
-                _shift_input(values, week),
+                _shift_fields(fields, week),
                 series_id=series_id,
                 series_index=last.series_index + week,
             )
@@ -78,34 +77,36 @@ def extend_series(
 
 
 def update_this_and_following(
-    *, appearance: Appearance, values: AppearanceInput, skip_dates: Collection[date] = ()
+    *, appearance: Appearance, fields: AppearanceFields, skip_dates: Collection[date] = ()
 ) -> None:
-    """Give each later week the weekday, local times and details of `values`.
+    """Give each later week the weekday, local times and details of `fields`.
 
     Cancelled appearances stay cancelled. One that would move to a date in `skip_dates` is left
     unchanged. Load `appearance` inside the caller's public_write block.
     """
     with public_write() as write:
-        validate_period(values.period, now=write.now)
+        validate_period(fields.period, now=write.now)
         first_index = appearance.series_index or 0
         occurrences = list_this_and_following(appearance, now=write.now)
         for occurrence in occurrences:
             week = (occurrence.series_index or 0) - first_index
-            apply_input(occurrence, _shift_input(values, week))
+            assign_fields(occurrence, _shift_fields(fields, week))
         _save_occurrences(occurrences, skip_dates=skip_dates)
 
 
-def _shift_input(values: AppearanceInput, week_count: int) -> AppearanceInput:
+def _shift_fields(fields: AppearanceFields, week_count: int) -> AppearanceFields:
     """An event link is not repeated, because the event has its own dates."""
-    timezone = find_timezone(values.position)
-    period = shift_by_weeks(values.period, week_count=week_count, timezone=timezone)
-    event_id = values.event_id if week_count == 0 else None
-    return replace(values, start=period.start, end=period.end, event_id=event_id)
+    timezone = find_timezone(fields.position)
+    period = shift_by_weeks(fields.period, week_count=week_count, timezone=timezone)
+    event_id = fields.event_id if week_count == 0 else None
+    return replace(fields, start=period.start, end=period.end, event_id=event_id)
 
 
-def _build_occurrence(values: AppearanceInput, *, series_id: UUID, series_index: int) -> Appearance:
+def _build_occurrence(
+    fields: AppearanceFields, *, series_id: UUID, series_index: int
+) -> Appearance:
     occurrence = Appearance()
-    apply_input(occurrence, values)
+    assign_fields(occurrence, fields)
     occurrence.series_id = series_id
     occurrence.series_index = series_index
     return occurrence

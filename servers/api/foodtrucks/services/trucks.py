@@ -6,7 +6,7 @@ from uuid import UUID
 from anyascii import anyascii
 from django.utils.text import slugify
 
-from foodtrucks.domain.errors import ConflictError, ForbiddenError
+from foodtrucks.domain.errors import ForbiddenError, IdTakenError
 from foodtrucks.domain.event_notices import EventNotice
 from foodtrucks.domain.prices import rescale_price
 from foodtrucks.models import MenuItem, ParticipationState, Truck, TruckStatus, User
@@ -42,7 +42,7 @@ def create_truck(*, user: User, truck_id: UUID, fields: TruckFields) -> Truck:
         if list_owned_trucks(user=user).filter(id=truck_id).exists():
             return update_truck(user=user, truck_id=truck_id, fields=fields)
         if Truck.objects.filter(id=truck_id).exists():
-            raise ConflictError("id belongs to another truck.", code="id_taken", field="id")
+            raise IdTakenError(truck_id)
         truck = Truck(id=truck_id)
         _assign_fields(truck, fields, user=user)
         write.save_truck(truck)

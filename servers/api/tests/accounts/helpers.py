@@ -40,7 +40,3 @@ def refresh_tokens(client, tokens):
 
 def create_token_client(tokens):
     return APIClient(headers={"Authorization": f"Bearer {tokens['accessToken']}"})
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -6,11 +6,11 @@ from foodtrucks import models
 from tests import factories
 from tests.accounts.helpers import (
     create_token_client,
-    get_error,
     refresh_tokens,
     request_code,
     sign_in,
 )
+from tests.clients import get_error
 
 
 @pytest.mark.parametrize(

@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from foodtrucks.models import EmailVerification, User
-from tests.accounts.helpers import EMAIL, get_error, request_code, sign_in, verify_code
-from tests.clients import get_field_error_codes
+from tests.accounts.helpers import EMAIL, request_code, sign_in, verify_code
+from tests.clients import get_error, get_field_error_codes
 
 
 def request_codes(client, emails):

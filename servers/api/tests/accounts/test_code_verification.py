@@ -6,13 +6,12 @@ from foodtrucks.models import User
 from tests.accounts.helpers import (
     EMAIL,
     create_token_client,
-    get_error,
     request_code,
     sign_in,
     submit_incorrect_codes,
     verify_code,
 )
-from tests.clients import get_field_error_codes
+from tests.clients import get_error, get_field_error_codes
 from tests.factories import UserFactory
 
 
@@ -143,13 +142,13 @@ def test_verify_refuses_a_suspended_account(api_client):
 @pytest.mark.parametrize(
     "typed_email", [f"{EMAIL}\u200b", "eater@ｅxample.com"], ids=["zero-width", "full-width"]
 )
-def test_equivalent_spelling_of_a_domain_opens_the_same_account(api_client, typed_email):
+def test_equivalent_spelling_of_a_domain_signs_in_to_the_same_account(api_client, typed_email):
     client = create_token_client(sign_in(api_client, typed_email))
 
     assert client.get("/profile").json()["email"] == EMAIL
 
 
-def test_similar_domain_opens_its_own_account(api_client):
+def test_similar_domain_gets_its_own_account(api_client):
     UserFactory(email="eater@mail.example")
 
     client = create_token_client(sign_in(api_client, "eater@maıl.example"))

@@ -5,8 +5,8 @@ from webauthn.helpers import bytes_to_base64url
 
 from foodtrucks.models import Passkey, User
 from tests.accounts.authenticator import ORIGIN, RP_ID, USER_PRESENT, SoftwareAuthenticator
-from tests.accounts.helpers import create_token_client, get_error
-from tests.clients import create_signed_in_client
+from tests.accounts.helpers import create_token_client
+from tests.clients import SignedInClient, get_error
 from tests.factories import UserFactory
 
 
@@ -55,7 +55,7 @@ def test_list_shows_when_a_passkey_was_last_used(now, api_client, user_client, a
 
 
 def test_list_excludes_passkeys_of_other_users(authenticator):
-    assert create_signed_in_client(UserFactory()).get("/passkeys").json() == []
+    assert SignedInClient(UserFactory()).get("/passkeys").json() == []
 
 
 def test_repeated_registration_returns_the_same_passkey(user_client):
@@ -78,13 +78,13 @@ def test_registration_options_exclude_existing_passkeys(user_client, authenticat
 def test_registration_refuses_the_challenge_of_another_user(user_client):
     registration = build_registration(user_client, SoftwareAuthenticator())
 
-    response = create_signed_in_client(UserFactory()).post("/passkeys", registration)
+    response = SignedInClient(UserFactory()).post("/passkeys", registration)
 
     assert get_error(response) == (400, "challenge_expired")
 
 
 def test_registration_refuses_a_credential_of_another_user(authenticator):
-    client = create_signed_in_client(UserFactory())
+    client = SignedInClient(UserFactory())
 
     response = client.post("/passkeys", build_registration(client, authenticator))
 
@@ -173,7 +173,7 @@ def test_removed_passkey_does_not_sign_in(api_client, user_client, authenticator
 
 
 def test_another_user_cannot_remove_a_passkey(authenticator):
-    create_signed_in_client(UserFactory()).delete(f"/passkeys/{Passkey.objects.get().id}")
+    SignedInClient(UserFactory()).delete(f"/passkeys/{Passkey.objects.get().id}")
 
     assert Passkey.objects.count() == 1
 

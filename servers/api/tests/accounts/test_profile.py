@@ -1,6 +1,6 @@
 import pytest
 
-from tests.clients import create_signed_in_client, get_field_error_codes
+from tests.clients import SignedInClient, get_field_error_codes
 from tests.factories import UserFactory
 
 HOME_TOWN = {"name": "Graz", "lat": 47.06733, "lng": 15.44197, "countryCode": "AT", "placeId": "1"}
@@ -31,7 +31,7 @@ def test_account_route_requires_sign_in(api_client, method, path):
 def test_new_profile_has_the_defaults(db):
     user = UserFactory(terms_accepted_at=None, timezone="UTC")
 
-    assert create_signed_in_client(user).get("/profile").json() == {
+    assert SignedInClient(user).get("/profile").json() == {
         "id": str(user.id),
         "email": user.email,
         "roles": ["eater"],

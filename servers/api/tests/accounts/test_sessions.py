@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 
 from foodtrucks.models import PushToken, User
-from tests.accounts.helpers import create_token_client, get_error, refresh_tokens, sign_in
+from tests.accounts.helpers import create_token_client, refresh_tokens, sign_in
+from tests.clients import get_error
 from tests.factories import PushTokenFactory
 
 

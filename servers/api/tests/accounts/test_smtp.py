@@ -4,7 +4,8 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
-from tests.accounts.helpers import EMAIL, find_code, get_error, request_code, verify_code
+from tests.accounts.helpers import EMAIL, find_code, request_code, verify_code
+from tests.clients import get_error
 
 LOOPBACK = "127.0.0.1"
 
@@ -78,7 +79,7 @@ def test_smtp_outage_leaves_the_previous_code_valid(api_client, settings, smtp_s
     assert verify_code(api_client, code).status_code == 200
 
 
-def test_smtp_outage_does_not_use_up_the_address_limit(api_client, settings, smtp_socket):
+def test_smtp_outage_does_not_count_towards_the_address_limit(api_client, settings, smtp_socket):
     configure_smtp(settings, smtp_socket)
 
     statuses = [api_client.post("/auth/code", {"email": EMAIL}).status_code for _ in range(6)]

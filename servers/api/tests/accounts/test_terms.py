@@ -3,7 +3,6 @@ from datetime import timedelta
 
 import pytest
 
-from tests.accounts.helpers import get_error
 from tests.factories import UserFactory
 
 
@@ -20,10 +19,6 @@ def publish_truck(client):
         "status": "published",
     }
     return client.post("/trucks", body)
-
-
-def test_publishing_requires_the_terms(user_client):
-    assert get_error(publish_truck(user_client)) == (403, "terms_not_accepted")
 
 
 def test_accepting_the_terms_permits_publishing(user_client):

@@ -1,7 +1,7 @@
 import pytest
 
 from foodtrucks.gateways.push import get_push_gateway
-from tests.alerts.arrange import create_recipient
+from tests.alerts.helpers import create_recipient
 
 
 @pytest.fixture

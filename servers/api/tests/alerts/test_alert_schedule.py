@@ -1,7 +1,7 @@
 import pytest
 
 from foodtrucks.models import AlertLog
-from tests.alerts.arrange import create_appearance_starting_in
+from tests.alerts.helpers import create_appearance_starting_in
 from tests.factories import GRAZ
 
 pytestmark = pytest.mark.usefixtures("now")

@@ -9,7 +9,7 @@ from config.celery import app
 from foodtrucks.gateways.push import get_push_gateway
 from foodtrucks.models import AlertLog
 from foodtrucks.tasks.alerts import send_due_alerts
-from tests.alerts.arrange import create_appearance_starting_in, create_recipient
+from tests.alerts.helpers import create_appearance_starting_in, create_recipient
 from tests.factories import GRAZ, VIENNA, FavouriteFactory, TruckFactory
 
 pytestmark = pytest.mark.usefixtures("db", "now")

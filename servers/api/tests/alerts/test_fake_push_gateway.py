@@ -3,7 +3,7 @@ from datetime import time
 import pytest
 
 from dev.push import FakePushGateway, PushLimitError
-from tests.alerts.arrange import create_recipient
+from tests.alerts.helpers import create_recipient
 
 
 def test_fake_gateway_refuses_second_push_for_an_appearance(recipient):

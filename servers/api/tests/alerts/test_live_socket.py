@@ -10,7 +10,7 @@ from foodtrucks import consumers
 from foodtrucks.gateways.live_updates import publish_changed_positions
 from foodtrucks.services.alerts import send_due_alerts
 from foodtrucks.services.public_writes import public_write
-from tests.alerts.arrange import create_appearance_starting_in, create_recipient
+from tests.alerts.helpers import create_appearance_starting_in, create_recipient
 from tests.factories import VIENNA, AppearanceFactory, PushTokenFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)

@@ -16,7 +16,7 @@ from websockets.sync.client import connect
 
 from benchmarks.server import ApiServer
 from foodtrucks.services.sessions import create_session
-from tests.alerts.arrange import create_appearance_starting_in, create_recipient
+from tests.alerts.helpers import create_appearance_starting_in, create_recipient
 from tests.factories import TruckFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)

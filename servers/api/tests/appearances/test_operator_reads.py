@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.appearances.helpers import create_series, post_cancellation, post_series
+from tests.clients import list_ids
 from tests.factories import AppearanceFactory
 
 
@@ -11,10 +12,6 @@ def create_daily_appearances(truck, now, *, count):
         AppearanceFactory(truck=truck, start=now + timedelta(days=day), address=f"Street {day}")
         for day in range(count)
     ]
-
-
-def list_ids(records):
-    return [record["id"] for record in records]
 
 
 def get_summary(client, truck):
@@ -29,7 +26,7 @@ def test_calendar_pages_in_start_order(user_client, truck, now):
     last_page = user_client.get(path, {"cursor": first_page["nextCursor"]}).json()
 
     assert list_ids(first_page["results"] + last_page["results"]) == [
-        str(appearance.id) for appearance in appearances
+        appearance.id for appearance in appearances
     ]
     assert last_page["nextCursor"] is None
 
@@ -46,7 +43,7 @@ def test_calendar_starts_at_ends_after(user_client, truck, now):
 
     response = user_client.get(f"/trucks/{truck.id}/calendar", {"endsAfter": "2027-06-07T00:00Z"})
 
-    assert list_ids(response.json()["results"]) == [str(ended.id)]
+    assert list_ids(response.json()["results"]) == [ended.id]
 
 
 def test_summary_returns_first_scheduled_appearance(user_client, truck, now):
@@ -64,7 +61,7 @@ def test_summary_offers_series_in_its_last_two_weeks(user_client, truck):
         user_client, truck, weekCount=3, start="2027-06-08T17:00Z", end="2027-06-08T19:00Z"
     )
 
-    assert list_ids(get_summary(user_client, truck)["endingSeries"]) == [str(ending_series[1].id)]
+    assert list_ids(get_summary(user_client, truck)["endingSeries"]) == [ending_series[1].id]
 
 
 def test_summary_omits_series_with_cancelled_last_week(user_client, truck):
@@ -81,12 +78,6 @@ def test_recent_locations_are_distinct_and_last_used_first(user_client, truck):
     locations = user_client.get(f"/trucks/{truck.id}/recent-locations").json()
 
     assert [item["address"] for item in locations] == ["Hauptplatz 1, Graz", "Lendplatz, Graz"]
-
-
-def test_timezone_follows_position(user_client):
-    response = user_client.post("/geocode/timezone", {"lat": 51.5072, "lng": -0.1276})
-
-    assert response.json() == {"timezone": "Europe/London"}
 
 
 @pytest.mark.parametrize("row_count", [1, 20])

@@ -11,7 +11,7 @@ from tests.appearances.helpers import (
     post_series,
     put_appearance,
 )
-from tests.clients import create_signed_in_client
+from tests.clients import SignedInClient
 from tests.factories import AppearanceFactory, TruckFactory, UserFactory
 
 # Each request concerns `item`, an appearance of `user`'s truck.
@@ -51,7 +51,7 @@ def other_truck(now, db):
 
 @pytest.fixture
 def other_client(other_truck):
-    return create_signed_in_client(other_truck.owners.get())
+    return SignedInClient(other_truck.owners.get())
 
 
 def list_rows():

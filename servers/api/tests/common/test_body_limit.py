@@ -5,6 +5,7 @@ import pytest
 from django.core.asgi import get_asgi_application
 
 from config.body_limit import BodyLimitMiddleware
+from tests.clients import get_error
 
 MEGABYTE = 1024 * 1024
 
@@ -40,7 +41,7 @@ def test_body_at_the_limit_reaches_the_view():
 def test_body_past_the_limit_answers_413():
     response = post_body("/sync", b" " * (MEGABYTE + 1))
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
 
 
 def test_declared_oversized_body_is_not_read():

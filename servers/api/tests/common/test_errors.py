@@ -7,6 +7,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from foodtrucks.api.common.errors import handle_exception
 from foodtrucks.domain.errors import ConflictError, RateLimitedError
+from tests.clients import get_error
 
 
 def test_domain_error_reports_its_field_and_details_in_camel_case():
@@ -42,13 +43,13 @@ def test_nested_validation_error_reports_its_path():
 def test_unknown_path_answers_json_404(api_client, path):
     response = api_client.get(path)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_unsupported_method_answers_405(api_client):
     response = api_client.post("/sync")
 
-    assert (response.status_code, response.json()["code"]) == (405, "method_not_allowed")
+    assert get_error(response) == (405, "method_not_allowed")
 
 
 def test_unexpected_exception_answers_json_500_without_its_message(api_client):
@@ -57,7 +58,7 @@ def test_unexpected_exception_answers_json_500_without_its_message(api_client):
     with patch("django.db.models.QuerySet.exists", side_effect=RuntimeError("internal detail")):
         response = api_client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (500, "server_error")
+    assert get_error(response) == (500, "server_error")
     assert "internal detail" not in response.text
 
 
@@ -67,7 +68,7 @@ def test_expired_access_token_answers_401(api_client, user, now, time_machine):
 
     response = api_client.get("/trucks", headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (401, "not_authenticated")
+    assert get_error(response) == (401, "not_authenticated")
 
 
 @pytest.mark.parametrize(
@@ -86,4 +87,4 @@ def test_expired_access_token_answers_401(api_client, user, now, time_machine):
 def test_malformed_json_answers_400(api_client, body):
     response = api_client.post("/auth/code", body, content_type="application/json")
 
-    assert (response.status_code, response.json()["code"]) == (400, "parse_error")
+    assert get_error(response) == (400, "parse_error")

@@ -4,7 +4,7 @@ import pytest
 from redis import ConnectionError as RedisConnectionError
 
 from foodtrucks.api.common.throttles import WriteThrottle
-from tests.clients import create_signed_in_client
+from tests.clients import SignedInClient
 from tests.factories import UserFactory
 
 # Any write reaches the throttle; this one then fails with a 405 and stores nothing.
@@ -34,7 +34,7 @@ def test_reads_are_not_throttled(user_client):
 def test_each_user_has_their_own_rate(user_client):
     user_client.patch(PATH)
 
-    assert create_signed_in_client(UserFactory()).patch(PATH).status_code == ADMITTED
+    assert SignedInClient(UserFactory()).patch(PATH).status_code == ADMITTED
 
 
 def test_forwarded_for_header_does_not_reset_the_rate(api_client):

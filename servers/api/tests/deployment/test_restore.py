@@ -1,13 +1,9 @@
 from django.core.management import call_command
 
-from tests.factories import GRAZ
 
-AREA = {"lat": GRAZ.lat, "lng": GRAZ.lng, "radiusKm": 20}
-
-
-def test_invalidated_cursor_gets_a_full_snapshot(api_client):
-    cursor = api_client.get("/sync", AREA).json()["cursor"]
+def test_invalidated_cursor_gets_a_full_snapshot(fetch_sync):
+    snapshot = fetch_sync()
 
     call_command("invalidate_sync_cursors")
 
-    assert api_client.get("/sync", AREA | {"since": cursor}).json()["isFullSnapshot"]
+    assert fetch_sync(snapshot)["isFullSnapshot"]

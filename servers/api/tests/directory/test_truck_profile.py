@@ -3,13 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.clients import get_field_error_codes, list_ids
+from tests.clients import get_error, get_field_error_codes, list_ids
 from tests.factories import VIENNA, AppearanceFactory, ImageFactory, NewsPostFactory, TruckFactory
-
-
-@pytest.fixture
-def truck(db):
-    return TruckFactory()
 
 
 def test_profile_lists_upcoming_appearances_by_start(api_client, truck, now):
@@ -58,7 +53,7 @@ def test_profile_of_unpublished_truck_is_not_found(api_client, status):
 
     response = api_client.get(f"/trucks/{truck.id}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_schedules_hold_the_next_five_appearances_anywhere(api_client, truck, now):

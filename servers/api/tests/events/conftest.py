@@ -1,7 +1,7 @@
 import pytest
 
 from config import celery_app
-from tests.clients import create_signed_in_client
+from tests.clients import SignedInClient
 from tests.events.festival import create_festival
 from tests.factories import TruckFactory, UserFactory
 
@@ -23,12 +23,12 @@ def operator():
 
 @pytest.fixture
 def organiser_client(organiser):
-    return create_signed_in_client(organiser)
+    return SignedInClient(organiser)
 
 
 @pytest.fixture
 def operator_client(operator):
-    return create_signed_in_client(operator)
+    return SignedInClient(operator)
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ import pytest
 
 from foodtrucks.models import Event
 from foodtrucks.services.events import cancel_organised_events, remove_event
-from tests.clients import create_signed_in_client, get_field_error_codes
+from tests.clients import SignedInClient, get_field_error_codes
 from tests.events.festival import (
     DATES,
     FRIDAY,
@@ -120,7 +120,7 @@ def test_create_event_rejects_invalid_input(organiser_client, overrides, expecte
 
 
 def test_create_published_event_without_accepted_terms_stores_nothing():
-    client = create_signed_in_client(UserFactory(terms_accepted_at=None))
+    client = SignedInClient(UserFactory(terms_accepted_at=None))
 
     response = post_event(client, status="published")
 
@@ -129,7 +129,7 @@ def test_create_published_event_without_accepted_terms_stores_nothing():
 
 
 def test_create_draft_needs_no_accepted_terms():
-    client = create_signed_in_client(UserFactory(terms_accepted_at=None))
+    client = SignedInClient(UserFactory(terms_accepted_at=None))
 
     assert post_event(client).status_code == 201
 

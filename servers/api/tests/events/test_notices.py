@@ -22,7 +22,7 @@ from tests.factories import ParticipationFactory, TruckFactory, UserFactory
 
 
 @pytest.fixture
-def invite(organiser_client, run_commit_hooks):
+def invite_truck(organiser_client, run_commit_hooks):
     def post_invitation(event, truck):
         with run_commit_hooks():
             return organiser_client.post(
@@ -47,10 +47,10 @@ def list_envelopes(mailoutbox):
     return sorted((message.to, message.subject) for message in mailoutbox)
 
 
-def test_invitation_reaches_each_active_owner_separately(invite, event, truck, mailoutbox):
+def test_invitation_reaches_each_active_owner_separately(invite_truck, event, truck, mailoutbox):
     truck.owners.add(UserFactory(email="partner@example.com"), UserFactory(is_active=False))
 
-    invite(event, truck)
+    invite_truck(event, truck)
 
     assert list_envelopes(mailoutbox) == [
         (["operator@example.com"], "Murburger is invited to Street Food Market"),
@@ -58,37 +58,37 @@ def test_invitation_reaches_each_active_owner_separately(invite, event, truck, m
     ]
 
 
-def test_invitation_names_address_and_hours(invite, event, truck, mailoutbox):
-    invite(event, truck)
+def test_invitation_names_address_and_hours(invite_truck, event, truck, mailoutbox):
+    invite_truck(event, truck)
 
     assert "Where: Hauptplatz 1, Graz" in mailoutbox[0].body
     assert "Fri 11 Jun 2027, 11:00–22:00" in mailoutbox[0].body
 
 
-def test_invitation_uses_owners_language(invite, event, mailoutbox):
-    invite(event, TruckFactory(name="Bao Bus", owners=[UserFactory(language="de")]))
+def test_invitation_uses_owners_language(invite_truck, event, mailoutbox):
+    invite_truck(event, TruckFactory(name="Bao Bus", owners=[UserFactory(language="de")]))
 
     assert mailoutbox[0].subject == "Einladung für Bao Bus: Street Food Market"
     assert "Fr 11. Jun 2027, 11:00–22:00" in mailoutbox[0].body
 
 
-def test_invitation_keeps_event_name_as_text(invite, organiser, truck, mailoutbox):
-    invite(create_festival(organiser=organiser, name="<b>Wok</b> & {truck}\nFest"), truck)
+def test_invitation_keeps_event_name_as_text(invite_truck, organiser, truck, mailoutbox):
+    invite_truck(create_festival(organiser=organiser, name="<b>Wok</b> & {truck}\nFest"), truck)
 
     assert mailoutbox[0].subject == "Murburger is invited to <b>Wok</b> & {truck} Fest"
     assert "&lt;b&gt;Wok&lt;/b&gt; &amp; {truck}" in mailoutbox[0].alternatives[0].content
 
 
-def test_invitation_hides_organisers_address(invite, event, truck, mailoutbox):
-    invite(event, truck)
+def test_invitation_hides_organisers_address(invite_truck, event, truck, mailoutbox):
+    invite_truck(event, truck)
 
     assert "organiser@example.com" not in mailoutbox[0].message().as_string()
 
 
-def test_repeated_invitation_sends_one_email(invite, event, truck, mailoutbox):
-    invite(event, truck)
+def test_repeated_invitation_sends_one_email(invite_truck, event, truck, mailoutbox):
+    invite_truck(event, truck)
 
-    invite(event, truck)
+    invite_truck(event, truck)
 
     assert len(mailoutbox) == 1
 
@@ -99,9 +99,9 @@ def test_invitation_is_not_queued_before_commit(organiser_client, event, truck, 
     assert mailoutbox == []
 
 
-def test_invitation_succeeds_while_broker_is_down(invite, event, truck):
+def test_invitation_succeeds_while_broker_is_down(invite_truck, event, truck):
     with patch("celery.canvas.Signature.apply_async", side_effect=OperationalError) as apply_async:
-        response = invite(event, truck)
+        response = invite_truck(event, truck)
 
     assert apply_async.call_count == 1
     assert (response.status_code, EventParticipation.objects.count()) == (204, 1)

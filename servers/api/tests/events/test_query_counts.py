@@ -1,7 +1,6 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
+from tests.clients import count_queries
 from tests.events.festival import (
     add_attending_trucks,
     build_event_body,
@@ -9,13 +8,6 @@ from tests.events.festival import (
     join_event,
 )
 from tests.factories import TruckFactory
-
-
-def count_queries(send_request):
-    with CaptureQueriesContext(connection) as queries:
-        response = send_request()
-    assert response.status_code < 300
-    return len(queries)
 
 
 @pytest.mark.parametrize(

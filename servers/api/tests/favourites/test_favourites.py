@@ -3,6 +3,7 @@ import uuid
 import pytest
 
 from foodtrucks.models import Favourite, Truck
+from tests.clients import get_error
 from tests.factories import FavouriteFactory, TruckFactory
 
 
@@ -40,7 +41,7 @@ def test_put_reports_a_deleted_truck_as_gone(user_client, now):
 
     response = user_client.put(f"/favourites/{truck.id}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "truck_gone")
+    assert get_error(response) == (404, "truck_gone")
 
 
 def test_delete_removes_only_the_favourite_of_the_user(user, user_client):

@@ -61,7 +61,7 @@ def addresses(towns):
 
 
 @pytest.fixture
-def geocode(client):
+def geocode_query(client):
     def get_results(query, **parameters):
         return client.get("/geocode", {"q": query, **parameters}).json()
 

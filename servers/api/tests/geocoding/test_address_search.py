@@ -3,7 +3,7 @@ import pytest
 pytestmark = pytest.mark.usefixtures("addresses")
 
 
-def summarise(result):
+def get_name_and_match_type(result):
     return result["name"], result["matchType"]
 
 
@@ -23,10 +23,10 @@ def summarise(result):
         "Hohenrainstraße 78, Graz, rear entrance",
     ],
 )
-def test_geocode_finds_the_address_as_typed(geocode, query):
-    result = geocode(query)[0]
+def test_geocode_finds_the_address_as_typed(geocode_query, query):
+    result = geocode_query(query)[0]
 
-    assert summarise(result) == ("Hohenrainstraße 78, Graz", "address")
+    assert get_name_and_match_type(result) == ("Hohenrainstraße 78, Graz", "address")
     assert (result["lat"], result["lng"]) == (47.06041, 15.49542)
 
 
@@ -42,12 +42,12 @@ def test_geocode_finds_the_address_as_typed(geocode, query):
         ("Landstrasse 15, Schaan", "Landstrasse 15, Schaan"),
     ],
 )
-def test_geocode_ranks_the_address_first(geocode, query, expected_name):
-    assert summarise(geocode(query)[0]) == (expected_name, "address")
+def test_geocode_ranks_the_address_first(geocode_query, query, expected_name):
+    assert get_name_and_match_type(geocode_query(query)[0]) == (expected_name, "address")
 
 
-def test_geocode_ranks_equal_addresses_by_distance(geocode):
-    results = geocode("Landstrasse 15", lat=47.1, lng=9.5)
+def test_geocode_ranks_equal_addresses_by_distance(geocode_query):
+    results = geocode_query("Landstrasse 15", lat=47.1, lng=9.5)
 
     assert [result["name"] for result in results] == [
         "Landstrasse 15, Vaduz",
@@ -55,26 +55,34 @@ def test_geocode_ranks_equal_addresses_by_distance(geocode):
     ]
 
 
-def test_geocode_prefers_the_named_towns_street_to_a_neighbours_address(geocode):
-    assert summarise(geocode("Landstrasse 40, Vaduz")[0]) == ("Landstrasse, Vaduz", "street")
+def test_geocode_prefers_the_named_towns_street_to_a_neighbours_address(geocode_query):
+    assert get_name_and_match_type(geocode_query("Landstrasse 40, Vaduz")[0]) == (
+        "Landstrasse, Vaduz",
+        "street",
+    )
 
 
-def test_geocode_suggests_a_partly_typed_street(geocode):
-    assert summarise(geocode("Hohenr")[0]) == ("Hohenrainstraße, Graz", "street")
+def test_geocode_suggests_a_partly_typed_street(geocode_query):
+    assert get_name_and_match_type(geocode_query("Hohenr")[0]) == (
+        "Hohenrainstraße, Graz",
+        "street",
+    )
 
 
 @pytest.mark.parametrize("query", ["Unbekannte Gasse 5, Graz", "Landstrasse 15, 8010 Graz"])
-def test_geocode_falls_back_to_the_town_that_lacks_the_street(geocode, query):
-    assert [summarise(result) for result in geocode(query)] == [("Graz", "town")]
+def test_geocode_falls_back_to_the_town_that_lacks_the_street(geocode_query, query):
+    assert [get_name_and_match_type(result) for result in geocode_query(query)] == [
+        ("Graz", "town")
+    ]
 
 
-def test_geocode_lists_towns_before_streets(geocode):
-    assert [result["matchType"] for result in geocode("Gra")] == ["town", "town", "street"]
+def test_geocode_lists_towns_before_streets(geocode_query):
+    assert [result["matchType"] for result in geocode_query("Gra")] == ["town", "town", "street"]
 
 
-def test_geocode_lists_a_nearby_street_before_partly_typed_towns(geocode):
-    assert geocode("Gra", lat=48.2, lng=16.4)[0]["name"] == "Graben, Wien"
+def test_geocode_lists_a_nearby_street_before_partly_typed_towns(geocode_query):
+    assert geocode_query("Gra", lat=48.2, lng=16.4)[0]["name"] == "Graben, Wien"
 
 
-def test_geocode_leaves_out_streets_when_asked_for_towns_only(geocode):
-    assert {result["matchType"] for result in geocode("Gra", townsOnly=True)} == {"town"}
+def test_geocode_leaves_out_streets_when_asked_for_towns_only(geocode_query):
+    assert {result["matchType"] for result in geocode_query("Gra", townsOnly=True)} == {"town"}

@@ -41,12 +41,12 @@ def single_record_batches(monkeypatch):
         pytest.param("Leere Str", "Leere Strasse, Musterdorf", id="street without addresses"),
     ],
 )
-def test_import_makes_the_place_searchable(imported_extract, geocode, query, expected_name):
-    assert geocode(query)[0]["name"] == expected_name
+def test_import_makes_the_place_searchable(imported_extract, geocode_query, query, expected_name):
+    assert geocode_query(query)[0]["name"] == expected_name
 
 
-def test_import_places_a_building_at_its_centre(imported_extract, geocode):
-    result = geocode("Hausgasse 4")[0]
+def test_import_places_a_building_at_its_centre(imported_extract, geocode_query):
+    result = geocode_query("Hausgasse 4")[0]
 
     assert (result["lat"], result["lng"]) == pytest.approx((47.1441, 9.5241))
 
@@ -83,12 +83,12 @@ def test_import_reports_progress_and_totals(towns, capsys):
     ]
 
 
-def test_repeated_import_gives_the_same_results(imported_extract, geocode):
-    results = geocode("Knotenweg 36")
+def test_repeated_import_gives_the_same_results(imported_extract, geocode_query):
+    results = geocode_query("Knotenweg 36")
 
     call_command("import_addresses", EXTRACT)
 
-    assert geocode("Knotenweg 36") == results
+    assert geocode_query("Knotenweg 36") == results
     assert Address.objects.count() == 6
 
 
@@ -101,10 +101,10 @@ def test_import_replaces_only_its_own_source(towns):
     assert list_street_names() == ["New North", "South"]
 
 
-def test_overlapping_extracts_give_one_result(imported_extract, geocode):
+def test_overlapping_extracts_give_one_result(imported_extract, geocode_query):
     call_command("import_addresses", EXTRACT, source="copy")
 
-    assert len(geocode("Knotenweg 36")) == 1
+    assert len(geocode_query("Knotenweg 36")) == 1
 
 
 def test_import_that_fails_after_a_batch_changes_nothing(towns, single_record_batches):
@@ -121,13 +121,13 @@ def test_import_that_fails_after_a_batch_changes_nothing(towns, single_record_ba
     assert AddressImport.objects.count() == 1
 
 
-def test_running_import_is_not_searched(towns, geocode):
+def test_running_import_is_not_searched(towns, geocode_query):
     results_during_import = []
 
     address_imports.import_addresses(
         source="north",
         records=[build_record("Neuweg")],
-        report_progress=lambda record_count: results_during_import.append(geocode("Neuweg")),
+        report_progress=lambda record_count: results_during_import.append(geocode_query("Neuweg")),
     )
 
     assert results_during_import == [[]]

@@ -12,10 +12,10 @@ def records():
 
 
 @pytest.mark.django_db
-def test_load_gazetteer_makes_geonames_towns_searchable(geocode):
+def test_load_gazetteer_makes_geonames_towns_searchable(geocode_query):
     call_command("load_gazetteer", min_population=15000)
 
-    result = geocode("vienna")[0]
+    result = geocode_query("vienna")[0]
 
     assert (result["name"], result["region"], result["countryCode"]) == ("Wien", "Vienna", "AT")
 
@@ -28,10 +28,10 @@ def test_load_gazetteer_if_missing_keeps_loaded_towns(towns):
     assert Town.objects.count() == town_count
 
 
-def test_replace_towns_keeps_imported_addresses(addresses, geocode):
+def test_replace_towns_keeps_imported_addresses(addresses, geocode_query):
     replace_towns(records=[])
 
-    assert geocode("Hohenrainstraße 78, Graz")[0]["matchType"] == "address"
+    assert geocode_query("Hohenrainstraße 78, Graz")[0]["matchType"] == "address"
 
 
 def test_european_towns_include_turkey(records):

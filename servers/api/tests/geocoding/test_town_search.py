@@ -7,8 +7,8 @@ from tests.clients import get_field_error_codes
 pytestmark = pytest.mark.usefixtures("towns")
 
 
-def test_geocode_returns_the_town_with_region_and_country(geocode):
-    assert geocode("Graz")[0] == {
+def test_geocode_returns_the_town_with_region_and_country(geocode_query):
+    assert geocode_query("Graz")[0] == {
         "name": "Graz",
         "region": "Styria",
         "lat": 47.06733,
@@ -42,33 +42,33 @@ def test_geocode_returns_the_town_with_region_and_country(geocode):
         ("Graz city centre", "Graz"),
     ],
 )
-def test_geocode_ranks_the_town_first(geocode, query, expected_name):
-    assert geocode(query)[0]["name"] == expected_name
+def test_geocode_ranks_the_town_first(geocode_query, query, expected_name):
+    assert geocode_query(query)[0]["name"] == expected_name
 
 
-def test_geocode_keeps_to_a_named_country(geocode):
-    assert [result["countryCode"] for result in geocode("Halle, Belgien")] == ["BE"]
+def test_geocode_keeps_to_a_named_country(geocode_query):
+    assert [result["countryCode"] for result in geocode_query("Halle, Belgien")] == ["BE"]
 
 
-def test_geocode_prefers_the_namesake_in_a_named_region(geocode):
-    assert geocode("Münster, Hesse")[0]["region"] == "Hesse"
+def test_geocode_prefers_the_namesake_in_a_named_region(geocode_query):
+    assert geocode_query("Münster, Hesse")[0]["region"] == "Hesse"
 
 
-def test_geocode_prefers_the_namesake_near_the_position(geocode):
-    assert geocode("Halle", lat=50.8, lng=4.4)[0]["countryCode"] == "BE"
+def test_geocode_prefers_the_namesake_near_the_position(geocode_query):
+    assert geocode_query("Halle", lat=50.8, lng=4.4)[0]["countryCode"] == "BE"
 
 
 @pytest.mark.parametrize("query", ["Xyzzy", "*", "%", "[a-z]", "8010", ",", "Nowhere Road 999"])
-def test_geocode_returns_an_empty_list_without_a_match(geocode, query):
-    assert geocode(query) == []
+def test_geocode_returns_an_empty_list_without_a_match(geocode_query, query):
+    assert geocode_query(query) == []
 
 
-def test_geocode_returns_at_most_ten_results(geocode):
+def test_geocode_returns_at_most_ten_results(geocode_query):
     replace_towns(
         records=[TownRecord(index, "Neustadt", [], "", "DE", 50, 10, 1000) for index in range(11)]
     )
 
-    assert len(geocode("Neustadt")) == 10
+    assert len(geocode_query("Neustadt")) == 10
 
 
 @pytest.mark.parametrize(

@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.clients import get_field_error_codes
-from tests.factories import MenuItemFactory, TruckFactory
+from tests.clients import get_error, get_field_error_codes
+from tests.factories import MenuItemFactory
 
 DISH = {"name": "Classic", "priceMinor": 950}
 
@@ -15,11 +15,6 @@ each_menu_write = pytest.mark.parametrize(
         ("put", "/trucks/{item.truck_id}/menu-order", {"itemIds": []}),
     ],
 )
-
-
-@pytest.fixture
-def truck(user):
-    return TruckFactory(owners=[user])
 
 
 def save_item(client, truck, item_id, **overrides):
@@ -105,7 +100,7 @@ def test_menu_refuses_a_61st_dish(user_client, truck):
 
     response = save_item(user_client, truck, uuid4())
 
-    assert (response.status_code, response.json()["code"]) == (409, "menu_full")
+    assert get_error(response) == (409, "menu_full")
 
 
 def test_full_menu_accepts_an_edit(user_client, truck):
@@ -137,7 +132,7 @@ def test_owner_removes_a_dish(user_client, truck):
     assert list_names(user_client.delete(f"/trucks/{truck.id}/menu/{fries.id}")) == ["Cola"]
 
 
-def test_delete_leaves_another_trucks_dish_alone(user_client, truck):
+def test_delete_keeps_another_trucks_dish(user_client, truck):
     other_item = MenuItemFactory()
 
     user_client.delete(f"/trucks/{truck.id}/menu/{other_item.id}")

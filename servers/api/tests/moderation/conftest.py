@@ -1,7 +1,7 @@
 import pytest
 from django.test import Client
 
-from tests.factories import GRAZ, UserFactory
+from tests.factories import UserFactory
 
 
 @pytest.fixture
@@ -10,7 +10,7 @@ def staff_user(db):
 
 
 @pytest.fixture
-def staff_client(staff_user):
+def staff_client(staff_user, now):
     client = Client()
     client.force_login(staff_user)
     return client
@@ -26,12 +26,3 @@ def run_action(staff_client):
         )
 
     return post_action
-
-
-@pytest.fixture
-def sync(api_client):
-    def get_changes(**parameters):
-        query = {"lat": GRAZ.lat, "lng": GRAZ.lng, "radiusKm": 20, **parameters}
-        return api_client.get("/sync", query).json()
-
-    return get_changes

@@ -11,13 +11,13 @@ from tests.factories import EventFactory, TruckFactory, UserFactory
 
 
 def test_suspended_user_loses_access_at_once(run_action, user, user_client):
-    run_action("suspend", user)
+    run_action("suspend_users", user)
 
     assert user_client.get("/account/trucks").status_code == 401
 
 
 def test_suspended_user_cannot_sign_in(run_action, user):
-    run_action("suspend", user)
+    run_action("suspend_users", user)
     user.refresh_from_db()
 
     with pytest.raises(ForbiddenError):
@@ -25,17 +25,17 @@ def test_suspended_user_cannot_sign_in(run_action, user):
 
 
 def test_reinstated_user_regains_access(run_action, user, user_client):
-    run_action("suspend", user)
+    run_action("suspend_users", user)
 
-    run_action("reinstate", user)
+    run_action("reinstate_users", user)
 
     assert user_client.get("/account/trucks").status_code == 200
 
 
 def test_refresh_token_from_before_a_suspension_stays_revoked(run_action, user, api_client):
     tokens = create_session(user=user)
-    run_action("suspend", user)
-    run_action("reinstate", user)
+    run_action("suspend_users", user)
+    run_action("reinstate_users", user)
 
     response = api_client.post("/auth/refresh", {"refreshToken": tokens.refresh_token})
 
@@ -43,7 +43,7 @@ def test_refresh_token_from_before_a_suspension_stays_revoked(run_action, user, 
 
 
 def test_staff_cannot_suspend_themselves(run_action, staff_user):
-    run_action("suspend", staff_user)
+    run_action("suspend_users", staff_user)
 
     staff_user.refresh_from_db()
     assert staff_user.is_active
@@ -71,7 +71,7 @@ def test_removing_a_users_content_withdraws_their_event(run_action, user, api_cl
 
 
 def test_action_is_logged_without_the_email_address(run_action, user, staff_user):
-    run_action("suspend", user)
+    run_action("suspend_users", user)
 
     assert list(LogEntry.objects.values_list("user", "object_repr", "change_message")) == [
         (staff_user.id, f"user {user.id}", "Suspend accounts")
@@ -85,6 +85,6 @@ def test_suspension_unregisters_push_tokens_from_the_gateway(
     user_client.post("/push-tokens", {"token": token})
 
     with django_capture_on_commit_callbacks(execute=True):
-        run_action("suspend", user)
+        run_action("suspend_users", user)
 
     assert token not in get_push_gateway().tokens

@@ -25,7 +25,7 @@ def test_staff_can_open_the_page(staff_client, model_name, page):
 
 
 @pytest.mark.parametrize("model_name", FACTORIES)
-def test_staff_cannot_delete_past_the_services(staff_client, model_name):
+def test_admin_delete_view_is_forbidden(staff_client, model_name):
     record = FACTORIES[model_name]()
 
     response = staff_client.post(f"/admin/foodtrucks/{model_name}/{record.id}/delete/")
@@ -49,7 +49,7 @@ def test_staff_log_in_with_their_password(client, staff_user):
 
 
 def test_password_attempts_are_throttled(client, staff_user):
-    body = {"username": staff_user.email, "password": "wrong"}
+    body = {"username": staff_user.email, "password": "incorrect"}
 
     statuses = [client.post("/admin/login/", body).status_code for _ in range(21)]
 

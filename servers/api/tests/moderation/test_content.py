@@ -3,6 +3,7 @@ import pytest
 from foodtrucks.domain.errors import DomainError
 from foodtrucks.models import Report
 from foodtrucks.services.events import publish_event
+from tests.clients import get_error
 from tests.factories import (
     AppearanceFactory,
     EventFactory,
@@ -20,13 +21,13 @@ def create_report(target, target_type):
     )
 
 
-def test_removed_truck_leaves_caches_with_its_appearances(run_action, sync):
+def test_removed_truck_leaves_caches_with_its_appearances(run_action, fetch_sync):
     appearance = AppearanceFactory()
-    cursor = sync()["cursor"]
+    snapshot = fetch_sync()
 
-    run_action("remove", appearance.truck)
+    run_action("remove_content", appearance.truck)
 
-    removed_ids = sync(since=cursor)["removedIds"]
+    removed_ids = fetch_sync(snapshot)["removedIds"]
     assert removed_ids["trucks"] == [str(appearance.truck_id)]
     assert removed_ids["appearances"] == [str(appearance.id)]
 
@@ -34,13 +35,13 @@ def test_removed_truck_leaves_caches_with_its_appearances(run_action, sync):
 @pytest.mark.parametrize(
     ("factory", "collection"), [(NewsPostFactory, "news"), (EventFactory, "events")]
 )
-def test_removed_record_leaves_caches(run_action, sync, factory, collection):
+def test_removed_record_leaves_caches(run_action, fetch_sync, factory, collection):
     record = factory()
-    cursor = sync()["cursor"]
+    snapshot = fetch_sync()
 
-    run_action("remove", record)
+    run_action("remove_content", record)
 
-    assert sync(since=cursor)["removedIds"][collection] == [str(record.id)]
+    assert fetch_sync(snapshot)["removedIds"][collection] == [str(record.id)]
 
 
 @pytest.mark.parametrize(
@@ -50,7 +51,7 @@ def test_removed_record_leaves_caches(run_action, sync, factory, collection):
 def test_removed_record_loses_its_image(run_action, factory, field):
     record = factory(**{field: ImageFactory()})
 
-    run_action("remove", record)
+    run_action("remove_content", record)
 
     record.refresh_from_db()
     assert getattr(record, field) is None
@@ -59,7 +60,7 @@ def test_removed_record_loses_its_image(run_action, factory, field):
 def test_action_changes_nothing_before_it_is_confirmed(run_action):
     post = NewsPostFactory()
 
-    response = run_action("remove", post, is_confirmed=False)
+    response = run_action("remove_content", post, is_confirmed=False)
 
     post.refresh_from_db()
     assert "erased permanently" in response.text
@@ -68,33 +69,33 @@ def test_action_changes_nothing_before_it_is_confirmed(run_action):
 
 def test_owner_cannot_republish_a_removed_truck(run_action, user, user_client):
     truck = TruckFactory(owners=[user])
-    run_action("remove", truck)
+    run_action("remove_content", truck)
 
     response = user_client.put(f"/trucks/{truck.id}", PUBLISHED_TRUCK_BODY)
 
-    assert (response.status_code, response.json()["code"]) == (403, "removed_by_staff")
+    assert get_error(response) == (403, "removed_by_staff")
 
 
 def test_owner_can_republish_a_restored_truck(run_action, user, user_client):
     truck = TruckFactory(owners=[user])
-    run_action("remove", truck)
-    run_action("restore", truck)
+    run_action("remove_content", truck)
+    run_action("restore_trucks", truck)
 
     assert user_client.put(f"/trucks/{truck.id}", PUBLISHED_TRUCK_BODY).status_code == 200
 
 
 def test_owner_cannot_edit_a_removed_post_back(run_action, user, user_client):
     post = NewsPostFactory(truck__owners=[user])
-    run_action("remove", post)
+    run_action("remove_content", post)
 
     assert user_client.put(f"/news/{post.id}", {"body": "Again"}).status_code == 404
 
 
 def test_organiser_cannot_republish_a_removed_event(run_action, user):
     event = EventFactory(organiser=user)
-    run_action("remove", event)
+    run_action("remove_content", event)
 
-    with pytest.raises(DomainError):
+    with pytest.raises(DomainError, match="is cancelled"):
         publish_event(user=user, event_id=event.id)
 
 
@@ -113,7 +114,7 @@ def test_removing_reported_content_resolves_all_of_its_reports(run_action):
 def test_dismissing_a_report_keeps_its_content(run_action):
     truck = TruckFactory()
 
-    run_action("dismiss", create_report(truck, "truck"))
+    run_action("dismiss_reports", create_report(truck, "truck"))
 
     truck.refresh_from_db()
     assert (Report.objects.get().status, truck.status) == ("dismissed", "published")

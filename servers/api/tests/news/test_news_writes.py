@@ -3,13 +3,8 @@ from uuid import uuid4
 import pytest
 
 from foodtrucks.models import NewsPost
-from tests.clients import create_signed_in_client, get_field_error_codes
+from tests.clients import SignedInClient, get_error, get_field_error_codes
 from tests.factories import ImageFactory, NewsPostFactory, TruckFactory, UserFactory
-
-
-@pytest.fixture
-def truck(user):
-    return TruckFactory(owners=[user])
 
 
 @pytest.fixture
@@ -43,9 +38,9 @@ def test_create_post_requires_accepted_terms():
     owner = UserFactory(terms_accepted_at=None)
     body = build_body(TruckFactory(owners=[owner]))
 
-    response = create_signed_in_client(owner).post("/news", body)
+    response = SignedInClient(owner).post("/news", body)
 
-    assert (response.status_code, response.json()["code"]) == (403, "terms_not_accepted")
+    assert get_error(response) == (403, "terms_not_accepted")
 
 
 def test_repeated_create_stores_one_post(user_client, truck):

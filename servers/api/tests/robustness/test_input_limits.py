@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.clients import create_signed_in_client, get_field_error_codes
+from tests.clients import SignedInClient, get_field_error_codes
 from tests.robustness.account import create_account
 from tests.robustness.sample_requests import OPENAPI_DOCUMENT, OPERATIONS, send_sample_request
 
@@ -35,7 +35,7 @@ def test_value_past_its_limit_is_refused_by_name(db, now, operation_id, name, va
     account = create_account(size=1)
 
     response = send_sample_request(
-        create_signed_in_client(account.user), account, operation_id, {name: value}
+        SignedInClient(account.user), account, operation_id, {name: value}
     )
 
     assert response.status_code == 400

@@ -1,8 +1,6 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
-from tests.clients import create_signed_in_client
+from tests.clients import SignedInClient, count_queries
 from tests.robustness.account import create_account
 from tests.robustness.sample_requests import OPERATIONS, send_sample_request
 
@@ -21,17 +19,16 @@ PER_RECORD_OPERATIONS = {"deleteAccount"}
 OPERATION_IDS = sorted(OPERATIONS.keys() - SINGLE_RECORD_OPERATIONS - PER_RECORD_OPERATIONS)
 
 
-def count_queries(operation_id, account_size):
+def count_operation_queries(operation_id, account_size):
     account = create_account(account_size)
-    client = create_signed_in_client(account.user)
-    with CaptureQueriesContext(connection) as queries:
-        response = send_sample_request(client, account, operation_id)
-    assert response.status_code < 300, response.json()
-    return len(queries)
+    client = SignedInClient(account.user)
+    return count_queries(lambda: send_sample_request(client, account, operation_id))
 
 
 @pytest.mark.parametrize("operation_id", OPERATION_IDS)
 def test_query_count_does_not_depend_on_account_size(db, now, settings, operation_id):
     settings.PASSKEY_RP_ID = "example.com"
 
-    assert count_queries(operation_id, account_size=1) == count_queries(operation_id, 4)
+    assert count_operation_queries(operation_id, account_size=1) == count_operation_queries(
+        operation_id, 4
+    )

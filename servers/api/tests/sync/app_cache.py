@@ -15,7 +15,7 @@ class AppCache:
         self.records = {collection: {} for collection in Collection.values}
         self._query = {**center._asdict(), "radiusKm": 20}
 
-    def synchronise(self):
+    def sync_records(self):
         response = Client().get("/sync", self._query).json()
         self._query["since"] = response["cursor"]
         for collection, records in self.records.items():
@@ -25,28 +25,28 @@ class AppCache:
             for record_id in response["removedIds"][collection]:
                 records.pop(record_id, None)
         if not response["isFullSnapshot"]:
-            self._prune()
+            self._prune_records()
 
-    def _prune(self):
+    def _prune_records(self):
         now = timezone.now()
-        self._retain("appearances", lambda appearance: _is_current(appearance, now))
-        self._retain("events", lambda event: datetime.fromisoformat(event["endsAt"]) > now)
-        self._retain("participations", lambda row: row["eventId"] in self.records["events"])
+        self._retain_records("appearances", lambda appearance: _is_current(appearance, now))
+        self._retain_records("events", lambda event: datetime.fromisoformat(event["endsAt"]) > now)
+        self._retain_records("participations", lambda row: row["eventId"] in self.records["events"])
 
         posts = sorted(
             self.records["news"].values(),
             key=lambda post: (datetime.fromisoformat(post["publishedAt"]), post["id"]),
         )
-        self._retain("news", lambda post: post in posts[-sync.SYNCED_NEWS_COUNT :])
+        self._retain_records("news", lambda post: post in posts[-sync.SYNCED_NEWS_COUNT :])
 
         referenced_ids = {
             record["truckId"]
             for collection in ("appearances", "participations", "news")
             for record in self.records[collection].values()
         }
-        self._retain("trucks", lambda truck: truck["id"] in referenced_ids)
+        self._retain_records("trucks", lambda truck: truck["id"] in referenced_ids)
 
-    def _retain(self, collection, predicate):
+    def _retain_records(self, collection, predicate):
         records = self.records[collection].values()
         self.records[collection] = {record["id"]: record for record in records if predicate(record)}
 

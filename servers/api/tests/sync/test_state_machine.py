@@ -40,7 +40,7 @@ INITIAL_ACTIONS = [
     trucks.hide_truck,
 ]
 TIME_STEPS = [timedelta(minutes=1), timedelta(hours=3), timedelta(hours=25), timedelta(days=6)]
-# The chance that a cache syncs after an action. A rare sync gets many changes in one delta.
+# The probability that a cache syncs after an action. A rare sync gets many changes in one delta.
 SYNC_PROBABILITIES = [(GRAZ, 0.8), (GRAZ, 0.12), (VIENNA, 0.25)]
 ACTIONS_PER_STEP = 5
 
@@ -51,7 +51,7 @@ class SyncMachine(RuleBasedStateMachine):
     def __init__(self, accepted_actions):
         super().__init__()
         self.accepted_actions = accepted_actions
-        self.caches = {AppCache(center): chance for center, chance in SYNC_PROBABILITIES}
+        self.caches = {AppCache(center): probability for center, probability in SYNC_PROBABILITIES}
         self.exit_stack = ExitStack()
         self.clock = self.exit_stack.enter_context(time_machine.travel(FROZEN_NOW, tick=False))
         self.exit_stack.enter_context(transaction.atomic())
@@ -66,7 +66,7 @@ class SyncMachine(RuleBasedStateMachine):
         for action in INITIAL_ACTIONS:
             self.perform_action(action)
         for cache in self.caches:
-            cache.synchronise()
+            cache.sync_records()
 
     @rule(random_seed=seeds)
     def write_records(self, random_seed):
@@ -88,16 +88,16 @@ class SyncMachine(RuleBasedStateMachine):
             note(f"    {action.__name__}")
 
     def check_some_caches(self):
-        for cache, chance in self.caches.items():
-            if self.random.random() < chance:
+        for cache, probability in self.caches.items():
+            if self.random.random() < probability:
                 assert_delta_gives_snapshot(cache)
 
 
 def assert_delta_gives_snapshot(cache):
     fresh_cache = AppCache(cache.center)
-    fresh_cache.synchronise()
+    fresh_cache.sync_records()
 
-    cache.synchronise()
+    cache.sync_records()
 
     assert cache.records == fresh_cache.records
 

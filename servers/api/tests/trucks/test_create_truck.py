@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from foodtrucks.models import Truck
-from tests.clients import create_signed_in_client, get_field_error_codes
+from tests.clients import SignedInClient, get_error, get_field_error_codes
 from tests.factories import TruckFactory, UserFactory
 
 
@@ -67,7 +67,7 @@ def test_create_truck_cannot_take_over_a_truck_by_its_id(user_client):
     response = user_client.post("/trucks", build_body(id=str(truck.id)))
 
     truck.refresh_from_db()
-    assert (response.status_code, response.json()["code"]) == (409, "id_taken")
+    assert get_error(response) == (409, "id_taken")
     assert (truck.name, list(truck.owners.all())) == ("Bao Bus", [owner])
 
 
@@ -82,16 +82,16 @@ def test_create_truck_cannot_restore_a_deleted_truck(user, user_client):
 
 @pytest.mark.django_db
 def test_publishing_requires_accepted_terms():
-    client = create_signed_in_client(UserFactory(terms_accepted_at=None))
+    client = SignedInClient(UserFactory(terms_accepted_at=None))
 
     response = client.post("/trucks", build_body())
 
-    assert (response.status_code, response.json()["code"]) == (403, "terms_not_accepted")
+    assert get_error(response) == (403, "terms_not_accepted")
 
 
 @pytest.mark.django_db
 def test_draft_does_not_require_accepted_terms():
-    client = create_signed_in_client(UserFactory(terms_accepted_at=None))
+    client = SignedInClient(UserFactory(terms_accepted_at=None))
 
     assert client.post("/trucks", build_body(status="draft")).status_code == 201
 

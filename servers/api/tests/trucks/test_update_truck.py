@@ -1,7 +1,7 @@
 import pytest
 
 from foodtrucks.models import Truck
-from tests.clients import get_field_error_codes
+from tests.clients import get_error, get_field_error_codes
 from tests.factories import ImageFactory, MenuItemFactory, TruckFactory
 
 
@@ -44,7 +44,7 @@ def test_truck_removed_by_staff_cannot_be_published(user, user_client, now):
 
     response = update_truck(user_client, truck)
 
-    assert (response.status_code, response.json()["code"]) == (403, "removed_by_staff")
+    assert get_error(response) == (403, "removed_by_staff")
 
 
 def test_update_clears_an_omitted_optional_field(user, user_client):

@@ -5,20 +5,18 @@ from rest_framework import serializers
 
 from foodtrucks.api.common.fields import (
     ClockTimeField,
-    LatitudeField,
-    LongitudeField,
     TimezoneField,
 )
+from foodtrucks.api.common.positions import PositionSerializer
+from foodtrucks.api.common.quiet_hours import validate_quiet_hours
 from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.domain.geometry import Position
 from foodtrucks.models import HomeTown, Role
 from foodtrucks.models.users import MAX_RADIUS_KM, MIN_RADIUS_KM
 
 
-class HomeTownSerializer(CamelCaseSerializer):
+class HomeTownSerializer(PositionSerializer):
     name = serializers.CharField(max_length=200)
-    lat = LatitudeField()
-    lng = LongitudeField()
     country_code = serializers.CharField(max_length=2)
     place_id = serializers.CharField(max_length=64)
 
@@ -26,10 +24,7 @@ class HomeTownSerializer(CamelCaseSerializer):
         return HomeTown(**attrs)
 
 
-class AlertPointSerializer(CamelCaseSerializer):
-    lat = LatitudeField()
-    lng = LongitudeField()
-
+class AlertPointSerializer(PositionSerializer):
     def validate(self, attrs: dict[str, Any]) -> Position:
         return Position(**attrs)
 
@@ -67,12 +62,7 @@ class ProfileChangesSerializer(ProfileSettingsSerializer):
         return fields
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        quiet_bounds = [attrs[name] for name in ("quiet_from", "quiet_to") if name in attrs]
-        if len(quiet_bounds) == 1 or quiet_bounds.count(None) == 1:
-            raise serializers.ValidationError(
-                {"quiet_to": "quietFrom and quietTo must be set or cleared together."}
-            )
-        return attrs
+        return validate_quiet_hours(attrs)
 
 
 class ConfigurationSerializer(CamelCaseSerializer):

@@ -23,14 +23,14 @@ from foodtrucks.services.terms import accept_terms
 class ProfileView(APIView):
     @extend_schema(operation_id="getProfile", responses=ProfileSerializer)
     def get(self, request: Request) -> Response:
-        """Returns the signed-in user's account and settings."""
+        """Return the signed-in user's account and settings."""
         return Response(ProfileSerializer(get_signed_in_user(request)).data)
 
     @extend_schema(
         operation_id="updateProfile", request=ProfileChangesSerializer, responses=ProfileSerializer
     )
     def patch(self, request: Request) -> Response:
-        """Changes the given settings and leaves the others."""
+        """Change the given settings and leave the others."""
         changes = validate_body(ProfileChangesSerializer, request)
         user = update_profile(user=get_signed_in_user(request), **changes)
         return Response(ProfileSerializer(user).data)
@@ -39,7 +39,7 @@ class ProfileView(APIView):
 class TermsAcceptanceView(APIView):
     @extend_schema(operation_id="acceptTerms", request=None, responses=ProfileSerializer)
     def put(self, request: Request) -> Response:
-        """Accepts the terms of use. Until then, publishing fails with `terms_not_accepted`."""
+        """Accept the terms of use. Until then, publishing fails with `terms_not_accepted`."""
         user = get_signed_in_user(request)
         accept_terms(user=user)
         return Response(ProfileSerializer(user).data)
@@ -48,7 +48,7 @@ class TermsAcceptanceView(APIView):
 class AccountView(APIView):
     @extend_schema(operation_id="deleteAccount", responses={204: None})
     def delete(self, request: Request) -> Response:
-        """Deletes the account at once, with its favourites, tokens, passkeys and alert log.
+        """Delete the account at once, with its favourites, tokens, passkeys and alert log.
 
         Trucks with no other owner are deleted, and events that have not ended are cancelled.
         """
@@ -59,7 +59,7 @@ class AccountView(APIView):
 class AccountExportView(APIView):
     @extend_schema(operation_id="exportAccount", responses=AccountExportSerializer)
     def get(self, request: Request) -> Response:
-        """Returns the personal data stored about the user, without secrets."""
+        """Return the personal data stored about the user, without secrets."""
         account_data = collect_account_data(user=get_signed_in_user(request))
         return Response(AccountExportSerializer(account_data).data)
 
@@ -67,7 +67,7 @@ class AccountExportView(APIView):
 class ConfigurationView(PublicAPIView):
     @extend_schema(operation_id="getConfiguration", responses=ConfigurationSerializer)
     def get(self, request: Request) -> Response:
-        """Returns this deployment's legal and contact addresses; null where one is not set."""
+        """Return this deployment's legal and contact addresses; null where one is not set."""
         configuration = {
             "privacy_policy_url": settings.PRIVACY_POLICY_URL or None,
             "terms_url": settings.TERMS_URL or None,

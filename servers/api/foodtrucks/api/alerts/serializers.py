@@ -6,10 +6,10 @@ from foodtrucks.api.common.fields import (
     ClockTimeField,
     FiniteFloatField,
     InstantField,
-    LatitudeField,
-    LongitudeField,
     TimezoneField,
 )
+from foodtrucks.api.common.positions import PositionSerializer
+from foodtrucks.api.common.quiet_hours import validate_quiet_hours
 from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.models.users import MAX_RADIUS_KM, MIN_RADIUS_KM
 
@@ -23,9 +23,7 @@ class PastAlertSerializer(CamelCaseSerializer):
     sent_at = InstantField()
 
 
-class AlertScheduleSerializer(CamelCaseSerializer):
-    lat = LatitudeField()
-    lng = LongitudeField()
+class AlertScheduleSerializer(PositionSerializer):
     radius_km = FiniteFloatField(min_value=MIN_RADIUS_KM, max_value=MAX_RADIUS_KM)
     timezone = TimezoneField()
     alerts_favourites_only = serializers.BooleanField()
@@ -42,10 +40,7 @@ class AlertScheduleSerializer(CamelCaseSerializer):
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if (attrs["quiet_from"] is None) != (attrs["quiet_to"] is None):
-            message = "quietFrom and quietTo must both be set or both be null."
-            raise serializers.ValidationError({"quietTo": message})
-        return attrs
+        return validate_quiet_hours(attrs)
 
 
 class AlertSerializer(CamelCaseSerializer):

@@ -1,8 +1,8 @@
+from http import HTTPStatus
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -23,7 +23,7 @@ from foodtrucks.services.push_tokens import register_push_token
 
 
 class AlertScheduleView(PublicAPIView):
-    # A read that uses POST to keep the alert point out of the URL, so the write limit is not its.
+    # Exempt from the write limit: it is a read, and POST keeps the alert point out of the URL.
     throttle_classes = (ScopedThrottle,)
     throttle_scope = "alert_schedule"
 
@@ -33,7 +33,7 @@ class AlertScheduleView(PublicAPIView):
         responses=AlertSerializer(many=True),
     )
     def post(self, request: Request) -> Response:
-        """Returns the alerts of the next 24 hours in order of priority, and stores nothing."""
+        """Return the alerts of the next 24 hours in order of priority, and stores nothing."""
         body = validate_body(AlertScheduleSerializer, request)
         alerts = list_upcoming_alerts(
             preferences=AlertPreferences(
@@ -56,7 +56,7 @@ class PushTokenView(APIView):
         operation_id="registerPushToken", request=PushTokenSerializer, responses={204: None}
     )
     def post(self, request: Request) -> Response:
-        """Registers this device for the user's alerts. Signing out revokes the token."""
+        """Register this device for the user's alerts. Signing out revokes the token."""
         body = validate_body(PushTokenSerializer, request)
         register_push_token(user=get_signed_in_user(request), token=body["token"])
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)

@@ -1,4 +1,4 @@
-from dataclasses import fields
+import dataclasses
 from datetime import timedelta
 from typing import Any
 
@@ -7,27 +7,21 @@ from rest_framework import serializers
 from foodtrucks.api.common.fields import (
     CalendarDateField,
     InstantField,
-    LatitudeField,
-    LongitudeField,
     OptionalTextField,
 )
 from foodtrucks.api.common.paging import PageQuerySerializer, PageSerializer
+from foodtrucks.api.common.positions import PositionSerializer
 from foodtrucks.api.common.records import AppearanceSerializer
 from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.domain.periods import MAX_APPEARANCE_DURATION
-from foodtrucks.services.appearances import AppearanceInput
+from foodtrucks.services.appearances import AppearanceFields
 from foodtrucks.services.schedule import SeriesScope
 from foodtrucks.services.series import MAX_WEEK_COUNT
 
 MAX_SKIP_DATE_COUNT = 60
 
 
-class PositionSerializer(CamelCaseSerializer):
-    lat = LatitudeField()
-    lng = LongitudeField()
-
-
-class AppearanceInputSerializer(PositionSerializer):
+class AppearanceFieldsSerializer(PositionSerializer):
     truck_id = serializers.UUIDField()
     start = InstantField(help_text="At most 365 days ahead.")
     end = InstantField(help_text="After start, by at most 18 hours of elapsed time.")
@@ -56,11 +50,11 @@ class SkipDatesSerializer(CamelCaseSerializer):
     )
 
 
-class AppearanceCreateSerializer(AppearanceInputSerializer):
+class AppearanceCreateSerializer(AppearanceFieldsSerializer):
     id = serializers.UUIDField()
 
 
-class AppearanceUpdateSerializer(AppearanceInputSerializer, ScopeSerializer, SkipDatesSerializer):
+class AppearanceUpdateSerializer(AppearanceFieldsSerializer, ScopeSerializer, SkipDatesSerializer):
     pass
 
 
@@ -132,9 +126,7 @@ class RecentLocationSerializer(PositionSerializer):
     timezone = serializers.CharField()
 
 
-class TimezoneSerializer(CamelCaseSerializer):
-    timezone = serializers.CharField(help_text="An IANA name, such as Europe/Vienna.")
-
-
-def build_appearance_input(body: dict[str, Any]) -> AppearanceInput:
-    return AppearanceInput(**{field.name: body[field.name] for field in fields(AppearanceInput)})
+def build_appearance_fields(body: dict[str, Any]) -> AppearanceFields:
+    return AppearanceFields(
+        **{field.name: body[field.name] for field in dataclasses.fields(AppearanceFields)}
+    )

@@ -12,15 +12,15 @@ from foodtrucks.api.appearances import serializers
 from foodtrucks.api.common.records import AppearanceSerializer
 from foodtrucks.api.common.serializers import validate_body, validate_query
 from foodtrucks.api.common.views import get_signed_in_user
-from foodtrucks.api.directory.views import AppearanceDayView
+from foodtrucks.api.directory.views import DayScheduleView
 from foodtrucks.services import live_status, schedule
 
 
-class AppearanceListView(AppearanceDayView):
+class AppearanceListView(DayScheduleView):
     @extend_schema(
         operation_id="createAppearance",
         request=serializers.AppearanceCreateSerializer,
-        responses={HTTPStatus.CREATED: AppearanceSerializer},
+        responses={201: AppearanceSerializer},
     )
     def post(self, request: Request) -> Response:
         """Create an appearance in the timezone of its position. A repeated `id` updates it."""
@@ -28,7 +28,7 @@ class AppearanceListView(AppearanceDayView):
         appearance = schedule.add_appearance(
             user=get_signed_in_user(request),
             appearance_id=body["id"],
-            values=serializers.build_appearance_input(body),
+            fields=serializers.build_appearance_fields(body),
         )
         return Response(AppearanceSerializer(appearance).data, status=HTTPStatus.CREATED)
 
@@ -49,7 +49,7 @@ class AppearanceDetailView(APIView):
         appearance = schedule.edit_appearance(
             user=get_signed_in_user(request),
             appearance_id=appearance_id,
-            values=serializers.build_appearance_input(body),
+            fields=serializers.build_appearance_fields(body),
             scope=body["scope"],
             skip_dates=body["skip_dates"],
         )
@@ -58,7 +58,7 @@ class AppearanceDetailView(APIView):
     @extend_schema(
         operation_id="deleteAppearance",
         parameters=[serializers.ScopeSerializer],
-        responses={HTTPStatus.NO_CONTENT: None},
+        responses={204: None},
     )
     def delete(self, request: Request, appearance_id: UUID) -> Response:
         """Delete an appearance. Also succeeds when it is already deleted."""

@@ -45,6 +45,14 @@ class TruckSerializer(CamelCaseSerializer):
     menu = MenuItemSerializer(many=True)
 
 
+# Load instances with select_related("logo").
+class TruckSummarySerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    categories = serializers.ListField(child=serializers.ChoiceField(Category.choices))
+    logo_url = ImageUrlField(source="logo.file", allow_null=True)
+
+
 class AppearanceSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     truck_id = serializers.UUIDField()

@@ -38,13 +38,15 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
 
 
 def validate_body(serializer_class: type[CamelCaseSerializer], request: Request) -> dict[str, Any]:
-    return _validate(serializer_class(data=request.data, context={"request": request}))
+    return _get_validated_data(serializer_class(data=request.data, context={"request": request}))
 
 
 def validate_query(serializer_class: type[CamelCaseSerializer], request: Request) -> dict[str, Any]:
-    return _validate(serializer_class(data=request.query_params, context={"request": request}))
+    return _get_validated_data(
+        serializer_class(data=request.query_params, context={"request": request})
+    )
 
 
-def _validate(serializer: CamelCaseSerializer) -> dict[str, Any]:
+def _get_validated_data(serializer: CamelCaseSerializer) -> dict[str, Any]:
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)

@@ -1,9 +1,9 @@
 from rest_framework import serializers
 
 from foodtrucks.api.common import records
-from foodtrucks.api.common.area_query import AreaQuerySerializer
 from foodtrucks.api.common.fields import CalendarDateField, CommaSeparatedField
 from foodtrucks.api.common.paging import PageQuerySerializer, PageSerializer
+from foodtrucks.api.common.positions import AreaQuerySerializer
 from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.models import Category
 

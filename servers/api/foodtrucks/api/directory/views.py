@@ -17,7 +17,7 @@ from foodtrucks.domain.errors import NotFoundError
 from foodtrucks.selectors import directory, public
 
 
-class TruckListView(APIView):
+class TruckDirectoryView(APIView):
     permission_classes = (IsAuthenticatedOrReadOnly,)
 
     @extend_schema(
@@ -26,7 +26,7 @@ class TruckListView(APIView):
         responses=serializers.TruckPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        """Lists the published trucks by name."""
+        """List the published trucks by name."""
         query = validate_query(serializers.TruckSearchQuerySerializer, request)
         trucks = directory.search_trucks(text=query["q"], categories=query.get("categories", []))
         page = fetch_page(
@@ -37,12 +37,12 @@ class TruckListView(APIView):
         return Response(serializers.TruckPageSerializer(page).data)
 
 
-class TruckDetailView(APIView):
+class TruckProfileView(APIView):
     permission_classes = (IsAuthenticatedOrReadOnly,)
 
     @extend_schema(operation_id="getTruck", responses=serializers.TruckProfileSerializer)
     def get(self, request: Request, truck_id: UUID) -> Response:
-        """Returns a published truck with its next 100 appearances and newest 10 posts."""
+        """Return a published truck with its next 100 appearances and newest 10 posts."""
         trucks = serialize_rows(
             records.TruckSerializer, public.list_public_trucks().filter(id=truck_id)
         )
@@ -66,7 +66,7 @@ class TruckSchedulesView(PublicAPIView):
         responses=serializers.TruckSchedulesSerializer,
     )
     def get(self, request: Request) -> Response:
-        """Returns the published trucks among `ids` and the next appearances of each, anywhere."""
+        """Return the published trucks among `ids` and the next appearances of each, anywhere."""
         truck_ids = validate_query(serializers.TruckSchedulesQuerySerializer, request)["ids"]
         trucks = public.list_public_trucks().filter(id__in=truck_ids)
         appearances = directory.list_next_appearances(truck_ids=truck_ids, now=timezone.now())
@@ -78,7 +78,7 @@ class TruckSchedulesView(PublicAPIView):
         )
 
 
-class AppearanceDayView(APIView):
+class DayScheduleView(APIView):
     permission_classes = (IsAuthenticatedOrReadOnly,)
 
     @extend_schema(
@@ -87,7 +87,7 @@ class AppearanceDayView(APIView):
         responses=serializers.DayScheduleSerializer,
     )
     def get(self, request: Request) -> Response:
-        """Returns what overlaps `date`, in its own timezone, and has not ended."""
+        """Return what overlaps `date`, in its own timezone, and has not ended."""
         query = validate_query(serializers.DayScheduleQuerySerializer, request)
         area, day, now = query["area"], query["date"], timezone.now()
         appearances = serialize_rows(

@@ -1,20 +1,19 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from foodtrucks.api.common.fields import (
     CalendarDateField,
     ClockTimeField,
-    ImageUrlField,
-    LatitudeField,
-    LongitudeField,
-    OptionalTextField,
 )
 from foodtrucks.api.common.paging import PageQuerySerializer, PageSerializer
-from foodtrucks.api.common.records import EventSerializer, TruckSerializer
+from foodtrucks.api.common.positions import PositionSerializer
+from foodtrucks.api.common.records import EventSerializer, TruckSerializer, TruckSummarySerializer
 from foodtrucks.api.common.serializers import CamelCaseSerializer
+from foodtrucks.api.images.serializers import UploadedImageUrlField
 from foodtrucks.domain.event_days import MAX_EVENT_DAY_COUNT
-from foodtrucks.models import Category, EventStatus, ParticipationSide, ParticipationState
+from foodtrucks.models import EventStatus, ParticipationSide, ParticipationState
 from foodtrucks.services.events import EventFields, OpeningHoursFields
 
 INITIAL_STATUS_CHOICES = [EventStatus.DRAFT.value, EventStatus.PUBLISHED.value]
@@ -26,11 +25,9 @@ class OpeningHoursInputSerializer(CamelCaseSerializer):
     closes_at = ClockTimeField(help_text="On the next day when it is not after opensAt.")
 
 
-class EventUpdateSerializer(CamelCaseSerializer):
+class EventUpdateSerializer(PositionSerializer):
     name = serializers.CharField(min_length=2, max_length=120)
     description = serializers.CharField(max_length=2000, allow_blank=True, default="")
-    lat = LatitudeField()
-    lng = LongitudeField()
     address = serializers.CharField(max_length=200)
     start_date = CalendarDateField()
     end_date = CalendarDateField()
@@ -40,7 +37,7 @@ class EventUpdateSerializer(CamelCaseSerializer):
         max_length=MAX_EVENT_DAY_COUNT,
         help_text="In the timezone of lat and lng. The event is closed on dates without an entry.",
     )
-    image_url = OptionalTextField(max_length=500, help_text="A URL from POST /images.")
+    image_url = UploadedImageUrlField()
 
 
 class EventCreateSerializer(EventUpdateSerializer):
@@ -53,21 +50,15 @@ def build_event_fields(body: dict[str, Any]) -> EventFields:
     return EventFields(**{**body, "opening_hours": opening_hours})
 
 
-class EventTruckSerializer(CamelCaseSerializer):
-    id = serializers.UUIDField(source="truck_id")
-    name = serializers.CharField(source="truck.name")
-    categories = serializers.ListField(
-        source="truck.categories", child=serializers.ChoiceField(Category.choices)
-    )
-    logo_url = ImageUrlField(source="truck.logo.file", allow_null=True)
-
-
 class EventPreviewSerializer(CamelCaseSerializer):
     event = EventSerializer(source="*")
     truck_count = serializers.IntegerField(source="accepted_count")
-    trucks = EventTruckSerializer(
-        source="preview_participations", many=True, help_text="The first 4, by name."
-    )
+    trucks = serializers.SerializerMethodField(help_text="The first 4, by name.")
+
+    @extend_schema_field(TruckSummarySerializer(many=True))
+    def get_trucks(self, event: Any) -> object:
+        trucks = [participation.truck for participation in event.preview_participations]
+        return TruckSummarySerializer(trucks, many=True).data
 
 
 class EventPreviewPageSerializer(PageSerializer):
@@ -115,7 +106,7 @@ class AttendanceSerializer(CamelCaseSerializer):
 
 
 class RosterEntrySerializer(AttendanceSerializer):
-    truck = EventTruckSerializer(source="participation")
+    truck = TruckSummarySerializer(source="participation.truck")
 
 
 class EventRosterSerializer(CamelCaseSerializer):

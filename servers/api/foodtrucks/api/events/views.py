@@ -43,7 +43,7 @@ class EventListView(APIView):
     @extend_schema(
         operation_id="createEvent",
         request=serializers.EventCreateSerializer,
-        responses={HTTPStatus.CREATED: EventSerializer},
+        responses={201: EventSerializer},
     )
     def post(self, request: Request) -> Response:
         """Create an event. Publishing needs accepted terms. A repeated id updates the event."""
@@ -58,7 +58,7 @@ class EventListView(APIView):
         return Response(EventSerializer(event).data, status=HTTPStatus.CREATED)
 
 
-class EventView(APIView):
+class EventDetailView(APIView):
     permission_classes = (IsAuthenticatedOrReadOnly,)
 
     @extend_schema(operation_id="getEvent", responses=serializers.EventDetailSerializer)
@@ -89,7 +89,7 @@ class EventView(APIView):
         )
         return Response(EventSerializer(event).data)
 
-    @extend_schema(operation_id="deleteDraftEvent", responses={HTTPStatus.NO_CONTENT: None})
+    @extend_schema(operation_id="deleteDraftEvent", responses={204: None})
     def delete(self, request: Request, event_id: UUID) -> Response:
         """Delete a draft. A published event is cancelled instead. Organiser only."""
         events.delete_draft_event(user=get_signed_in_user(request), event_id=event_id)
@@ -107,7 +107,7 @@ class PublishEventView(APIView):
 class CancelEventView(APIView):
     @extend_schema(operation_id="cancelEvent", request=None, responses=EventSerializer)
     def post(self, request: Request, event_id: UUID) -> Response:
-        """Cancel an event and its appearances for good, and email the trucks. Organiser only."""
+        """Cancel an event and its appearances permanently, and email the trucks. Organiser only."""
         event = events.cancel_event(user=get_signed_in_user(request), event_id=event_id)
         return Response(EventSerializer(event).data)
 
@@ -130,7 +130,7 @@ class OrganisedEventListView(APIView):
         return Response(serializers.OrganisedEventPageSerializer(page).data)
 
 
-class OrganisedEventView(APIView):
+class OrganisedEventDetailView(APIView):
     @extend_schema(operation_id="getOrganisedEvent", responses=serializers.EventRosterSerializer)
     def get(self, request: Request, event_id: UUID) -> Response:
         """Return an event in any status with each truck's state. Organiser only."""

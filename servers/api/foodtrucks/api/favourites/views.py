@@ -23,7 +23,7 @@ class FavouriteListView(APIView):
         responses=FavouritePageSerializer,
     )
     def get(self, request: Request) -> Response:
-        """Lists the trucks that the user follows, oldest first, without deleted ones."""
+        """List the trucks that the user follows, oldest first, without deleted ones."""
         page = fetch_page(
             list_favourites(user=get_signed_in_user(request)),
             ordering=("id",),
@@ -36,12 +36,12 @@ class FavouriteListView(APIView):
 class FavouriteDetailView(APIView):
     @extend_schema(operation_id="addFavourite", request=None, responses={204: None})
     def put(self, request: Request, truck_id: UUID) -> Response:
-        """Follows the truck. Error: `truck_gone` (404) for an unknown or deleted truck."""
+        """Follow the truck. Error: `truck_gone` (404) for an unknown or deleted truck."""
         add_favourite(user=get_signed_in_user(request), truck_id=truck_id)
         return Response(status=HTTPStatus.NO_CONTENT)
 
     @extend_schema(operation_id="removeFavourite", responses={204: None})
     def delete(self, request: Request, truck_id: UUID) -> Response:
-        """Unfollows the truck. Succeeds also when it was not followed."""
+        """Unfollow the truck. Succeeds also when it was not followed."""
         remove_favourite(user=get_signed_in_user(request), truck_id=truck_id)
         return Response(status=HTTPStatus.NO_CONTENT)

@@ -32,10 +32,9 @@ class GeocodeResultSerializer(CamelCaseSerializer):
     match_type = serializers.ChoiceField(MatchType.choices)
 
 
-class NearestPlaceSerializer(CamelCaseSerializer):
-    lat = LatitudeField()
-    lng = LongitudeField()
-
-
 class NearestPlaceResultSerializer(CamelCaseSerializer):
     result = GeocodeResultSerializer(allow_null=True)
+
+
+class TimezoneSerializer(CamelCaseSerializer):
+    timezone = serializers.CharField(help_text="An IANA name, such as Europe/Vienna.")

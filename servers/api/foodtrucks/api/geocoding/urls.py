@@ -1,8 +1,9 @@
 from django.urls import path
 
-from foodtrucks.api.geocoding.views import GeocodeView, NearestPlaceView
+from foodtrucks.api.geocoding import views
 
 urlpatterns = [
-    path("geocode", GeocodeView.as_view()),
-    path("geocode/nearest", NearestPlaceView.as_view()),
+    path("geocode", views.GeocodeView.as_view()),
+    path("geocode/nearest", views.NearestPlaceView.as_view()),
+    path("geocode/timezone", views.TimezoneView.as_view()),
 ]

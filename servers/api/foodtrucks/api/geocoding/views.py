@@ -3,15 +3,17 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from foodtrucks.api.common.positions import PositionSerializer
 from foodtrucks.api.common.serializers import validate_body, validate_query
 from foodtrucks.api.common.views import PublicAPIView
 from foodtrucks.api.geocoding.serializers import (
     GeocodeQuerySerializer,
     GeocodeResultSerializer,
     NearestPlaceResultSerializer,
-    NearestPlaceSerializer,
+    TimezoneSerializer,
 )
 from foodtrucks.domain.geometry import Position
+from foodtrucks.domain.timezones import find_timezone
 from foodtrucks.selectors.geocoding import find_nearest_place, geocode_text
 
 
@@ -22,7 +24,7 @@ class GeocodeView(PublicAPIView):
         responses=GeocodeResultSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        """Returns up to 10 towns, streets and addresses, the best match first.
+        """Return up to 10 towns, streets and addresses, the best match first.
 
         Case, accents, postcodes and unrecognised trailing words are ignored. An unknown house
         number gives its street, and an unknown street its town: see `matchType`.
@@ -40,14 +42,26 @@ class GeocodeView(PublicAPIView):
 class NearestPlaceView(APIView):
     @extend_schema(
         operation_id="findNearestPlace",
-        request=NearestPlaceSerializer,
+        request=PositionSerializer,
         responses=NearestPlaceResultSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Returns the nearest address within 100 m, else the town, else null.
+        """Return the nearest address within 100 m, else the town, else null.
 
         It stores nothing; POST keeps the exact position out of URLs.
         """
-        position = Position(**validate_body(NearestPlaceSerializer, request))
+        position = Position(**validate_body(PositionSerializer, request))
         result = find_nearest_place(position=position)
         return Response(NearestPlaceResultSerializer({"result": result}).data)
+
+
+class TimezoneView(APIView):
+    @extend_schema(
+        operation_id="findTimezone",
+        request=PositionSerializer,
+        responses=TimezoneSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        """Return the timezone of an appearance at this position. POST keeps it out of URLs."""
+        position = Position(**validate_body(PositionSerializer, request))
+        return Response(TimezoneSerializer({"timezone": find_timezone(position)}).data)

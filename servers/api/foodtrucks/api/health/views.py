@@ -17,7 +17,7 @@ class HealthSerializer(CamelCaseSerializer):
 class HealthView(PublicAPIView):
     @extend_schema(operation_id="getHealth", responses=HealthSerializer)
     def get(self, request: Request) -> Response:
-        """Answers 200 when the database answers, else 503."""
+        """Answer 200 when the database answers, else 503."""
         try:
             SyncClock.objects.exists()
         except DatabaseError as error:

@@ -2,4 +2,4 @@ from django.urls import path
 
 from foodtrucks.api.images import views
 
-urlpatterns = [path("images", views.ImagesView.as_view())]
+urlpatterns = [path("images", views.ImageListView.as_view())]

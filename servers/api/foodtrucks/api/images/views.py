@@ -13,7 +13,7 @@ from foodtrucks.models import ImageKind
 from foodtrucks.services.images import create_image
 
 
-class ImagesView(APIView):
+class ImageListView(APIView):
     parser_classes = (MultiPartParser,)
     throttle_scope = "image_upload"
 
@@ -26,7 +26,7 @@ class ImagesView(APIView):
         """Store an image as WebP: upright, resized and without EXIF data.
 
         Send the returned URL with a truck, post or event within 24 hours; unused images are then
-        deleted. Codes: `image_too_large`, `image_too_many_pixels`, `image_format_unsupported`,
+        deleted. Errors: `image_too_large`, `image_too_many_pixels`, `image_format_unsupported`,
         `image_damaged`, `id_taken`.
         """
         body = validate_body(ImageUploadSerializer, request)

@@ -12,14 +12,14 @@ from foodtrucks.api.menus.serializers import MenuItemWriteSerializer, MenuOrderS
 from foodtrucks.services.menus import MenuItemFields, delete_menu_item, reorder_menu, save_menu_item
 
 
-class MenuItemView(APIView):
+class MenuItemDetailView(APIView):
     @extend_schema(
         operation_id="saveMenuItem", request=MenuItemWriteSerializer, responses=TruckSerializer
     )
     def put(self, request: Request, truck_id: UUID, item_id: UUID) -> Response:
         """Replace a dish of an owned truck, or append it under a client-generated id.
 
-        Codes: `menu_full` beyond 60 dishes, `id_taken`.
+        Errors: `menu_full` beyond 60 dishes, `id_taken`.
         """
         fields = MenuItemFields(**validate_body(MenuItemWriteSerializer, request))
         truck = save_menu_item(

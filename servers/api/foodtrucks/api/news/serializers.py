@@ -1,11 +1,10 @@
 from rest_framework import serializers
 
-from foodtrucks.api.common.fields import CommaSeparatedField, ImageUrlField
+from foodtrucks.api.common.fields import CommaSeparatedField
 from foodtrucks.api.common.paging import PageQuerySerializer, PageSerializer
-from foodtrucks.api.common.records import NewsPostSerializer
+from foodtrucks.api.common.records import NewsPostSerializer, TruckSummarySerializer
 from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.api.images.serializers import UploadedImageUrlField
-from foodtrucks.models import Category
 
 # Keeps the request line under the 8 KB that proxies commonly allow.
 MAX_TRUCK_ID_COUNT = 150
@@ -34,15 +33,8 @@ class NewsFeedQuerySerializer(PageQuerySerializer):
     )
 
 
-class NewsAuthorSerializer(CamelCaseSerializer):
-    id = serializers.UUIDField()
-    name = serializers.CharField()
-    categories = serializers.ListField(child=serializers.ChoiceField(Category.choices))
-    logo_url = ImageUrlField(source="logo.file", allow_null=True)
-
-
 class NewsFeedItemSerializer(NewsPostSerializer):
-    truck = NewsAuthorSerializer()
+    truck = TruckSummarySerializer()
 
 
 class NewsFeedPageSerializer(PageSerializer):

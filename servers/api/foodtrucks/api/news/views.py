@@ -24,7 +24,7 @@ from foodtrucks.services.news import create_news_post, delete_news_post, update_
 NEWEST_FIRST = ("-published_at", "-id")
 
 
-class NewsFeedView(APIView):
+class NewsPostListView(APIView):
     permission_classes = (IsAuthenticatedOrReadOnly,)
 
     @extend_schema(
@@ -47,14 +47,14 @@ class NewsFeedView(APIView):
     def post(self, request: Request) -> Response:
         """Publish a post of an owned truck. The owner's repeat updates that post.
 
-        Codes: `id_taken`, `image_not_found`, `terms_not_accepted`.
+        Errors: `id_taken`, `image_not_found`, `terms_not_accepted`.
         """
         body = validate_body(NewsPostCreateSerializer, request)
         post = create_news_post(user=get_signed_in_user(request), post_id=body.pop("id"), **body)
         return Response(NewsPostSerializer(post).data, status=HTTPStatus.CREATED)
 
 
-class NewsPostView(APIView):
+class NewsPostDetailView(APIView):
     @extend_schema(
         operation_id="updateNewsPost",
         request=NewsPostUpdateSerializer,

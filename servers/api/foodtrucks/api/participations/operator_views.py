@@ -29,8 +29,6 @@ from foodtrucks.selectors.trucks import get_owned_truck
 from foodtrucks.services import participations
 from foodtrucks.services.day_selection import DaySelection
 
-NO_CONTENT = {HTTPStatus.NO_CONTENT: None}
-
 
 class TruckParticipationListView(APIView):
     @extend_schema(
@@ -79,7 +77,7 @@ class RequestParticipationView(APIView):
     throttle_scope = "event_proposals"
 
     @extend_schema(
-        operation_id="requestParticipation", request=DaySelectionSerializer, responses=NO_CONTENT
+        operation_id="requestParticipation", request=DaySelectionSerializer, responses={204: None}
     )
     def post(self, request: Request, truck_id: UUID, event_id: UUID) -> Response:
         """Ask to join an event. The schedule changes when the organiser accepts. Owners only."""
@@ -94,7 +92,7 @@ class RequestParticipationView(APIView):
 
 class AcceptInvitationView(APIView):
     @extend_schema(
-        operation_id="acceptInvitation", request=DaySelectionSerializer, responses=NO_CONTENT
+        operation_id="acceptInvitation", request=DaySelectionSerializer, responses={204: None}
     )
     def post(self, request: Request, truck_id: UUID, event_id: UUID) -> Response:
         """Accept an invitation, which creates an appearance per date. Owners only.
@@ -112,7 +110,7 @@ class AcceptInvitationView(APIView):
 
 
 class DeclineInvitationView(APIView):
-    @extend_schema(operation_id="declineInvitation", request=None, responses=NO_CONTENT)
+    @extend_schema(operation_id="declineInvitation", request=None, responses={204: None})
     def post(self, request: Request, truck_id: UUID, event_id: UUID) -> Response:
         """Decline an invitation. Owners only."""
         participations.decline_participation(
@@ -125,7 +123,7 @@ class DeclineInvitationView(APIView):
 
 
 class WithdrawTruckView(APIView):
-    @extend_schema(operation_id="withdrawTruck", request=None, responses=NO_CONTENT)
+    @extend_schema(operation_id="withdrawTruck", request=None, responses={204: None})
     def post(self, request: Request, truck_id: UUID, event_id: UUID) -> Response:
         """Take back a request, or leave an event and cancel the appearances there. Owners only."""
         participations.withdraw_participation(

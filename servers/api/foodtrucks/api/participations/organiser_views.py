@@ -12,13 +12,13 @@ from foodtrucks.api.participations.serializers import InvitationsSerializer
 from foodtrucks.models import ParticipationSide
 from foodtrucks.services import participations
 
-NO_CONTENT = {HTTPStatus.NO_CONTENT: None}
-
 
 class InviteTrucksView(APIView):
     throttle_scope = "event_proposals"
 
-    @extend_schema(operation_id="inviteTrucks", request=InvitationsSerializer, responses=NO_CONTENT)
+    @extend_schema(
+        operation_id="inviteTrucks", request=InvitationsSerializer, responses={204: None}
+    )
     def post(self, request: Request, event_id: UUID) -> Response:
         """Invite published trucks and email their owners. Organiser only.
 
@@ -33,7 +33,7 @@ class InviteTrucksView(APIView):
 
 
 class AcceptRequestView(APIView):
-    @extend_schema(operation_id="acceptRequest", request=None, responses=NO_CONTENT)
+    @extend_schema(operation_id="acceptRequest", request=None, responses={204: None})
     def post(self, request: Request, event_id: UUID, truck_id: UUID) -> Response:
         """Accept a truck's request, which creates its appearances. Organiser only."""
         participations.accept_request(
@@ -43,7 +43,7 @@ class AcceptRequestView(APIView):
 
 
 class DeclineRequestView(APIView):
-    @extend_schema(operation_id="declineRequest", request=None, responses=NO_CONTENT)
+    @extend_schema(operation_id="declineRequest", request=None, responses={204: None})
     def post(self, request: Request, event_id: UUID, truck_id: UUID) -> Response:
         """Decline a truck's request. Organiser only."""
         participations.decline_participation(
@@ -56,7 +56,7 @@ class DeclineRequestView(APIView):
 
 
 class WithdrawInvitationView(APIView):
-    @extend_schema(operation_id="withdrawInvitation", request=None, responses=NO_CONTENT)
+    @extend_schema(operation_id="withdrawInvitation", request=None, responses={204: None})
     def post(self, request: Request, event_id: UUID, truck_id: UUID) -> Response:
         """Take back an invitation, or remove a truck and cancel its appearances. Organiser only."""
         participations.withdraw_participation(

@@ -20,7 +20,7 @@ from foodtrucks.services import passkeys
 class PasskeyListView(APIView):
     @extend_schema(operation_id="listPasskeys", responses=PasskeySerializer(many=True))
     def get(self, request: Request) -> Response:
-        """Lists the user's passkeys, oldest first. An account has at most 10."""
+        """List the user's passkeys, oldest first. An account has at most 10."""
         records = get_signed_in_user(request).passkeys.order_by("created_at", "id")
         return Response(PasskeySerializer(records, many=True).data)
 
@@ -30,7 +30,7 @@ class PasskeyListView(APIView):
         responses={201: PasskeySerializer},
     )
     def post(self, request: Request) -> Response:
-        """Completes a registration. A repeat returns the same passkey.
+        """Complete a registration. A repeat returns the same passkey.
 
         Errors: `challenge_expired` and `passkey_invalid`.
         """
@@ -42,7 +42,7 @@ class PasskeyListView(APIView):
 class PasskeyDetailView(APIView):
     @extend_schema(operation_id="deletePasskey", responses={204: None})
     def delete(self, request: Request, passkey_id: UUID) -> Response:
-        """Removes the passkey if it is the user's."""
+        """Remove the passkey if it is the user's."""
         passkeys.delete_passkey(user=get_signed_in_user(request), passkey_id=passkey_id)
         return Response(status=HTTPStatus.NO_CONTENT)
 
@@ -52,7 +52,7 @@ class RegistrationOptionsView(APIView):
         operation_id="beginPasskeyRegistration", request=None, responses=PasskeyCeremonySerializer
     )
     def post(self, request: Request) -> Response:
-        """Begins a registration. Errors: `passkeys_not_configured`, `too_many_passkeys`."""
+        """Begin a registration. Errors: `passkeys_not_configured`, `too_many_passkeys`."""
         ceremony = passkeys.begin_registration(user=get_signed_in_user(request))
         return Response(PasskeyCeremonySerializer(ceremony).data)
 
@@ -64,7 +64,7 @@ class AuthenticationOptionsView(PublicAPIView):
         operation_id="beginPasskeySignIn", request=None, responses=PasskeyCeremonySerializer
     )
     def post(self, request: Request) -> Response:
-        """Begins a sign-in with any discoverable passkey. Error: `passkeys_not_configured`."""
+        """Begin a sign-in with any discoverable passkey. Error: `passkeys_not_configured`."""
         return Response(PasskeyCeremonySerializer(passkeys.begin_authentication()).data)
 
 
@@ -77,7 +77,7 @@ class PasskeyVerificationView(PublicAPIView):
         responses=SessionTokensSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Completes a sign-in.
+        """Complete a sign-in.
 
         Errors: `challenge_expired`, `passkey_unknown`, `passkey_invalid`, `account_suspended`.
         """

@@ -1,5 +1,5 @@
 from django.urls import path
 
-from foodtrucks.api.reports.views import ReportsView
+from foodtrucks.api.reports.views import ReportListView
 
-urlpatterns = [path("reports", ReportsView.as_view())]
+urlpatterns = [path("reports", ReportListView.as_view())]

@@ -10,12 +10,12 @@ from foodtrucks.api.reports.serializers import ReportSerializer
 from foodtrucks.services.reports import create_report
 
 
-class ReportsView(PublicAPIView):
+class ReportListView(PublicAPIView):
     throttle_scope = "reports"
 
     @extend_schema(operation_id="createReport", request=ReportSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        """Reports a public truck, post or event to the staff, anonymously.
+        """Report a public truck, post or event to the staff, anonymously.
 
         Answers 404 when the target is not public, and 429 after 20 reports an hour per client.
         """

@@ -26,7 +26,7 @@ class SignInCodeView(PublicAPIView):
         operation_id="sendSignInCode", request=SignInCodeSerializer, responses={204: None}
     )
     def post(self, request: Request) -> Response:
-        """Emails a six-digit code, whether or not the address has an account.
+        """Email a six-digit code, whether or not the address has an account.
 
         The email is in the language of Accept-Language.
 
@@ -50,7 +50,7 @@ class CodeVerificationView(PublicAPIView):
         responses=SessionTokensSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Signs in, and creates the account if it is new. A code works once, for 10 minutes.
+        """Sign in, and create the account if it is new. A code works once, for 10 minutes.
 
         Errors: `code_incorrect` and `code_expired` (400), `account_suspended` (403), and
         `address_locked` (429) for 15 minutes after the fifth incorrect code.
@@ -66,7 +66,7 @@ class TokenRefreshView(PublicAPIView):
         responses=AccessTokenSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Answers 401 after sign-out or expiry, and for a suspended account.
+        """Answer 401 after sign-out or expiry, and for a suspended account.
 
         For a deleted account the 401 has the code `account_deleted`.
         """
@@ -78,7 +78,7 @@ class TokenRefreshView(PublicAPIView):
 class SignOutView(PublicAPIView):
     @extend_schema(operation_id="signOut", request=SignOutSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        """Revokes the refresh token and the device's push token. Can be repeated."""
+        """Revoke the refresh token and the device's push token. Can be repeated."""
         body = validate_body(SignOutSerializer, request)
         sessions.end_session(refresh_token=body["refresh_token"], push_token=body.get("push_token"))
         return Response(status=HTTPStatus.NO_CONTENT)

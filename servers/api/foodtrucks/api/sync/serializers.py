@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from foodtrucks.api.common import records
-from foodtrucks.api.common.area_query import AreaQuerySerializer
+from foodtrucks.api.common.positions import AreaQuerySerializer
 from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.domain.sync_cursor import SyncCursor, decode_cursor
 

@@ -13,7 +13,7 @@ class SyncView(PublicAPIView):
         operation_id="sync", parameters=[SyncQuerySerializer], responses=SyncResponseSerializer
     )
     def get(self, request: Request) -> Response:
-        """Returns a snapshot of an area, or its changes since a cursor.
+        """Return a snapshot of an area, or its changes since a cursor.
 
         A snapshot holds the area's appearances of the next 14 days, its events with their
         accepted participations, the newest 100 posts of all trucks, and the trucks that these

@@ -11,7 +11,7 @@ from foodtrucks.api.common.paging import PageQuerySerializer, fetch_page
 from foodtrucks.api.common.records import TruckSerializer
 from foodtrucks.api.common.serializers import validate_body, validate_query
 from foodtrucks.api.common.views import get_signed_in_user
-from foodtrucks.api.directory.views import TruckDetailView, TruckListView
+from foodtrucks.api.directory.views import TruckDirectoryView, TruckProfileView
 from foodtrucks.api.trucks.serializers import (
     OwnedTruckPageSerializer,
     TruckCreateSerializer,
@@ -21,14 +21,14 @@ from foodtrucks.selectors.trucks import list_owned_trucks_with_counts
 from foodtrucks.services.trucks import TruckFields, create_truck, delete_truck, update_truck
 
 
-class TrucksView(TruckListView):
+class TruckListView(TruckDirectoryView):
     @extend_schema(
         operation_id="createTruck", request=TruckCreateSerializer, responses={201: TruckSerializer}
     )
     def post(self, request: Request) -> Response:
         """Create a truck and grant the operator role. The owner's repeat updates that truck.
 
-        Codes: `id_taken`, `image_not_found`, and `terms_not_accepted` when `status` is published.
+        Errors: `id_taken`, `image_not_found`, and `terms_not_accepted` when `status` is published.
         """
         body = validate_body(TruckCreateSerializer, request)
         truck_id = body.pop("id")
@@ -38,14 +38,14 @@ class TrucksView(TruckListView):
         return Response(TruckSerializer(truck).data, status=HTTPStatus.CREATED)
 
 
-class TruckView(TruckDetailView):
+class TruckDetailView(TruckProfileView):
     @extend_schema(
         operation_id="updateTruck", request=TruckUpdateSerializer, responses=TruckSerializer
     )
     def put(self, request: Request, truck_id: UUID) -> Response:
         """Replace an owned truck's profile. Omitted optional fields are cleared.
 
-        Codes: `image_not_found`, and `terms_not_accepted` or `removed_by_staff` when `status` is
+        Errors: `image_not_found`, and `terms_not_accepted` or `removed_by_staff` when `status` is
         published.
         """
         fields = TruckFields(**validate_body(TruckUpdateSerializer, request))
@@ -59,7 +59,7 @@ class TruckView(TruckDetailView):
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-class OwnedTrucksView(APIView):
+class OwnedTruckListView(APIView):
     @extend_schema(
         operation_id="listOwnedTrucks",
         parameters=[PageQuerySerializer],

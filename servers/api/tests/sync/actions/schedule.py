@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from foodtrucks.models import Appearance
 from foodtrucks.services import live_status, schedule, series
-from foodtrucks.services.appearances import AppearanceInput
+from foodtrucks.services.appearances import AppearanceFields
 from tests.sync.actions.sampling import (
     DAY_OFFSETS,
     POSITIONS,
@@ -16,10 +16,10 @@ from tests.sync.actions.sampling import (
 )
 
 
-def _build_input(random, truck):
+def _build_fields(random, truck):
     offset = timedelta(days=random.choice(DAY_OFFSETS), hours=random.choice([-1, 6, 12]))
     start = timezone.now() + offset
-    return AppearanceInput(
+    return AppearanceFields(
         truck_id=truck.id,
         start=start,
         end=start + timedelta(hours=random.choice([2, 5, 18])),
@@ -35,7 +35,7 @@ def _choose_appearance(random, **filters):
     return choose_record(random, recent, ordering=("start", "truck_id", "updated_at"))
 
 
-def _identify(appearance):
+def _identify_owned_appearance(appearance):
     return {"user": appearance.truck.owners.get(), "appearance_id": appearance.id}
 
 
@@ -48,30 +48,36 @@ def add_appearance(random):
     schedule.add_appearance(
         user=truck.owners.get(),
         appearance_id=generate_id(random),
-        values=_build_input(random, truck),
+        fields=_build_fields(random, truck),
     )
 
 
 def edit_appearance(random):
     appearance = _choose_appearance(random)
-    values = _build_input(random, appearance.truck)
-    schedule.edit_appearance(**_identify(appearance), values=values, scope=_choose_scope(random))
+    fields = _build_fields(random, appearance.truck)
+    schedule.edit_appearance(
+        **_identify_owned_appearance(appearance), fields=fields, scope=_choose_scope(random)
+    )
 
 
 def remove_appearance(random):
-    schedule.remove_appearance(**_identify(_choose_appearance(random)), scope=_choose_scope(random))
+    schedule.remove_appearance(
+        **_identify_owned_appearance(_choose_appearance(random)), scope=_choose_scope(random)
+    )
 
 
 def cancel_appearance(random):
     schedule.cancel_appearance(
-        **_identify(_choose_appearance(random)),
+        **_identify_owned_appearance(_choose_appearance(random)),
         cancellation_id=generate_id(random),
         scope=_choose_scope(random),
     )
 
 
 def restore_appearance(random):
-    schedule.restore_appearance(**_identify(_choose_appearance(random, status="cancelled")))
+    schedule.restore_appearance(
+        **_identify_owned_appearance(_choose_appearance(random, status="cancelled"))
+    )
 
 
 def start_holiday(random):
@@ -96,7 +102,7 @@ def create_series(random):
     series.create_series(
         user=truck.owners.get(),
         series_id=generate_id(random),
-        values=_build_input(random, truck),
+        fields=_build_fields(random, truck),
         week_count=4,
     )
 
@@ -113,10 +119,10 @@ def update_live_status(random):
         delay_minutes=random.choice([0, 15]),
         is_sold_out=random.choice([True, False]),
     )
-    live_status.update_live_status(**_identify(appearance), changes=changes)
+    live_status.update_live_status(**_identify_owned_appearance(appearance), changes=changes)
 
 
 def end_or_resume_appearance(random):
     appearance = _choose_appearance(random, start__lte=timezone.now())
     changes = live_status.LiveStatusChanges(is_ended=appearance.planned_end is None)
-    live_status.update_live_status(**_identify(appearance), changes=changes)
+    live_status.update_live_status(**_identify_owned_appearance(appearance), changes=changes)

@@ -5,11 +5,14 @@ from foodtrucks.api.common.serializers import CamelCaseSerializer
 from foodtrucks.domain.geometry import Area, Position
 
 
-class AreaQuerySerializer(CamelCaseSerializer):
-    """Query parameters whose validated data holds an `area`."""
-
+class PositionSerializer(CamelCaseSerializer):
     lat = LatitudeField()
     lng = LongitudeField()
+
+
+class AreaQuerySerializer(PositionSerializer):
+    """Query parameters whose validated data holds an `area`."""
+
     radius_km = FiniteFloatField(min_value=1, max_value=60)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
