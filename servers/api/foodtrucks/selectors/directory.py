@@ -72,9 +72,15 @@ def list_appearances_on_day(*, area: Area, day: date, now: datetime) -> QuerySet
 
 
 def list_events_on_day(*, area: Area, day: date, now: datetime) -> QuerySet[Event]:
-    return public.list_public_events(now=now).filter(
-        build_area_condition(area), start_date__lte=day, end_date__gte=day
+    """Include an event whose last day closes after the midnight at which `day` starts."""
+    candidates = public.list_public_events(now=now).filter(
+        build_area_condition(area), start_date__lte=day
     )
+    reaches_day = Q(id__in=[])
+    for timezone in candidates.values_list("timezone", flat=True).distinct():
+        day_start, _ = calculate_day_bounds(day, timezone)
+        reaches_day |= Q(timezone=timezone, ends_at__gt=day_start)
+    return candidates.filter(reaches_day)
 
 
 def _build_category_condition(categories: list[str]) -> Q:

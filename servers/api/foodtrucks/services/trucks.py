@@ -76,13 +76,13 @@ def delete_truck(*, user: User, truck_id: UUID) -> None:
         truck.logo = truck.cover = None
         truck.payment_note = truck.website = None
         truck.socials = []
+        truck.menu.all().delete()
         write.save_truck(truck)
 
         # Hiding the truck left a tombstone for each public child row, so they need no others.
         truck.appearances.filter(end__gt=write.now).delete()
         truck.participations.all().delete()
         truck.news.update(deleted=True, body="", image=None)
-        truck.menu.all().delete()
         truck.favourites.all().delete()
 
 

@@ -69,3 +69,12 @@ def test_day_names_an_invalid_date(api_client, day, expected_code):
     response = api_client.get("/appearances", {**GRAZ_QUERY, "date": day})
 
     assert (response.status_code, get_field_error_codes(response)) == (400, {"date": expected_code})
+
+
+@pytest.mark.parametrize(("closing_hour", "expected_count"), [(0, 0), (2, 1)])
+def test_event_that_closes_after_midnight_is_on_the_next_day(
+    api_client, closing_hour, expected_count
+):
+    EventFactory(start_date=date(2027, 7, 2), ends_at=build_graz_time(3, closing_hour))
+
+    assert len(fetch_day(api_client, "2027-07-03")["events"]) == expected_count

@@ -5,6 +5,7 @@ import pytest
 from tests.factories import (
     AppearanceFactory,
     ImageFactory,
+    MenuItemFactory,
     NewsPostFactory,
     ParticipationFactory,
     TruckFactory,
@@ -68,3 +69,12 @@ def test_delete_truck_releases_its_images(user_client, truck):
 
     truck.refresh_from_db()
     assert truck.logo is None
+
+
+def test_delete_truck_erases_its_dishes_from_the_search_key(user_client, truck):
+    MenuItemFactory(truck=truck, name="Falafel")
+
+    user_client.delete(f"/trucks/{truck.id}")
+
+    truck.refresh_from_db()
+    assert truck.search_key == truck.name_key
