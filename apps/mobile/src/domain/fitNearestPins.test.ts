@@ -40,6 +40,14 @@ describe('fitNearestPins', () => {
     ]);
   });
 
+  it('shows the neighbours of two nearest pins that always cluster', () => {
+    expect(listVisibleKinds([[0], [0, 40], [600], [-600]]).sort()).toEqual([
+      'cluster',
+      'spot',
+      'spot',
+    ]);
+  });
+
   it('centres on the search location without pins', () => {
     expect(fitNearestPins(GRAZ, [], FRAME).center.lng).toBeCloseTo(GRAZ.lng);
   });

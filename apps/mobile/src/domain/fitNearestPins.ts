@@ -7,11 +7,14 @@ import { calculateBounds, fitCamera, type MapFrame } from './mapCamera';
 import type { Pin } from './pins';
 import { createPinIndex } from './zoomClusters';
 
+const MAX_FITTED_PIN_COUNT = 6;
 /** Tried in this order. */
-const FITTED_PIN_COUNTS = [6, 5, 4, 3];
-const FALLBACK_PIN_COUNT = 2;
+const FITTED_PIN_COUNTS = [MAX_FITTED_PIN_COUNT, 5, 4, 3, 2];
 
-/** Returns a camera on `center` and as many of the nearest pins as it can show unclustered. */
+/**
+ * Returns a camera on `center` and as many of the nearest pins as it can show unclustered.
+ * When even the nearest two form a cluster, it shows that cluster with its neighbours.
+ */
 export function fitNearestPins(
   center: Coordinates,
   pins: readonly Pin[],
@@ -40,6 +43,6 @@ export function fitNearestPins(
   );
   return (
     fits.find(fit => !fit.hasCluster) ??
-    fitPins(sortedPins.slice(0, FALLBACK_PIN_COUNT))
+    fitPins(sortedPins.slice(0, MAX_FITTED_PIN_COUNT))
   ).camera;
 }
