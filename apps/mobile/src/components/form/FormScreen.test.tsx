@@ -73,15 +73,13 @@ async function submitName(name) {
 }
 
 function refuseField(field, code) {
-  return jest
-    .fn()
-    .mockRejectedValue(
-      new RequestError(400, {
-        code: 'invalid_input',
-        message: '',
-        fields: [{ field, code, message: '' }],
-      }),
-    );
+  return jest.fn().mockRejectedValue(
+    new RequestError(400, {
+      code: 'invalid_input',
+      message: '',
+      fields: [{ field, code, message: '' }],
+    }),
+  );
 }
 
 describe('FormScreen', () => {
@@ -95,11 +93,11 @@ describe('FormScreen', () => {
     expect(onSubmit).not.toHaveBeenCalled();
   });
 
-  it('submits trimmed values', async () => {
+  it('submits values without stray spaces', async () => {
     const onSubmit = jest.fn();
     await renderForm(onSubmit);
 
-    await submitName(' Bao Bus ');
+    await submitName(' Bao  Bus ');
 
     expect(onSubmit).toHaveBeenCalledWith({ name: 'Bao Bus' });
   });

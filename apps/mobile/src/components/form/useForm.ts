@@ -18,7 +18,7 @@ interface FormOptions<Values, Result> {
   schemaMessages?: FieldErrors;
   /** Maps the server's field names to the form's, where they differ. */
   serverFieldNames?: Partial<Record<string, FieldName<Values>>>;
-  /** Receives the values with every string trimmed. Resolves with false when nothing was saved. */
+  /** Receives the values without leading, trailing or repeated spaces. Resolves with false when nothing was saved. */
   onSubmit: (values: Values) => Promise<Result | false>;
   /** Runs after the discard prompt is disarmed, so it can leave the screen. */
   onSaved?: (result: Result) => void;
@@ -53,9 +53,9 @@ export interface Form<Values> extends FormStatus {
   finishEditing: (onFinished: () => void) => void;
 }
 
-function trimStrings<Values>(values: Values): Values {
+function normaliseSpaces<Values>(values: Values): Values {
   return cloneDeepWith(values, value =>
-    typeof value === 'string' ? value.trim() : undefined,
+    typeof value === 'string' ? value.trim().replace(/ {2,}/g, ' ') : undefined,
   );
 }
 
@@ -78,7 +78,7 @@ export function useForm<Values extends object, Result = void>({
   const [completion, setCompletion] = useState<{ onFinished: () => void }>();
 
   function validateValues(rawValues: Values): FieldErrors {
-    const values = trimStrings(rawValues);
+    const values = normaliseSpaces(rawValues);
     const schemaErrors = mapValues(
       validateSchema(schema, values, t),
       (message, name) => schemaMessages?.[name] ?? message,
@@ -95,7 +95,7 @@ export function useForm<Values extends object, Result = void>({
     onSubmit: async (values, { resetForm }) => {
       setSubmitErrors(NO_SUBMIT_ERRORS);
       try {
-        const result = await onSubmit(trimStrings(values));
+        const result = await onSubmit(normaliseSpaces(values));
         if (result !== false) {
           resetForm({ values });
           setCompletion({ onFinished: () => onSaved?.(result) });
