@@ -38,7 +38,7 @@ export const settings: Translation<typeof english> = {
     terms: 'Nutzungsbedingungen',
     imprint: 'Impressum',
     contact: 'Kontakt',
-    copied: 'Keine App konnte sie öffnen, daher wurde die Adresse kopiert',
+    copied: 'Keine passende App gefunden. Die Adresse wurde kopiert.',
   },
   credits: {
     title: 'Quellen',

@@ -16,7 +16,7 @@ export const account = {
     title: 'Sign in',
     emailHeading: 'Sign in with your email',
     emailMessage:
-      'We’ll send you a six-digit code, so there’s no password. New here? The same code creates your account.',
+      'No password: we’ll send you a code. If you’re new, it creates your account.',
     emailLabel: 'Email address',
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'Enter an address like name@example.com',

@@ -45,54 +45,54 @@ export function AlertSettingsSection() {
   );
 
   return (
-    <View style={styles.section}>
-      <RowGroup
-        title={t('section')}
-        footer={t('footer', {
-          radiusKm,
-          location:
-            ownLocation?.kind === 'homeTown'
-              ? ownLocation.name
-              : t('lastPosition'),
-        })}
-      >
+    <RowGroup
+      title={t('section')}
+      footer={t('footer', {
+        radiusKm,
+        location:
+          ownLocation?.kind === 'homeTown'
+            ? ownLocation.name
+            : t('lastPosition'),
+      })}
+    >
+      <SwitchRow
+        icon={faBell}
+        accent="orange"
+        label={t('title')}
+        description={t('description')}
+        value={alertsOn}
+        onChange={handleAlertsChange}
+      />
+      {alertsOn && permission.isMissing && (
+        <View style={styles.notice}>{permissionNotice}</View>
+      )}
+      {alertsOn && (
         <SwitchRow
-          icon={faBell}
-          accent="orange"
-          label={t('title')}
-          description={t('description')}
-          value={alertsOn}
-          onChange={handleAlertsChange}
+          icon={faHeart}
+          accent="red"
+          label={t('favouritesOnly')}
+          value={alertsFavouritesOnly}
+          onChange={isOn => updateSettings({ alertsFavouritesOnly: isOn })}
         />
-        {alertsOn && (
-          <SwitchRow
-            icon={faHeart}
-            accent="red"
-            label={t('favouritesOnly')}
-            value={alertsFavouritesOnly}
-            onChange={isOn => updateSettings({ alertsFavouritesOnly: isOn })}
-          />
-        )}
-        {alertsOn && (
-          <SwitchRow
-            icon={faMoon}
-            accent="purple"
-            label={t('quietHours')}
-            value={hasQuietHours}
-            onChange={isOn =>
-              updateSettings(isOn ? DEFAULT_QUIET_HOURS : NO_QUIET_HOURS)
-            }
-          />
-        )}
-        {alertsOn && hasQuietHours && (
-          <QuietHoursFields quietFrom={quietFrom} quietTo={quietTo} />
-        )}
-      </RowGroup>
-      {alertsOn && permission.isMissing && permissionNotice}
-    </View>
+      )}
+      {alertsOn && (
+        <SwitchRow
+          icon={faMoon}
+          accent="purple"
+          label={t('quietHours')}
+          value={hasQuietHours}
+          onChange={isOn =>
+            updateSettings(isOn ? DEFAULT_QUIET_HOURS : NO_QUIET_HOURS)
+          }
+        />
+      )}
+      {alertsOn && hasQuietHours && (
+        <QuietHoursFields quietFrom={quietFrom} quietTo={quietTo} />
+      )}
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
+  notice: { paddingVertical: SPACING.md },
 });

@@ -1,3 +1,4 @@
+import { faBroom } from '@fortawesome/free-solid-svg-icons/faBroom';
 import { faDatabase } from '@fortawesome/free-solid-svg-icons/faDatabase';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -70,6 +71,8 @@ export function CacheSection() {
         value={sizeBytes === undefined ? undefined : formatSize(sizeBytes)}
       />
       <GroupedRow
+        icon={faBroom}
+        accent="red"
         isDestructive
         label={t('cache.clear')}
         onPress={() => void handleClear()}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RowGroup } from '../../components/RowGroup';
+import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { GUTTER } from '../../constants/layout.constants';
+import { SPACING } from '../../constants/layout.constants';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../hooks/useSettings';
 import type { ThemePreference } from '../../types/theme.types';
@@ -16,22 +16,21 @@ export function ThemeSection() {
   const { themePreference } = useSettings();
 
   return (
-    <RowGroup title={t('theme.title')}>
-      <View style={styles.row}>
-        <SegmentedControl
-          label={t('theme.title')}
-          options={THEME_PREFERENCES.map(value => ({
-            value,
-            label: t(`theme.${value}`),
-          }))}
-          value={themePreference}
-          onChange={value => updateSettings({ themePreference: value })}
-        />
-      </View>
-    </RowGroup>
+    <View style={styles.section}>
+      <SectionHeader title={t('theme.title')} />
+      <SegmentedControl
+        label={t('theme.title')}
+        options={THEME_PREFERENCES.map(value => ({
+          value,
+          label: t(`theme.${value}`),
+        }))}
+        value={themePreference}
+        onChange={value => updateSettings({ themePreference: value })}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: GUTTER },
+  section: { gap: SPACING.sm },
 });

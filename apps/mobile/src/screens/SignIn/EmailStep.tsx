@@ -2,7 +2,6 @@ import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
@@ -13,6 +12,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { PasskeyCeremonyError } from '../../services/account.service';
 import type { Account } from '../../services/session.service';
+import { LabelledDivider } from './LabelledDivider';
 import { SignInLayout } from './SignInLayout';
 import { requestCode, type CodeRequest } from './useCodeEntry';
 
@@ -97,9 +97,7 @@ export function EmailStep({
       />
       {arePasskeysAvailable && (
         <>
-          <AppText variant="metadata" isCentered>
-            {t('signIn.or')}
-          </AppText>
+          <LabelledDivider label={t('signIn.or')} />
           <Button
             variant="secondary"
             icon={faKey}
