@@ -73,10 +73,10 @@ export const events: Translation<typeof english> = {
     period: 'Angezeigte Events',
     create: 'Neues Event',
     upcoming: {
-      label: 'Geplant',
-      emptyTitle: 'Keine geplanten Events',
+      label: 'Anstehend',
+      emptyTitle: 'Keine anstehenden Events',
       emptyMessage:
-        'Leg einen Markt oder ein Festival an und lade Trucks ein. Ihre Termine entstehen von selbst, wenn sie zusagen.',
+        'Leg einen Markt oder ein Festival an und lade Trucks ein. Wer zusagt, bekommt die Termine automatisch.',
     },
     past: {
       label: 'Vergangen',
@@ -96,8 +96,7 @@ export const events: Translation<typeof english> = {
     view: 'Ansehen',
     keep: 'Behalten',
     draftTitle: 'Nur du siehst diesen Entwurf',
-    draftMessage:
-      'Veröffentliche ihn, um Trucks einzuladen und Anfragen zu bekommen.',
+    draftMessage: 'Veröffentliche ihn, um Trucks einzuladen.',
     removedByStaff: 'Unser Team hat dieses Event nach einer Meldung entfernt.',
     deleteDraft: {
       action: 'Entwurf löschen',
@@ -171,15 +170,18 @@ export const events: Translation<typeof english> = {
   form: {
     newTitle: 'Neues Event',
     editTitle: 'Event bearbeiten',
+    sections: { when: 'Wann', where: 'Wo', about: 'Info' },
     name: 'Name',
+    namePlaceholder: 'Streetfood-Markt',
     description: 'Beschreibung',
+    descriptionPlaceholder: 'Worauf können sich Gäste freuen?',
     image: 'Foto',
     startDate: 'Erster Tag',
     endDate: 'Letzter Tag',
     sameHours: 'Jeden Tag dieselben Zeiten',
-    opensAt: 'Öffnet',
-    closesAt: 'Schließt',
-    closesNextDay: 'Schließt am nächsten Tag',
+    opensAt: 'Beginn',
+    closesAt: 'Ende',
+    closesNextDay: 'Endet am nächsten Tag',
     publish: 'Event veröffentlichen',
     saveDraft: 'Entwurf speichern',
     errors: {
@@ -235,13 +237,13 @@ export const events: Translation<typeof english> = {
     title: 'Deine Tage wählen',
     conflict: 'Da hast du schon einen Termin: {{location}}, {{time}}.',
     conflictQuestion: 'Was soll passieren?',
-    replace_one: 'Diesen Termin absagen',
-    replace_other: 'Diese Termine absagen',
+    replace_one: 'Termin absagen',
+    replace_other: 'Termine absagen',
     skip: 'Tag auslassen',
     allConflicts: 'An {{count}} Tagen hast du schon Termine',
     replaceAll: 'Meine Termine absagen',
     skipAll: 'Diese Tage auslassen',
-    unresolved: 'Wähle eine der beiden Möglichkeiten',
+    unresolved: 'Wähle eine Option',
     noDays: 'Wähle mindestens einen Tag',
     accept: {
       intro: 'Jeder gewählte Tag kommt in den Kalender deines Trucks.',

@@ -92,7 +92,7 @@ export const events = {
     view: 'View',
     keep: 'Keep it',
     draftTitle: 'Only you can see this draft',
-    draftMessage: 'Publish it to invite trucks and to take their requests.',
+    draftMessage: 'Publish it to start inviting trucks.',
     removedByStaff: 'Our team removed this event after a report.',
     deleteDraft: {
       action: 'Delete draft',
@@ -113,7 +113,7 @@ export const events = {
       invited: 'Invited',
       declined: 'Declined',
     },
-    declinedBy: { operator: 'Their decision', organiser: 'Your decision' },
+    declinedBy: { operator: 'They declined', organiser: 'You declined' },
     trucksPerDay: 'Trucks per day: {{counts}}',
     emptyTitle: 'No trucks yet',
     emptyMessage:
@@ -162,8 +162,11 @@ export const events = {
   form: {
     newTitle: 'New event',
     editTitle: 'Edit event',
+    sections: { when: 'When', where: 'Where', about: 'About' },
     name: 'Name',
+    namePlaceholder: 'Summer street food market',
     description: 'Description',
+    descriptionPlaceholder: 'What can visitors look forward to?',
     image: 'Photo',
     startDate: 'First day',
     endDate: 'Last day',
@@ -191,7 +194,7 @@ export const events = {
     title: 'Event invitations',
     emptyTitle: 'No invitations yet',
     emptyMessage:
-      'Invitations from organisers arrive here and by email. You can also ask to join from an event’s page.',
+      'They arrive here and by email. You can also ask to join from an event’s page.',
     browse: 'Browse events',
     declinedBy: {
       operator: 'You declined',

@@ -6,6 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import { Cover } from '../../components/Cover';
 import { AddressField } from '../../components/form/AddressField';
 import { FormScreen } from '../../components/form/FormScreen';
+import { FormSectionHeader } from '../../components/form/FormSectionHeader';
 import {
   IMAGE_PREVIEW_HEIGHTS,
   ImageField,
@@ -72,16 +73,21 @@ export function EventForm({ event, acceptedCount = 0 }: EventFormProps) {
       <TextField
         {...form.bindField('name')}
         label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"
         autoComplete="off"
       />
+      <FormSectionHeader title={t('form.sections.when')} />
       <EventDateFields form={form} />
       <OpeningHoursFields form={form} />
+      <FormSectionHeader title={t('form.sections.where')} />
       <AddressField {...form.bindField('location')} artwork={artwork} />
+      <FormSectionHeader title={t('form.sections.about')} />
       <TextField
         {...form.bindField('description')}
         label={t('form.description')}
+        placeholder={t('form.descriptionPlaceholder')}
         isOptional
         characterLimit={MAX_DESCRIPTION_LENGTH}
         multiline

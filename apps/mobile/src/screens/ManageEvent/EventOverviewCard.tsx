@@ -70,7 +70,7 @@ export function EventOverviewCard({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <EventSummary event={event}>
         <EventPhaseBadge phase={getEventPhase(event, nowMs)} />
       </EventSummary>
@@ -131,7 +131,6 @@ export function EventOverviewCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1 },
 });

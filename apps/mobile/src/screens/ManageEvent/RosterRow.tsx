@@ -78,7 +78,7 @@ export function RosterRow({ event, entry, isEditable }: RosterRowProps) {
     <>
       <TruckRow
         truck={truck}
-        detail={getDetail()}
+        metadataSuffix={getDetail()}
         trailing={isEditable ? renderButtons() : <View />}
       />
       <InsetDivider />

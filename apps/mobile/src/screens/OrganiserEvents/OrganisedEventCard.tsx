@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
+import { EventCoverCard } from '../../components/events/EventCoverCard';
 import { EventPhaseBadge } from '../../components/events/EventPhaseBadge';
 import { EventSummary } from '../../components/events/EventSummary';
 import { PARTICIPATION_STYLES } from '../../components/events/participationStyles';
@@ -38,26 +37,24 @@ export function OrganisedEventCard({ event, counts }: OrganisedEvent) {
       ].join(', ')}
       onPress={() => navigation.navigate('ManageEvent', { eventId: event.id })}
     >
-      <Card style={styles.card}>
-        <EventSummary event={event}>
-          <EventPhaseBadge phase={phase} />
-        </EventSummary>
+      <EventCoverCard
+        event={event}
+        isCompact
+        badge={<EventPhaseBadge phase={phase} />}
+      >
+        <EventSummary event={event} />
         {badges.length > 0 && (
-          <>
-            <Divider />
-            <View style={styles.badges}>
-              {badges.map(badge => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-            </View>
-          </>
+          <View style={styles.badges}>
+            {badges.map(badge => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
         )}
-      </Card>
+      </EventCoverCard>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
+import { EventCoverCard } from '../../components/events/EventCoverCard';
 import { EventPhaseBadge } from '../../components/events/EventPhaseBadge';
 import { EventSummary } from '../../components/events/EventSummary';
 import { PARTICIPATION_STYLES } from '../../components/events/participationStyles';
 import { Touchable } from '../../components/Touchable';
-import { SPACING } from '../../constants/layout.constants';
 import { useEventLabels } from '../../hooks/useEventLabels';
 import type { TruckParticipation } from '../../types/event.types';
 import { ParticipationButtons } from './ParticipationButtons';
@@ -40,7 +38,17 @@ export function ParticipationCard({
     : compact([stateLabel, daysLabel]);
 
   return (
-    <Card style={styles.card}>
+    <EventCoverCard
+      event={event}
+      isCompact
+      badge={
+        isCancelled ? (
+          <EventPhaseBadge phase="cancelled" />
+        ) : (
+          <Badge label={stateLabel} {...PARTICIPATION_STYLES[state]} />
+        )
+      }
+    >
       <Touchable
         aria-label={[event.name, formatDateRange(event), ...statusLabels].join(
           ', ',
@@ -50,23 +58,14 @@ export function ParticipationCard({
         }
       >
         <EventSummary event={event}>
-          {isCancelled ? (
-            <EventPhaseBadge phase="cancelled" />
-          ) : (
-            <>
-              <Badge label={stateLabel} {...PARTICIPATION_STYLES[state]} />
-              <AppText variant="metadata">{daysLabel}</AppText>
-            </>
+          {isCancelled || daysLabel === undefined ? undefined : (
+            <AppText variant="label">{daysLabel}</AppText>
           )}
         </EventSummary>
       </Touchable>
       {!isCancelled && declinedBy !== 'organiser' && (
         <ParticipationButtons truckId={truckId} event={event} state={state} />
       )}
-    </Card>
+    </EventCoverCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-});
