@@ -1,17 +1,15 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faUmbrellaBeach } from '@fortawesome/free-solid-svg-icons/faUmbrellaBeach';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { OfflineBanner } from '../components/OfflineBanner';
 import { OfflineEditNotice } from '../components/OfflineEditNotice';
 import { OwnedTruckLoader } from '../components/OwnedTruckLoader';
 import { PinnedFooter } from '../components/PinnedFooter';
 import { Screen } from '../components/Screen';
-import { TruckLogo } from '../components/TruckLogo';
-import { GUTTER, SIZES, SPACING } from '../constants/layout.constants';
+import { TruckHeading } from '../components/TruckHeading';
+import { GUTTER, SPACING } from '../constants/layout.constants';
 import { useIsOffline } from '../hooks/useIsOffline';
 import type { RootStackScreenProps } from '../types/navigation.types';
 import { CalendarList } from './Appearances/CalendarList';
@@ -28,12 +26,7 @@ export function AppearancesScreen({
     <OwnedTruckLoader truckId={truckId}>
       {truck => (
         <Screen>
-          <OfflineBanner style={styles.banner} />
-          <View style={styles.header}>
-            <TruckLogo truck={truck} size={SIZES.chip} />
-            <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
-              {truck.name}
-            </AppText>
+          <TruckHeading truck={truck} style={styles.heading}>
             <Button
               isCompact
               variant="secondary"
@@ -42,7 +35,7 @@ export function AppearancesScreen({
               isDisabled={isOffline}
               onPress={() => navigation.navigate('Holiday', { truckId })}
             />
-          </View>
+          </TruckHeading>
           <CalendarList truckId={truckId} />
           <PinnedFooter>
             <OfflineEditNotice />
@@ -60,13 +53,9 @@ export function AppearancesScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: GUTTER },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+  heading: {
     paddingHorizontal: GUTTER,
-    paddingVertical: SPACING.sm,
+    paddingTop: GUTTER,
+    paddingBottom: SPACING.sm,
   },
-  name: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { EmptyState } from '../components/EmptyState';
 import { DateField } from '../components/form/DateField';
 import { FormScreen } from '../components/form/FormScreen';
 import { useForm } from '../components/form/useForm';
+import { SelectedTruckHeading } from '../components/SelectedTruckHeading';
 import { useServices } from '../contexts/ServicesContext';
 import { addDays } from '../domain/time';
 import { Type } from '../domain/typebox';
@@ -71,6 +72,7 @@ export function HolidayScreen({
       submitLabel={t('holiday.submit')}
       hasDiscardPrompt={false}
     >
+      <SelectedTruckHeading truckId={route.params.truckId} />
       <EmptyState
         isCompact
         illustration="tropicalDrink"

@@ -1,7 +1,6 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -9,6 +8,7 @@ import { ErrorState } from '../components/ErrorState';
 import { OfflineEditNotice } from '../components/OfflineEditNotice';
 import { Screen, ScrollScreen } from '../components/Screen';
 import { SkeletonCards } from '../components/Skeleton';
+import { SPACING } from '../constants/layout.constants';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useOwnedTrucks } from '../hooks/useOwnedTrucks';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -45,11 +45,14 @@ export function OperatorDashboardScreen({
   return (
     <ScrollScreen refreshControl={<RefreshControl {...pullToRefresh} />}>
       <OfflineEditNotice />
-      {trucks.map(truck => (
-        <Fragment key={truck.id}>
+      {trucks.map((truck, index) => (
+        <View
+          key={truck.id}
+          style={[styles.truck, index > 0 && styles.separated]}
+        >
           <TruckCard truck={truck} />
           <TruckLinks truck={truck} />
-        </Fragment>
+        </View>
       ))}
       {trucks.length > 0 ? (
         <Button
@@ -68,3 +71,8 @@ export function OperatorDashboardScreen({
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  truck: { gap: SPACING.md },
+  separated: { marginTop: SPACING.xl },
+});

@@ -8,6 +8,7 @@ import { useForm } from '../components/form/useForm';
 import { GroupedRow } from '../components/GroupedRow';
 import { Notice } from '../components/Notice';
 import { RowGroup } from '../components/RowGroup';
+import { SelectedTruckHeading } from '../components/SelectedTruckHeading';
 import { Type } from '../domain/typebox';
 import { useEnsureTermsAccepted } from '../hooks/useEnsureTermsAccepted';
 import { useIsUploadingImage } from '../hooks/useImageUpload';
@@ -54,6 +55,7 @@ export function PostNewsScreen({
       submitLabel={post ? undefined : t('form.publish')}
       isSubmitDisabled={isUploadingImage}
     >
+      <SelectedTruckHeading truckId={truckId} />
       {truck && truck.status !== 'published' && (
         <Notice message={t('form.unpublished', { name: truck.name })} />
       )}

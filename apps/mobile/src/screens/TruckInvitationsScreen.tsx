@@ -6,7 +6,8 @@ import { EmptyState } from '../components/EmptyState';
 import { OfflineEditNotice } from '../components/OfflineEditNotice';
 import { EventList } from '../components/events/EventList';
 import { Screen } from '../components/Screen';
-import { GUTTER } from '../constants/layout.constants';
+import { SelectedTruckHeading } from '../components/SelectedTruckHeading';
+import { GUTTER, SPACING } from '../constants/layout.constants';
 import { useTruckParticipations } from '../hooks/useParticipations';
 import type { TruckParticipation } from '../types/event.types';
 import type { RootStackScreenProps } from '../types/navigation.types';
@@ -31,7 +32,8 @@ export function TruckInvitationsScreen({
 
   return (
     <Screen>
-      <View style={styles.notice}>
+      <View style={styles.header}>
+        <SelectedTruckHeading truckId={truckId} style={styles.heading} />
         <OfflineEditNotice />
       </View>
       <EventList
@@ -64,5 +66,6 @@ export function TruckInvitationsScreen({
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: GUTTER },
+  header: { paddingHorizontal: GUTTER },
+  heading: { paddingTop: GUTTER, paddingBottom: SPACING.sm },
 });

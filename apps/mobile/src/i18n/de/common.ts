@@ -36,8 +36,7 @@ export const common: Translation<typeof english> = {
   offline: {
     banner: 'Offline – Daten von {{time}}',
     bannerWithoutData: 'Offline – noch nichts gespeichert',
-    editBlocked:
-      'Du bist offline. Änderungen kannst du speichern, sobald du wieder online bist.',
+    editBlocked: 'Offline sind keine Änderungen möglich.',
   },
   favourite: {
     following: 'Du folgst',

@@ -20,7 +20,7 @@ export const news: Translation<typeof english> = {
   post: {
     publishedAt: '{{date}}, {{time}}',
     actions: 'Beitrag',
-    actionsLabel: 'Aktionen für den Beitrag von {{date}}',
+    actionsLabel: 'Aktionen für den Beitrag: {{date}}',
     report: 'Beitrag melden',
     openImage: 'Foto öffnen',
   },
@@ -40,7 +40,7 @@ export const news: Translation<typeof english> = {
     body: 'Text',
     bodyPlaceholder: 'Was gibt es Neues bei {{name}}?',
     image: 'Foto',
-    earlierPosts: 'Frühere Beiträge bearbeiten',
+    earlierPosts: 'Frühere Beiträge',
     unpublished:
       'Andere sehen deine Beiträge, sobald {{name}} veröffentlicht ist.',
     publish: 'Veröffentlichen',

@@ -20,15 +20,14 @@ export const schedule: Translation<typeof english> = {
     searchFailed: 'Die Adresssuche geht gerade nicht – setze den Pin von Hand',
     useMyPosition: 'Mein Standort',
     locating: 'Standort wird gesucht …',
-    positionDenied:
-      'Erlaube den Standortzugriff, um deinen Standort zu nutzen.',
+    positionDenied: 'Dafür braucht die App Zugriff auf deinen Standort.',
     positionUnavailable:
       'Dein Standort wurde nicht gefunden. Versuch es erneut oder setze den Pin.',
     nearest: 'Der Pin steht bei: {{address}}',
     useNearest: 'Übernehmen',
     map: 'Karte zum Setzen des Pins',
     pin: 'Pin',
-    dragHint: 'Pin halten und ziehen oder tippen',
+    dragHint: 'Zieh den Pin oder tippe auf die Karte',
     tapHint: 'Tippe auf die Karte, um den Pin zu setzen',
     placePin: 'Pin hier setzen',
   },
@@ -91,7 +90,7 @@ export const schedule: Translation<typeof english> = {
     cancelFollowing: 'Diesen und folgende absagen',
     cancelDescription: 'Gäste sehen die Absage. Du kannst sie zurücknehmen.',
     restore: 'Absage zurücknehmen',
-    restoreAll: 'Alle gemeinsam abgesagten zurückholen',
+    restoreAll: 'Alle zugehörigen Absagen zurücknehmen',
     deleteTitle: 'Diesen Termin löschen?',
     deleteMessage:
       'Er verschwindet ohne Hinweis für deine Gäste. Das lässt sich nicht rückgängig machen.',
@@ -103,7 +102,7 @@ export const schedule: Translation<typeof english> = {
   holiday: {
     title: 'Zeit für eine Pause?',
     message:
-      'Alle Termine dieses Trucks vom ersten bis zum letzten Tag werden abgesagt. Du kannst das zurücknehmen.',
+      'Alle Termine an diesen Tagen werden abgesagt. Das lässt sich zurücknehmen.',
     firstDay: 'Erster Tag',
     lastDay: 'Letzter Tag',
     submit: 'Termine absagen',
@@ -112,19 +111,19 @@ export const schedule: Translation<typeof english> = {
   live: {
     empty: 'Nichts geplant. Mit einem Termin kommst du auf die Karte.',
     loadFailed: 'Der nächste Termin konnte nicht geladen werden.',
-    hereSince: 'Da seit {{time}}',
+    hereSince: 'Vor Ort seit {{time}}',
     runningLate: 'Verspätung',
     delay: '{{minutes}} Min.',
     delayLabel: 'Verspätung, {{minutes}} Minuten',
     actions: {
       checkIn: 'Wir sind da',
       sellOut: 'Ausverkauft',
-      restock: 'Es gibt wieder was',
+      restock: 'Wieder im Verkauf',
       end: 'Jetzt beenden',
       cancel: 'Heute absagen',
     },
     confirmations: {
-      checkIn: 'Gäste sehen jetzt, dass du da bist',
+      checkIn: 'Gäste sehen, dass du da bist',
       sellOut: 'Als ausverkauft markiert',
       restock: 'Nicht mehr als ausverkauft markiert',
       end: 'Termin beendet',

@@ -33,8 +33,7 @@ export const common = {
   offline: {
     banner: 'Offline – showing data from {{time}}',
     bannerWithoutData: 'Offline – nothing saved yet',
-    editBlocked:
-      'You’re offline. Changes can be saved once you’re back online.',
+    editBlocked: 'You’re offline. Connect to make changes.',
   },
   favourite: {
     following: 'Following',

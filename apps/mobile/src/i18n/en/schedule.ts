@@ -97,8 +97,7 @@ export const schedule = {
   },
   holiday: {
     title: 'Taking a break?',
-    message:
-      'Every appearance of this truck from the first to the last day is cancelled. You can undo this.',
+    message: 'All appearances on these days are cancelled. You can undo this.',
     firstDay: 'First day',
     lastDay: 'Last day',
     submit: 'Cancel appearances',

@@ -3,7 +3,7 @@ export const trucks = {
     title: 'My trucks',
     emptyTitle: 'Put your truck on the map',
     emptyMessage:
-      'Add your truck, then tell people where you stand and what you serve.',
+      'Add your truck, then tell people where to find you and what you serve.',
     addFirst: 'Add your truck',
     addAnother: 'Add another truck',
     followerCount_one: '{{count}} follower',
@@ -25,6 +25,7 @@ export const trucks = {
     editTitle: 'Edit truck',
     create: 'Create truck',
     saved: '{{name}} saved',
+    sections: { pictures: 'Pictures', prices: 'Prices', online: 'Online' },
     name: 'Name',
     categories: 'Food',
     categoriesHint: 'Your first choice sets your picture on the map.',
@@ -46,7 +47,7 @@ export const trucks = {
     tooManySocials: 'Enter at most {{limit}} handles',
     socialTooLong: 'A handle can have at most {{limit}} characters',
     isPublished: 'Visible to everyone',
-    isPublishedHint: 'Shows your truck, schedule and news in the app',
+    isPublishedHint: 'With its schedule, menu and news',
   },
   deletion: {
     action: 'Delete truck',

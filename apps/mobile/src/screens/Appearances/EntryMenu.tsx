@@ -85,8 +85,12 @@ export function EntryMenu({
 
   return (
     <ActionMenu
-      title={`${formatDate(getStartDate(entry), 'long')}, ${formatTimeRange(entry)}`}
-      message={isOffline ? t('common:offline.editBlocked') : entry.address}
+      title={formatDate(getStartDate(entry), 'long')}
+      message={
+        isOffline
+          ? t('common:offline.editBlocked')
+          : `${formatTimeRange(entry)} · ${entry.address}`
+      }
       actions={menuActions.map(action => ({
         ...action,
         isDisabled: isOffline,

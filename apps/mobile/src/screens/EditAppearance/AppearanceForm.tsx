@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../components/form/AddressField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { SelectedTruckHeading } from '../../components/SelectedTruckHeading';
 import { useServices } from '../../contexts/ServicesContext';
 import { MAX_NOTE_LENGTH } from '../../domain/appearanceForm';
 import { getTruckArtwork } from '../../domain/artwork';
@@ -49,6 +50,7 @@ export function AppearanceForm(options: AppearanceFormOptions) {
           : undefined
       }
     >
+      <SelectedTruckHeading truckId={truck.id} />
       <TimeFields form={form} timezone={timezone} />
       <AddressField
         {...form.bindField('location')}

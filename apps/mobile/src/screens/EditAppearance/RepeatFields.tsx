@@ -1,10 +1,11 @@
 import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '../../components/form/DateField';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import type { Form } from '../../components/form/useForm';
+import { SPACING } from '../../constants/layout.constants';
 import {
   countWeeksUntil,
   getLastWeekDate,
@@ -30,7 +31,7 @@ export function RepeatFields({ form }: RepeatFieldsProps) {
   }
 
   return (
-    <View>
+    <View style={styles.fields}>
       <SwitchRow
         {...form.bindField('isWeekly')}
         label={t('form.repeatWeekly')}
@@ -51,3 +52,7 @@ export function RepeatFields({ form }: RepeatFieldsProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.sm },
+});

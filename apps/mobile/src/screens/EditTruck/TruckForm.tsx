@@ -5,6 +5,7 @@ import { CategoryPicker } from '../../components/form/CategoryPicker';
 import { ChipPicker } from '../../components/form/ChipPicker';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
+import { FormSectionHeader } from '../../components/form/FormSectionHeader';
 import {
   IMAGE_PREVIEW_HEIGHTS,
   ImageField,
@@ -66,6 +67,7 @@ export function TruckForm({ truck }: TruckFormProps) {
         isOptional
         multiline
       />
+      <FormSectionHeader title={t('form.sections.pictures')} />
       <ImageField
         {...form.bindField('logoUrl')}
         kind="logo"
@@ -87,6 +89,7 @@ export function TruckForm({ truck }: TruckFormProps) {
           />
         }
       />
+      <FormSectionHeader title={t('form.sections.prices')} />
       <FormField label={t('form.priceLevel')}>
         <ChipPicker
           {...form.bindField('priceLevel')}
@@ -109,6 +112,7 @@ export function TruckForm({ truck }: TruckFormProps) {
         placeholder={t('form.paymentNotePlaceholder')}
         isOptional
       />
+      <FormSectionHeader title={t('form.sections.online')} />
       <TextField
         {...form.bindField('website')}
         label={t('form.website')}

@@ -1,6 +1,4 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -8,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { GUTTER, RADII, SPACING } from '../../constants/layout.constants';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAreaLabel } from '../../hooks/useAreaLabel';
 import type { Schemas } from '../../types/api.types';
 
 interface TownRowProps {
@@ -16,10 +15,8 @@ interface TownRowProps {
 }
 
 export function TownRow({ town, onPress }: TownRowProps) {
-  const { t } = useTranslation('countries');
   const { colors } = useTheme();
-  const country = t(town.countryCode, { defaultValue: town.countryCode });
-  const area = compact([town.region, country]).join(', ');
+  const area = useAreaLabel()(town);
 
   return (
     <Touchable

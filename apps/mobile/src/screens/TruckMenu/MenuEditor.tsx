@@ -1,4 +1,3 @@
-import { faArrowsUpDown } from '@fortawesome/free-solid-svg-icons/faArrowsUpDown';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
@@ -7,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ActionMenu } from '../../components/ActionMenu';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -17,6 +15,7 @@ import { PinnedFooter } from '../../components/PinnedFooter';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
+import { TruckHeading } from '../../components/TruckHeading';
 import { SIZES, SPACING } from '../../constants/layout.constants';
 import { MAX_MENU_ITEM_COUNT } from '../../constants/menu.constants';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -49,29 +48,23 @@ export function MenuEditor({ truck, onReorder }: MenuEditorProps) {
           />
         ) : (
           <>
-            <View style={styles.row}>
-              <View style={styles.fill}>
-                <AppText role="heading" variant="section" numberOfLines={1}>
-                  {truck.name}
-                </AppText>
-                <AppText variant="metadata">
-                  {t('editor.dishCount', {
-                    value: menu.length,
-                    limit: MAX_MENU_ITEM_COUNT,
-                  })}
-                </AppText>
-              </View>
+            <TruckHeading
+              truck={truck}
+              metadata={t('editor.dishCount', {
+                value: menu.length,
+                limit: MAX_MENU_ITEM_COUNT,
+              })}
+            >
               {menu.length > 1 && (
                 <Button
                   label={t('editor.reorder')}
-                  icon={faArrowsUpDown}
                   variant="secondary"
                   isCompact
                   isDisabled={isOffline}
                   onPress={onReorder}
                 />
               )}
-            </View>
+            </TruckHeading>
             <RowGroup>
               {menu.map(item => (
                 <View key={item.id} style={styles.row}>
@@ -79,7 +72,7 @@ export function MenuEditor({ truck, onReorder }: MenuEditorProps) {
                     onPress={() =>
                       navigation.navigate('EditMenuItem', { truckId, item })
                     }
-                    style={[styles.fill, styles.item]}
+                    style={styles.item}
                   >
                     <MenuItemSummary item={item} currency={truck.currency} />
                   </Touchable>
@@ -118,7 +111,6 @@ export function MenuEditor({ truck, onReorder }: MenuEditorProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
-  fill: { flex: 1 },
-  item: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.md },
+  item: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.md },
   actions: { marginRight: -SPACING.md },
 });

@@ -9,6 +9,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useForm } from '../../components/form/useForm';
 import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
+import { TruckHeading } from '../../components/TruckHeading';
 import { SPACING } from '../../constants/layout.constants';
 import { Type } from '../../domain/typebox';
 import { useMenuWrites } from '../../hooks/useMenuWrites';
@@ -41,26 +42,18 @@ export function MenuOrderEditor({ truck, onClose }: MenuOrderEditorProps) {
 
   return (
     <FormScreen form={form} submitLabel={t('editor.saveOrder')}>
-      <View style={styles.row}>
-        <AppText
-          role="heading"
-          variant="section"
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {truck.name}
-        </AppText>
+      <TruckHeading truck={truck}>
         <Button
           label={t('common:actions.cancel')}
           variant="plain"
           isCompact
           onPress={onClose}
         />
-      </View>
+      </TruckHeading>
       <RowGroup>
         {items.map((item, index) => (
-          <View key={item.id} style={[styles.row, styles.item]}>
-            <AppText variant="rowTitle" style={styles.name}>
+          <View key={item.id} style={styles.row}>
+            <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
               {item.name}
             </AppText>
             <IconButton
@@ -85,7 +78,11 @@ export function MenuOrderEditor({ truck, onClose }: MenuOrderEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  item: { paddingVertical: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   name: { flex: 1 },
 });

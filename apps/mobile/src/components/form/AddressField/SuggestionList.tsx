@@ -1,12 +1,12 @@
 import { faCity } from '@fortawesome/free-solid-svg-icons/faCity';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faRoad } from '@fortawesome/free-solid-svg-icons/faRoad';
-import { compact } from 'es-toolkit';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../../constants/layout.constants';
 import { useTheme } from '../../../contexts/ThemeContext';
+import { useAreaLabel } from '../../../hooks/useAreaLabel';
 import type { GeocodeResult } from '../../../types/schedule.types';
 import { AppText } from '../../AppText';
 import { Divider } from '../../Divider';
@@ -24,6 +24,7 @@ interface SuggestionListProps {
 
 export function SuggestionList({ suggestions, onSelect }: SuggestionListProps) {
   const { colors } = useTheme();
+  const getAreaLabel = useAreaLabel();
 
   if (suggestions.length === 0) {
     return null;
@@ -32,8 +33,8 @@ export function SuggestionList({ suggestions, onSelect }: SuggestionListProps) {
   return (
     <View style={[styles.list, { backgroundColor: colors.surface }]}>
       {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((suggestion, index) => {
-        const { placeId, name, region, countryCode, matchType } = suggestion;
-        const area = compact([region, countryCode]).join(', ');
+        const { placeId, name, matchType } = suggestion;
+        const area = getAreaLabel(suggestion);
         return (
           <Fragment key={placeId}>
             {index > 0 && <Divider />}
