@@ -40,7 +40,7 @@ describe('AddressField', () => {
     await renderAddressField([LENDPLATZ]);
     await typeAddress('lendpl');
 
-    await pressControl('Lendplatz 1, Graz, Styria, AT');
+    await pressControl('Lendplatz 1, Graz, Styria, Austria');
 
     expect(await saveForm()).toMatchObject({
       address: LENDPLATZ.name,
