@@ -9,6 +9,7 @@ import { formatStatusLabel } from '../domain/statusLabel';
 import type { Truck } from '../types/api.types';
 import { AppText } from './AppText';
 import { HeartButton } from './HeartButton';
+import { MetadataLine } from './MetadataLine';
 import { StatusBadge, type StatusBadgeProps } from './StatusBadge';
 import { Touchable } from './Touchable';
 import { TruckLogo, type TruckBranding } from './TruckLogo';
@@ -46,6 +47,7 @@ export function TruckRow({
   const metadataText =
     metadata ??
     truck.categories.map(category => t(`categories.${category}`)).join(' · ');
+  const metadataParts = compact([metadataText, metadataSuffix]);
   const isCancelled = badge?.status.kind === 'cancelled';
   const statusLabel =
     badge && formatStatusLabel(badge.status, badge, translateStatus);
@@ -55,7 +57,7 @@ export function TruckRow({
       <Touchable
         aria-label={compact([
           truck.name,
-          compact([metadataText, metadataSuffix]).join(' · '),
+          metadataParts.join(' · '),
           statusLabel,
           detail,
         ]).join(', ')}
@@ -74,20 +76,7 @@ export function TruckRow({
           >
             {truck.name}
           </AppText>
-          <View style={styles.metadataRow}>
-            <AppText
-              variant="metadata"
-              numberOfLines={1}
-              isStruckThrough={isCancelled}
-            >
-              {metadataSuffix ? `${metadataText} ·` : metadataText}
-            </AppText>
-            {metadataSuffix !== undefined && (
-              <AppText variant="metadata" isStruckThrough={isCancelled}>
-                {metadataSuffix}
-              </AppText>
-            )}
-          </View>
+          <MetadataLine parts={metadataParts} isStruckThrough={isCancelled} />
           {(badge !== undefined || detail !== undefined) && (
             <View style={styles.statusRow}>
               {badge && <StatusBadge {...badge} />}
@@ -118,11 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1, gap: 2 },
-  metadataRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.xs,
-  },
+
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 
 import { HeartButton } from '../../components/HeartButton';
@@ -47,19 +46,19 @@ export function FollowedTruckRow({
     toLocalDate(Date.parse(start), timezone),
     toLocalDate(nowMs, timezone),
   );
-  const hasBadge = section === 'today' || status.kind === 'cancelled';
+  const isToday = section === 'today';
+  const hasBadge = isToday || status.kind === 'cancelled';
+  const distanceLabel = formatter.formatDistance(distanceKm);
+  const hours = formatter.formatTimeRange(appearance);
 
   return (
     <TruckRow
       truck={truck}
       // Outside the search area a place's label is ambiguous; the address names the town.
       metadata={distanceKm > radiusKm ? address : getLocationName(appearance)}
-      metadataSuffix={formatter.formatDistance(distanceKm)}
+      metadataSuffix={isToday ? hours : distanceLabel}
       badge={hasBadge ? { status, timezone, isShort: true } : undefined}
-      detail={compact([
-        section === 'later' && dateLabel,
-        formatter.formatTimeRange(appearance),
-      ]).join(' · ')}
+      detail={isToday ? distanceLabel : `${dateLabel} · ${hours}`}
       trailing={heart}
     />
   );

@@ -9,6 +9,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { MetadataLine } from '../../components/MetadataLine';
 import { GUTTER, SPACING } from '../../constants/layout.constants';
 import { calculateDistanceKm } from '../../domain/distance';
 import { getLocationName } from '../../domain/locationName';
@@ -89,10 +90,10 @@ export function PinSheet({ pin, results, height, onClose }: PinSheetProps) {
           <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="metadata" numberOfLines={2}>
-            {compact([destination.address, note]).join(' · ')}
-          </AppText>
-          <AppText variant="metadata">{distanceLabel}</AppText>
+          <MetadataLine
+            parts={compact([destination.address, distanceLabel, note])}
+            numberOfLines={2}
+          />
         </View>
         <IconButton
           icon={faXmark}
