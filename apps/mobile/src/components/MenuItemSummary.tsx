@@ -29,14 +29,18 @@ export function MenuItemSummary({ item, currency }: MenuItemSummaryProps) {
           <AppText variant="rowTitle" color={color} style={styles.name}>
             {item.name}
           </AppText>
-          {item.dietaryTags.map(tag => (
-            <Badge
-              key={tag}
-              label={t(`common:dietaryTags.${tag}`)}
-              tone="success"
-            />
-          ))}
-          {item.isSoldOut && <Badge label={t('soldOut')} icon={faBan} />}
+          {(item.dietaryTags.length > 0 || item.isSoldOut) && (
+            <View style={styles.badges}>
+              {item.isSoldOut && <Badge label={t('soldOut')} icon={faBan} />}
+              {item.dietaryTags.map(tag => (
+                <Badge
+                  key={tag}
+                  label={t(`common:dietaryTags.${tag}`)}
+                  tone="success"
+                />
+              ))}
+            </View>
+          )}
         </View>
         <AppText
           variant="rowTitle"
@@ -78,4 +82,10 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   name: { flexShrink: 1 },
+  badges: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+  },
 });

@@ -36,6 +36,16 @@ describe('TruckProfileScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('collapses a short description of many lines', async () => {
+    const { truck } = publishTruck({
+      description: 'Beef\nBuns\nFries\nSlaw\nBeer',
+    });
+
+    await renderProfile(truck.id);
+
+    expect(screen.getByRole('button', { name: 'Read more' })).toBeOnTheScreen();
+  });
+
   it('shows the cached menu while the server has not answered', async () => {
     const { truck } = publishTruck({
       menu: [createMenuItem({ allergens: ['milk', 'gluten'] })],

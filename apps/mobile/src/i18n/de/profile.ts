@@ -5,7 +5,7 @@ export const profile: Translation<typeof english> = {
   title: 'Truck-Profil',
   sections: { schedule: 'Termine', menu: 'Speisekarte', news: 'News' },
   readMore: 'Weiterlesen',
-  navigateTo: 'Route zu {{place}}',
+  navigateTo: 'Route: {{place}}',
   showAllDays: 'Alle {{value}} Tage anzeigen',
   noAppearances: 'Noch keine Termine geplant.',
   noSavedAppearances:
@@ -17,7 +17,7 @@ export const profile: Translation<typeof english> = {
   shareMessage: '{{name}} auf Foodtruck Finder: {{link}}',
   report: 'Melden',
   hide: 'Auf diesem Gerät ausblenden',
-  hideHint: 'Entfernt {{name}} aus deiner Karte, Liste und den News',
+  hideHint: 'Entfernt {{name}} aus Karte, Liste und News',
   hidden: '{{name}} ist auf diesem Gerät ausgeblendet',
   unhide: 'Wieder anzeigen',
 };

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { EventPhaseBadge } from '../../components/events/EventPhaseBadge';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RecordTitle } from '../../components/RecordTitle';
 import { SPACING } from '../../constants/layout.constants';
 import { getEventPhase, isEventActive } from '../../domain/events';
 import { useEventLabels } from '../../hooks/useEventLabels';
@@ -33,9 +34,7 @@ export function EventHeading({ event, lineup }: EventDetail) {
   return (
     <View style={styles.heading}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="pageTitle">
-          {event.name}
-        </AppText>
+        <RecordTitle name={event.name} />
         <View style={styles.facts}>
           <AppText
             color="secondaryText"

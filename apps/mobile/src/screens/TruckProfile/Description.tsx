@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { SIZES } from '../../constants/layout.constants';
 
 const COLLAPSED_LINE_COUNT = 4;
-const MAX_UNCOLLAPSED_LENGTH = 280;
+const MAX_UNCOLLAPSED_LENGTH = 220;
 
 interface DescriptionProps {
   text: string;
@@ -17,7 +17,10 @@ interface DescriptionProps {
 export function Description({ text }: DescriptionProps) {
   const { t } = useTranslation('profile');
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsed = !isExpanded && text.length > MAX_UNCOLLAPSED_LENGTH;
+  const isLong =
+    text.length > MAX_UNCOLLAPSED_LENGTH ||
+    text.split('\n').length > COLLAPSED_LINE_COUNT;
+  const isCollapsed = isLong && !isExpanded;
 
   return (
     <View>

@@ -9,8 +9,10 @@ import { AppText } from '../../components/AppText';
 import { COVER_OVERLAP } from '../../components/CoverScreen/CollapsingCover';
 import { HeartButton } from '../../components/HeartButton';
 import { Icon, type IconDefinition } from '../../components/Icon';
+import { RecordTitle } from '../../components/RecordTitle';
 import { TruckLogo } from '../../components/TruckLogo';
 import { ICON_SIZES, RADII, SPACING } from '../../constants/layout.constants';
+import { TYPOGRAPHY } from '../../constants/typography.constants';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatPriceLevel } from '../../domain/prices';
 import type { Truck } from '../../types/api.types';
@@ -27,7 +29,9 @@ interface ContactProps {
 function Contact({ icon, text }: ContactProps) {
   return (
     <View style={styles.contact}>
-      <Icon icon={icon} size={ICON_SIZES.sm} color="secondaryText" />
+      <View style={styles.contactIcon}>
+        <Icon icon={icon} size={ICON_SIZES.sm} color="secondaryText" />
+      </View>
       <AppText variant="metadata" selectable style={styles.contactText}>
         {text}
       </AppText>
@@ -63,9 +67,7 @@ export function ProfileSummary({ truck, children }: ProfileSummaryProps) {
         </View>
       </View>
       <View>
-        <AppText role="heading" variant="pageTitle">
-          {truck.name}
-        </AppText>
+        <RecordTitle name={truck.name} />
         <AppText variant="metadata">{facts.join(' · ')}</AppText>
       </View>
       {truck.description !== '' && <Description text={truck.description} />}
@@ -110,8 +112,11 @@ const styles = StyleSheet.create({
   contact: {
     maxWidth: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 6,
   },
-  contactText: { flexShrink: 1 },
+  contactIcon: {
+    height: TYPOGRAPHY.metadata.lineHeight,
+    justifyContent: 'center',
+  },
+  contactText: { flexShrink: 1, minWidth: 0 },
 });
