@@ -29,8 +29,9 @@ export function EmptyState({
 }: EmptyStateProps) {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const isCompact =
-    isCompactRequested || height < MIN_FULL_LAYOUT_WINDOW_HEIGHT;
+  const isShortWindow = height < MIN_FULL_LAYOUT_WINDOW_HEIGHT;
+  const isCompact = isCompactRequested || isShortWindow;
+  const hasIllustration = !(isCompactRequested && isShortWindow);
   const circleSize = isCompact ? 64 : 128;
 
   return (
@@ -41,19 +42,21 @@ export function EmptyState({
         !isCompactRequested && styles.filling,
       ]}
     >
-      <View
-        aria-hidden
-        style={[
-          styles.circle,
-          {
-            width: circleSize,
-            height: circleSize,
-            backgroundColor: colors.primaryTint,
-          },
-        ]}
-      >
-        <Illustration name={illustration} size={circleSize * 0.56} />
-      </View>
+      {hasIllustration && (
+        <View
+          aria-hidden
+          style={[
+            styles.circle,
+            {
+              width: circleSize,
+              height: circleSize,
+              backgroundColor: colors.primaryTint,
+            },
+          ]}
+        >
+          <Illustration name={illustration} size={circleSize * 0.56} />
+        </View>
+      )}
       <View style={styles.block}>
         <AppText
           role="heading"
@@ -88,11 +91,11 @@ const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
   filling: { flexGrow: 1 },
   full: { gap: 20, paddingHorizontal: 32, paddingVertical: 48 },
-  compact: { gap: SPACING.md, padding: SPACING.lg },
+  compact: { gap: SPACING.lg, padding: SPACING.lg },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.full,
   },
-  block: { width: '100%', maxWidth: 340, gap: SPACING.sm },
+  block: { width: '100%', maxWidth: 320, gap: SPACING.sm },
 });

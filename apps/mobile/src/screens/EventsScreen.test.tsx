@@ -50,6 +50,16 @@ describe('EventsScreen', () => {
     expect(await screen.findByText('Second')).toBeOnTheScreen();
   });
 
+  it('names a server error as the cause when nothing is saved', async () => {
+    const device = await renderApp();
+    inMemoryApi.fault = 'serverError';
+    await act(async () => device.services.location.selectHomeTown(VIENNA));
+
+    await openScreen('Tabs', { screen: 'Events' });
+
+    expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
+  });
+
   it('does not claim that an area without saved data has no events', async () => {
     const device = await renderApp();
     await act(async () => setOffline(device, true));

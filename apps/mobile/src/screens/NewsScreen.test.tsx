@@ -90,6 +90,19 @@ describe('NewsScreen', () => {
     ]);
   });
 
+  it('loads a failed photo again on Retry', async () => {
+    publishPost('Bao Bus', { imageUrl: 'http://api.test/buns.webp' });
+    await renderNews();
+    fireEvent.press(await screen.findByRole('button', { name: 'Open photo' }));
+    fireEvent(await screen.findByLabelText('Photo'), 'error', {
+      nativeEvent: { error: 'timeout' },
+    });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByLabelText('Photo')).toBeOnTheScreen();
+  });
+
   it('offers a retry when nothing is cached and the feed fails', async () => {
     await renderApp();
     inMemoryApi.fault = 'serverError';

@@ -54,7 +54,11 @@ export function NewsScreen() {
     <Screen>
       <TabHeader
         title={t('common:tabs.News')}
-        subtitle={<AppText variant="metadata">{t('subtitle')}</AppText>}
+        subtitle={
+          <AppText variant="metadata" numberOfLines={1}>
+            {t('subtitle')}
+          </AppText>
+        }
       >
         <SegmentedControl
           label={t('scope.label')}

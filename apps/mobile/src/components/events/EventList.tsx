@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/layout.constants';
 import { toPaging } from '../../hooks/paging';
@@ -10,6 +10,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { FoodEvent } from '../../types/api.types';
 import { ErrorState } from '../ErrorState';
 import { ListCell } from '../ListCell';
+import { ScrollScreen } from '../Screen';
 import { SkeletonCards } from '../Skeleton';
 
 interface EventListProps<Item> {
@@ -49,6 +50,17 @@ export function EventList<Item extends { event: FoodEvent }>({
     return isEmpty ? emptyState : null;
   }
 
+  if (isEmpty) {
+    return (
+      <ScrollScreen
+        contentContainerStyle={styles.placeholder}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
+      >
+        {renderFooter()}
+      </ScrollScreen>
+    );
+  }
+
   return (
     <FlashList
       {...pullToRefresh}
@@ -68,4 +80,5 @@ export function EventList<Item extends { event: FoodEvent }>({
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  placeholder: { padding: 0 },
 });

@@ -1,7 +1,7 @@
 export const crash = {
   title: 'Something went wrong',
   message:
-    'The app ran into a problem. Your favourites and settings are safe. If it happens again, reload the saved trucks.',
+    'Your favourites and settings are safe. If it happens again, reload the saved trucks.',
   retry: 'Try again',
   clearCache: 'Reload saved trucks',
 } as const;

@@ -13,6 +13,7 @@ import { useCachedRecords, useSnapshot } from '../../hooks/useCachedRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { useSettings } from '../../hooks/useSettings';
+import { ServerError } from '../../services/api/errors';
 import type { Coordinates } from '../../types/geo.types';
 import { EventCard } from './EventCard';
 
@@ -55,7 +56,7 @@ export function NearbyEventsList({
         />
       );
     }
-    if (isOffline) {
+    if (isOffline && !(syncQuery.error instanceof ServerError)) {
       return (
         <EmptyState
           illustration="satelliteAntenna"

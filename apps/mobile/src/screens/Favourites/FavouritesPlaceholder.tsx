@@ -41,13 +41,17 @@ interface FavouritesPlaceholderProps {
 export function FavouritesPlaceholder({
   missingCount,
 }: FavouritesPlaceholderProps) {
-  const { t } = useTranslation('favourites');
+  const { t } = useTranslation(['favourites', 'common']);
   const { favourites, followedTrucks, refreshData } = useServices();
   const { isAwaitingAccountList } = useStore(favourites.store);
   const listError = useStore(favourites.failureStore).error;
   const schedulesError = useStore(followedTrucks.failureStore).error;
   const isOffline = useIsOffline();
   const error = listError ?? schedulesError;
+
+  function handleRetry() {
+    void refreshData();
+  }
 
   if (!isAwaitingAccountList && missingCount === 0) {
     return <NoFavourites />;
@@ -58,11 +62,12 @@ export function FavouritesPlaceholder({
         illustration="satelliteAntenna"
         title={t('offlineTitle')}
         message={t('offlineMessage')}
+        actions={[{ label: t('common:actions.retry'), onPress: handleRetry }]}
       />
     );
   }
   return error ? (
-    <ErrorState error={error} onRetry={() => void refreshData()} />
+    <ErrorState error={error} onRetry={handleRetry} />
   ) : (
     <SkeletonRows />
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -45,8 +45,13 @@ export function EmptyFeed({
   );
 
   return (
-    <ScrollScreen refreshControl={<RefreshControl {...pullToRefresh} />}>
+    <ScrollScreen
+      contentContainerStyle={styles.content}
+      refreshControl={<RefreshControl {...pullToRefresh} />}
+    >
       {error ? <ErrorState error={error} onRetry={onRetry} /> : emptyState}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ content: { padding: 0 } });
