@@ -1,4 +1,5 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faCircle } from '@fortawesome/free-regular-svg-icons/faCircle';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { RowGroup } from '../../components/RowGroup';
 import { RowLabel } from '../../components/RowLabel';
 import { Touchable } from '../../components/Touchable';
-import { SIZES, SPACING } from '../../constants/layout.constants';
+import { ICON_SIZES, SIZES, SPACING } from '../../constants/layout.constants';
 import type { Schemas } from '../../types/api.types';
 
 export type ReportReason = Schemas['ReportReason'];
@@ -44,7 +45,11 @@ export function ReasonPicker({ value, onChange }: ReasonPickerProps) {
               label={t(`reasons.${reason}.label`)}
               description={t(`reasons.${reason}.description`)}
             />
-            {reason === value && <Icon icon={faCheck} color="primary" />}
+            <Icon
+              icon={reason === value ? faCircleCheck : faCircle}
+              size={ICON_SIZES.lg}
+              color={reason === value ? 'primary' : 'secondaryText'}
+            />
           </Touchable>
         ))}
       </RowGroup>
