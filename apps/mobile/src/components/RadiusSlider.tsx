@@ -69,6 +69,8 @@ export function RadiusSlider({
         />
         <Slider
           accessibilityLabel={t('radius.label')}
+          accessibilityValue={{ text: valueLabel }}
+          aria-valuenow={radiusKm}
           value={radiusKm}
           minimumValue={MIN_RADIUS_KM}
           maximumValue={MAX_RADIUS_KM}

@@ -1,3 +1,4 @@
+import { union, uniqBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
@@ -20,10 +21,15 @@ export function TruckLogoStack({
   borderColor,
 }: TruckLogoStackProps) {
   const { colors } = useTheme();
+  // Trucks of one category share an illustration, so different logos come first.
+  const sortedTrucks = union(
+    uniqBy(trucks, truck => truck.logoUrl ?? truck.categories[0]),
+    trucks,
+  );
 
   return (
     <View style={styles.stack}>
-      {trucks.slice(0, maxCount).map((truck, index) => (
+      {sortedTrucks.slice(0, maxCount).map((truck, index) => (
         <TruckLogo
           key={index}
           truck={truck}

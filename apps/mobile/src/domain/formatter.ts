@@ -12,6 +12,8 @@ const DATE_STYLES = {
   long: { weekday: 'short', day: 'numeric', month: 'long' },
   /** 12 January */
   dayMonth: { day: 'numeric', month: 'long' },
+  /** 12 Jan */
+  dayMonthShort: { day: 'numeric', month: 'short' },
   /** 12 January 2027 */
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },

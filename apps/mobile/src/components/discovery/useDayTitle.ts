@@ -13,6 +13,6 @@ export function useDayTitle(date: string, today: string): string {
     case 1:
       return t('list.titleTomorrow');
     default:
-      return t('list.titleOnDate', { date: formatDate(date, 'dayMonth') });
+      return t('list.titleOnDate', { date: formatDate(date, 'dayMonthShort') });
   }
 }
