@@ -37,7 +37,8 @@ def test_serializer_writes_snake_case_as_camel_case():
     [
         (" example.com/menu ", "https://example.com/menu"),
         ("example.com:8443", "https://example.com:8443"),
-        ("HTTP://example.com", "HTTP://example.com"),
+        ("HTTP://example.com", "http://example.com"),
+        ("WWW.Example.com/Menu", "https://www.example.com/Menu"),
         (" ", None),
         (None, None),
     ],
@@ -55,9 +56,9 @@ def test_instant_is_converted_to_utc():
 @pytest.mark.parametrize(
     ("field_class", "value", "expected_code"),
     [
-        (fields.WebsiteField, "ftp://example.com", "invalid"),
-        (fields.WebsiteField, "javascript:alert(1)", "invalid"),
-        (fields.WebsiteField, "mailto:info@example.com", "invalid"),
+        (fields.WebsiteField, "ftp://example.com", "invalid_url"),
+        (fields.WebsiteField, "javascript:alert(1)", "invalid_url"),
+        (fields.WebsiteField, "mailto:info@example.com", "invalid_url"),
         (fields.LatitudeField, True, "invalid"),
         (fields.LatitudeField, "nan", "invalid"),
         (fields.LongitudeField, 180.1, "max_value"),

@@ -52,6 +52,7 @@ export const errors: Translation<typeof english> = {
     invalid_choice: 'Wähle eine der Optionen aus',
     invalid_input:
       'Einige Eingaben sind ungültig. Prüfe sie und versuche es erneut.',
+    invalid_url: 'Gib eine Webadresse wie example.com ein, ohne Leerzeichen',
     max_length: 'Das ist zu lang',
     max_value: 'Dieser Wert ist zu hoch',
     menu_full:

@@ -41,6 +41,7 @@ export const errors = {
     invalid_choice: 'Choose one of the options',
     invalid_input:
       'Some of what you entered isn’t valid. Check it and try again.',
+    invalid_url: 'Enter a web address such as example.com, without spaces',
     max_length: 'This is too long',
     max_value: 'This value is too high',
     menu_full: 'A menu holds at most 60 dishes. Remove one to add another.',

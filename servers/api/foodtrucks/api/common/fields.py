@@ -18,6 +18,7 @@ from rest_framework import serializers
 SUPPORTED_YEARS = range(2000, 2200)
 YEAR_ERROR_MESSAGES = {"out_of_range": "The year must be between 2000 and 2199."}
 URL_SCHEME = re.compile(r"[a-z][a-z0-9+.-]*:(?!\d+(/|$))", re.IGNORECASE)
+URL_ORIGIN = re.compile(r"^[^/]+//[^/?#]+")
 
 # available_timezones scans the timezone database's files on each call.
 _list_timezones = cache(available_timezones)
@@ -96,15 +97,19 @@ class OptionalTextField(serializers.CharField):
 
 
 class WebsiteField(OptionalTextField):
-    """An optional http or https URL. Input without a scheme gets https://."""
+    """An optional http or https URL. Input without a scheme gets https://.
+
+    The scheme and the host are lowercased; the path keeps its case.
+    """
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=200, **kwargs)
-        self.validators.append(URLValidator(schemes=["http", "https"]))
+        self.validators.append(URLValidator(schemes=["http", "https"], code="invalid_url"))
 
     def to_internal_value(self, data: Any) -> str:
         url = super().to_internal_value(data)
-        return url if URL_SCHEME.match(url) else f"https://{url}"
+        absolute_url = url if URL_SCHEME.match(url) else f"https://{url}"
+        return URL_ORIGIN.sub(lambda origin: origin[0].lower(), absolute_url)
 
 
 class DistinctListField(serializers.ListField):
