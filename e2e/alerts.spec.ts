@@ -173,3 +173,22 @@ test('a new appearance reaches an open list without a refresh', async ({
 
   await expect(page.getByRole('button', { name: /^Bohnenbus/ })).toBeVisible();
 });
+
+test('an alert for a truck that was deleted since says so', async ({
+  page,
+  device,
+  operator,
+  clock,
+}) => {
+  const truck = await scheduleTruck(operator, 'Murburger');
+  await device.launch();
+  await switchOnAlerts(page);
+  await waitForPendingAlertCount(page, 1);
+  await clock.advanceTo(toInstant('12:30'));
+  await device.banners.waitFor();
+  await operator.send('DELETE', `/trucks/${truck.id}`);
+
+  await device.banners.click();
+
+  await expect(page.getByText('This truck is no longer listed')).toBeVisible();
+});

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { createAppearance, createTruck, HAUPTPLATZ } from './support/arrange';
 import { GRAZ, toInstant } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { getMap, openTab } from './support/screens';
+import { getButton, getMap, openTab } from './support/screens';
 
 const TEN_METRES_IN_LATITUDE_DEGREES = 0.00009;
 
@@ -173,4 +173,31 @@ test('a dish finds its truck while offline', async ({
   await expect(
     page.getByRole('button', { name: /Döner €6\.50/ }),
   ).toBeVisible();
+});
+
+test.describe('with an appearance from 20:00 to 02:00 and the app open', () => {
+  const NEXT_DAY = '2027-06-16';
+
+  test.beforeEach(async ({ page, device, operator }) => {
+    await createAppearance(operator, await createTruck(operator), {
+      start: toInstant('20:00'),
+      end: toInstant('02:00', NEXT_DAY),
+    });
+    await device.launch();
+    await getButton(page, 'Murburger: Opens 20:00').waitFor();
+  });
+
+  test('its pin is open after midnight', async ({ page, clock }) => {
+    await clock.advanceTo(toInstant('01:00', NEXT_DAY));
+
+    await expect(
+      getButton(page, 'Murburger: Open · until 02:00'),
+    ).toBeVisible();
+  });
+
+  test('its pin is gone at its end', async ({ page, clock }) => {
+    await clock.advanceTo(toInstant('02:00', NEXT_DAY));
+
+    await expect(getMap(page).getByRole('button')).toHaveCount(0);
+  });
 });

@@ -9,6 +9,7 @@ import { createAppearance, createTruck, HAUPTPLATZ } from './support/arrange';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
+  openCalendar,
   openDashboard,
   openTab,
   pickValue,
@@ -44,11 +45,12 @@ async function acceptInvitation(
   operator: Account,
   event: FoodEvent,
   truck: Truck,
+  daySelection = {},
 ) {
   await operator.send(
     'POST',
     `/trucks/${truck.id}/participations/${event.id}/accept`,
-    {},
+    daySelection,
   );
 }
 
@@ -256,4 +258,48 @@ test('an event and its line-up open offline after a relaunch', async ({
   await openEventDetail(page);
 
   await expect(getButton(page, /^Murburger/)).toBeVisible();
+});
+
+test('the dashboard counts an open invitation', async ({
+  page,
+  device,
+  operator,
+  signIn,
+}) => {
+  const organiser = await signIn('organiser@example.com');
+  await inviteTruck(
+    organiser,
+    await createFestival(organiser),
+    await createTruck(operator),
+  );
+  await device.launch({ account: operator });
+
+  await openDashboard(page);
+
+  await expect(getButton(page, /^Event invitations/)).toContainText('1 new');
+});
+
+test('an appearance linked in the form adds its day to the line-up', async ({
+  page,
+  device,
+  operator,
+  signIn,
+}) => {
+  const organiser = await signIn('organiser@example.com');
+  const event = await createFestival(organiser);
+  const truck = await createTruck(operator);
+  await inviteTruck(organiser, event, truck);
+  await acceptInvitation(operator, event, truck, { dates: [SUNDAY] });
+  await device.launch({ account: operator });
+  await openCalendar(page);
+  await getButton(page, 'Add appearance').click();
+
+  await getButton(page, /^Event, /).click();
+  await page.getByRole('radio', { name: EVENT_NAME }).click();
+  await getButton(page, `Event, ${EVENT_NAME}`).waitFor();
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => fetchAttendedDates(operator, event))
+    .toEqual([[FRIDAY, SUNDAY]]);
 });

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import type { Schemas } from '../apps/mobile/src/types/api.types';
+import { Account } from './support/Account';
 import { createAppearance, createTruck } from './support/arrange';
 import { toInstant } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -217,4 +218,24 @@ test('the tabs of a profile jump to their sections and stay in view', async ({
   await expect(page.getByText('No news yet')).toBeInViewport();
   await expect(newsTab).toHaveAttribute('aria-selected', 'true');
   await expect(newsTab).toBeInViewport();
+});
+
+test('the first truck is published after accepting the terms', async ({
+  page,
+  request,
+  device,
+}) => {
+  const account = await Account.signIn(request, 'operator@example.com', {
+    hasAcceptedTerms: false,
+  });
+  await device.launch({ account });
+  await openDashboard(page);
+  await getButton(page, 'Add your truck').click();
+  await page.getByLabel('Name', { exact: true }).fill('Bao Bus');
+  await page.getByRole('checkbox', { name: 'Asian' }).click();
+  await getButton(page, 'Create truck').click();
+
+  await getButton(page.getByRole('alertdialog'), 'Accept and continue').click();
+
+  await expect(getButton(page, /^Bao Bus, Published/)).toBeVisible();
 });
