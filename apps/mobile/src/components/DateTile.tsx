@@ -7,10 +7,11 @@ import { AppText } from './AppText';
 interface DateTileProps {
   /** A short month or weekday name, or the word for today. */
   caption: string;
-  dayOfMonth: number | string;
+  /** `YYYY-MM-DD`. */
+  date: string;
 }
 
-export function DateTile({ caption, dayOfMonth }: DateTileProps) {
+export function DateTile({ caption, date }: DateTileProps) {
   const { colors } = useTheme();
 
   return (
@@ -19,7 +20,7 @@ export function DateTile({ caption, dayOfMonth }: DateTileProps) {
         {caption}
       </AppText>
       <AppText variant="sheetTitle" isTabular>
-        {dayOfMonth}
+        {Number(date.slice(-2))}
       </AppText>
     </View>
   );

@@ -31,7 +31,7 @@ interface NewsCardProps {
   onPressActions: () => void;
 }
 
-/** A post belongs to no place, so its time is the device's. */
+/** A post has no location, so its time is in the device's timezone. */
 function usePublicationLabel(publishedAt: string): string {
   const { t } = useTranslation('news');
   const timezone = useDependencies().locale.getTimezone();

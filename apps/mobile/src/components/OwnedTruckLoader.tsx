@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useOwnedTruck } from '../hooks/useOwnedTrucks';
 import type { OwnedTruck } from '../types/api.types';
-import { ErrorState } from './ErrorState';
 import { NotFoundState } from './NotFoundState';
-import { Screen, ScrollScreen } from './Screen';
-import { SkeletonRows } from './Skeleton';
+import { ScrollScreen } from './Screen';
+import { ScreenPlaceholder } from './ScreenPlaceholder';
 
 interface OwnedTruckLoaderProps {
   truckId: string;
@@ -37,16 +36,5 @@ export function OwnedTruckLoader({ truckId, children }: OwnedTruckLoaderProps) {
       </ScrollScreen>
     );
   }
-  if (error) {
-    return (
-      <ScrollScreen>
-        <ErrorState error={error} onRetry={() => void refetch()} />
-      </ScrollScreen>
-    );
-  }
-  return (
-    <Screen>
-      <SkeletonRows />
-    </Screen>
-  );
+  return <ScreenPlaceholder error={error} refetch={refetch} />;
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../constants/layout.constants';
 import { formatStatusLabel } from '../domain/statusLabel';
+import { useFormatter } from '../hooks/useFormatter';
 import type { Truck } from '../types/api.types';
 import { AppText } from './AppText';
 import { HeartButton } from './HeartButton';
@@ -40,17 +41,14 @@ export function TruckRow({
   trailing,
   onPress,
 }: TruckRowProps) {
-  const { t } = useTranslation();
-  const { t: translateStatus } = useTranslation('discovery');
+  const { formatCategories } = useFormatter();
+  const { t } = useTranslation('discovery');
   const navigation = useNavigation();
 
-  const metadataText =
-    metadata ??
-    truck.categories.map(category => t(`categories.${category}`)).join(' · ');
+  const metadataText = metadata ?? formatCategories(truck.categories);
   const metadataParts = compact([metadataText, metadataSuffix]);
   const isCancelled = badge?.status.kind === 'cancelled';
-  const statusLabel =
-    badge && formatStatusLabel(badge.status, badge, translateStatus);
+  const statusLabel = badge && formatStatusLabel(badge.status, badge, t);
 
   return (
     <View style={styles.row}>

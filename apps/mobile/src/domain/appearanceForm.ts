@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 
+import { DAYS_PER_WEEK } from '../constants/time.constants';
 import type { Appearance, FoodEvent } from '../types/api.types';
 import type { AppearanceFormValues } from '../types/schedule.types';
 import { toAppearanceTimes } from './appearanceTimes';
@@ -11,7 +12,6 @@ export const MAX_WEEK_COUNT = 12;
 export const MAX_NOTE_LENGTH = 200;
 const DEFAULT_START_TIME = '11:00';
 const DEFAULT_END_TIME = '14:00';
-const DAYS_PER_WEEK = 7;
 
 export const appearanceSchema = Type.Object({
   placeLabel: Type.String({ maxLength: 120 }),
@@ -24,9 +24,9 @@ export function createDefaultValues(
   timezone: string,
 ): AppearanceFormValues {
   const today = toLocalDate(nowMs, timezone);
-  const isOver = toLocalTime(nowMs, timezone) >= DEFAULT_END_TIME;
+  const hasEnded = toLocalTime(nowMs, timezone) >= DEFAULT_END_TIME;
   return {
-    date: isOver ? addDays(today, 1) : today,
+    date: hasEnded ? addDays(today, 1) : today,
     startTime: DEFAULT_START_TIME,
     endTime: DEFAULT_END_TIME,
     endsNextDay: false,

@@ -6,7 +6,7 @@ import {
 } from '../../test/api/eventRoutes';
 import { createI18n } from '../i18n';
 import {
-  changesPlaceOrTime,
+  changesLocationOrTime,
   toEventFormValues,
   toEventUpdate,
   validateEventHours,
@@ -89,7 +89,7 @@ describe('validateEventHours', () => {
   });
 });
 
-describe('changesPlaceOrTime', () => {
+describe('changesLocationOrTime', () => {
   const event = IRREGULAR_FESTIVAL;
 
   it.each([
@@ -102,6 +102,6 @@ describe('changesPlaceOrTime', () => {
       { lat: event.lat, lng: event.lng },
     );
 
-    expect(changesPlaceOrTime(event, update)).toBe(expected);
+    expect(changesLocationOrTime(event, update)).toBe(expected);
   });
 });

@@ -19,7 +19,7 @@ import { Type } from './typebox';
 export const MAX_NAME_LENGTH = 120;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 
-export const EVENT_FORM_SCHEMA = Type.Object({
+export const eventFormSchema = Type.Object({
   name: Type.String({ minLength: 2, maxLength: MAX_NAME_LENGTH }),
   description: Type.String({ maxLength: MAX_DESCRIPTION_LENGTH }),
 });
@@ -66,7 +66,7 @@ export function toEventUpdate(
 }
 
 /** Whether saving `update` changes the appearances of the event's trucks. */
-export function changesPlaceOrTime(
+export function changesLocationOrTime(
   event: FoodEvent,
   update: EventUpdate,
 ): boolean {

@@ -1,19 +1,18 @@
 import type { TFunction } from 'i18next';
 
+import { DAYS_PER_WEEK } from '../constants/time.constants';
 import type { FoodEvent } from '../types/api.types';
 import type { OpeningHours } from '../types/event.types';
-import type { Formatter } from './formatter';
+import { formatHours, type Formatter } from './formatter';
 import { countDaysBetween } from './time';
 
 type DateRange = Pick<FoodEvent, 'startDate' | 'endDate'>;
-
-const DAYS_PER_WEEK = 7;
 
 export function formatOpeningHours({
   opensAt,
   closesAt,
 }: Omit<OpeningHours, 'date'>): string {
-  return `${opensAt}–${closesAt === '00:00' ? '24:00' : closesAt}`;
+  return formatHours(opensAt, closesAt);
 }
 
 function hasUniqueWeekdays({ startDate, endDate }: DateRange): boolean {

@@ -23,7 +23,7 @@ function followTruck(
   const appearances = schedule.map(fields =>
     createAppearance({ truckId: truck.id, ...fields }),
   );
-  const source = { trucks: [truck], appearances, fetchedAtMs: NOW_MS };
+  const source = { trucks: [truck], appearances, confirmedAtMs: NOW_MS };
   return listFollowedTrucks([truck.id], source, NOW_MS)[0]!;
 }
 

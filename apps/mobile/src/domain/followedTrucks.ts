@@ -1,14 +1,9 @@
 import { groupBy, keyBy, minBy, sortBy } from 'es-toolkit/array';
 
 import type { Appearance, Truck } from '../types/api.types';
+import type { CachedSchedules } from '../types/records.types';
 import { isVisibleToEaters } from './appearanceStatus';
 import { toLocalDate } from './time';
-
-export interface ScheduleSource {
-  trucks: readonly Truck[];
-  appearances: readonly Appearance[];
-  fetchedAtMs: number;
-}
 
 export interface FollowedTruck {
   truck: Truck;
@@ -44,7 +39,7 @@ function selectSection(
 /** Returns those of `truckIds` that `source` holds, each with its next appearance. */
 export function listFollowedTrucks(
   truckIds: readonly string[],
-  source: ScheduleSource,
+  source: CachedSchedules,
   nowMs: number,
 ): FollowedTruck[] {
   const trucksById = keyBy(source.trucks, ({ id }) => id);
@@ -63,7 +58,7 @@ export function listFollowedTrucks(
       truck,
       nextAppearance,
       section: selectSection(nextAppearance, nowMs),
-      confirmedAtMs: source.fetchedAtMs,
+      confirmedAtMs: source.confirmedAtMs,
     };
   });
 }

@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import type { i18n } from 'i18next';
 
-import type { Appearance } from '../types/api.types';
+import type { Appearance, Category } from '../types/api.types';
 import { getMinorUnitDigits } from './currency';
 import { countDaysBetween, toLocalDate, toLocalTime } from './time';
 
@@ -23,6 +23,10 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
+
+export function formatHours(startTime: string, endTime: string): string {
+  return `${startTime}–${endTime === '00:00' ? '24:00' : endTime}`;
+}
 
 /** German follows the device's region; English uses European conventions everywhere. */
 function selectLocale(language: string, languageTags: readonly string[]) {
@@ -87,7 +91,7 @@ export function createFormatter(i18n: i18n, languageTags: readonly string[]) {
   }: Pick<Appearance, 'start' | 'end' | 'timezone'>): string {
     const startTime = toLocalTime(Date.parse(start), timezone);
     const endTime = toLocalTime(Date.parse(end), timezone);
-    return `${startTime}–${endTime === '00:00' ? '24:00' : endTime}`;
+    return formatHours(startTime, endTime);
   }
 
   /** The time alone on the day of `nowMs`, else with its date. */
@@ -122,8 +126,18 @@ export function createFormatter(i18n: i18n, languageTags: readonly string[]) {
     );
   }
 
+  function formatCategories(
+    categories: readonly Category[],
+    separator = ' · ',
+  ): string {
+    return categories
+      .map(category => i18n.t(`categories.${category}`))
+      .join(separator);
+  }
+
   return {
     locale,
+    formatCategories,
     formatDate,
     formatRelativeDate,
     formatTimeRange,

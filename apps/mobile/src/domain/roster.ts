@@ -10,8 +10,8 @@ export const ROSTER_STATES = [
 ] as const satisfies readonly ParticipationState[];
 
 export type RosterItem = { key: string } & (
-  | { type: 'header'; state: ParticipationState }
-  | { type: 'truck'; entry: RosterEntry }
+  | { kind: 'header'; state: ParticipationState }
+  | { kind: 'truck'; entry: RosterEntry }
 );
 
 export function selectRosterEntries(
@@ -28,11 +28,11 @@ export function buildRosterItems(
 ): RosterItem[] {
   return states.flatMap(state => {
     const truckItems = selectRosterEntries(roster, state).map(
-      (entry): RosterItem => ({ type: 'truck', key: entry.truck.id, entry }),
+      (entry): RosterItem => ({ kind: 'truck', key: entry.truck.id, entry }),
     );
     return truckItems.length === 0
       ? []
-      : [{ type: 'header', key: state, state }, ...truckItems];
+      : [{ kind: 'header', key: state, state }, ...truckItems];
   });
 }
 

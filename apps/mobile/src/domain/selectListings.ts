@@ -12,6 +12,7 @@ import { isOpenNow, isVisibleToEaters } from './appearanceStatus';
 import { calculateDistanceKm, containsPoint } from './distance';
 import { resolveFilterDate } from './filters';
 import { hasDietaryTags, listDistinctTrucks } from './listings';
+import { getFullLocationName } from './locationName';
 import { memoizeByIdentity } from './memoizeByIdentity';
 import {
   joinSearchKeys,
@@ -42,7 +43,7 @@ const getTruckSearchKey = memoizeByIdentity((truck: Truck) =>
 );
 
 const getLocationSearchKey = memoizeByIdentity((appearance: Appearance) =>
-  toSearchKey(appearance.placeLabel ?? appearance.address),
+  toSearchKey(getFullLocationName(appearance)),
 );
 
 const getEventSearchKey = memoizeByIdentity((event: FoodEvent) =>

@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit/array';
 
 import type { Appearance, NewsPost, Truck } from '../types/api.types';
+import type { CachedSchedules } from '../types/records.types';
 import { isVisibleToEaters } from './appearanceStatus';
 import { toLocalDate } from './time';
 
@@ -10,12 +11,6 @@ export interface TruckProfile {
   /** Newest first. */
   news: NewsPost[];
   /** When the server last confirmed these records. */
-  confirmedAtMs: number;
-}
-
-export interface CachedSchedules {
-  trucks: readonly Truck[];
-  appearances: readonly Appearance[];
   confirmedAtMs: number;
 }
 

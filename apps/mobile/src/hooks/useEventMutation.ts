@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { ACCOUNT_QUERY_KEY } from '../constants/query.constants';
 import { useServices } from '../contexts/ServicesContext';
 import { RequestError } from '../services/api/errors';
 
 /** The prefix of each query for the user's own events and participations. */
-export const OWN_EVENTS_QUERY_KEY = ['account', 'events'] as const;
+export const OWN_EVENTS_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'events'] as const;
 
 /**
  * Stays pending until the screens show the result. A refusal also refreshes them, because it

@@ -4,21 +4,20 @@ import { useMemo } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { buildCachedEventDetail } from '../domain/events';
 import { hasStatus } from '../services/api/errors';
+import { createPagedQuery } from '../services/api/pagedQuery';
 import { useSnapshot } from './useCachedRecords';
 
 /** Every upcoming event, wherever it is. */
 export function useAllEvents() {
   const { publicApi } = useServices();
-  return useInfiniteQuery({
-    queryKey: ['events'],
-    queryFn: ({ pageParam, signal }) =>
+  return useInfiniteQuery(
+    createPagedQuery(['events'], (cursor, signal) =>
       publicApi.get('/events', {
-        query: { cursor: pageParam || undefined },
+        query: { cursor },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-  });
+    ),
+  );
 }
 
 /** The cached event stands in until the server answers. */

@@ -1,20 +1,21 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
+import { createPagedQuery } from '../services/api/pagedQuery';
 import { OWN_EVENTS_QUERY_KEY } from './useEventMutation';
 
 export function useOrganisedEvents(hasEnded: boolean) {
   const { api } = useServices();
-  return useInfiniteQuery({
-    queryKey: [...OWN_EVENTS_QUERY_KEY, 'organised', hasEnded],
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/account/events', {
-        query: { hasEnded, cursor: pageParam || undefined },
-        signal,
-      }),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-  });
+  return useInfiniteQuery(
+    createPagedQuery(
+      [...OWN_EVENTS_QUERY_KEY, 'organised', hasEnded],
+      (cursor, signal) =>
+        api.get('/account/events', {
+          query: { hasEnded, cursor },
+          signal,
+        }),
+    ),
+  );
 }
 
 export function useEventRoster(eventId: string) {

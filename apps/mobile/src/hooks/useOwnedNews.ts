@@ -2,25 +2,25 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
+import { ACCOUNT_QUERY_KEY } from '../constants/query.constants';
 import { useServices } from '../contexts/ServicesContext';
+import { createPagedQuery, listLoadedItems } from '../services/api/pagedQuery';
 import type { Schemas } from '../types/api.types';
 import { toPaging } from './paging';
 
 export function useOwnedNews(truckId: string) {
   const { api } = useServices();
-  const query = useInfiniteQuery({
-    queryKey: ['account', 'news', truckId],
-    queryFn: ({ pageParam, signal }) =>
+  const query = useInfiniteQuery(
+    createPagedQuery([ACCOUNT_QUERY_KEY, 'news', truckId], (cursor, signal) =>
       api.get('/trucks/{truck_id}/news', {
         path: { truck_id: truckId },
-        query: { cursor: pageParam || undefined },
+        query: { cursor },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-  });
+    ),
+  );
   return {
-    posts: query.data?.pages.flatMap(page => page.results),
+    posts: query.data && listLoadedItems(query.data),
     paging: toPaging(query),
   };
 }

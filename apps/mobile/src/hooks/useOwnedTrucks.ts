@@ -1,24 +1,18 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { ACCOUNT_QUERY_KEY } from '../constants/query.constants';
 import { useServices } from '../contexts/ServicesContext';
 import type { ApiClient } from '../services/api/client';
-import type { OwnedTruck, Truck } from '../types/api.types';
-
-async function fetchOwnedTrucks(api: ApiClient): Promise<OwnedTruck[]> {
-  const trucks: OwnedTruck[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.get('/account/trucks', { query: { cursor } });
-    trucks.push(...page.results);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return trucks;
-}
+import { fetchAllPages } from '../services/api/pagedQuery';
+import type { Truck } from '../types/api.types';
 
 function createOwnedTrucksQuery(api: ApiClient) {
   return queryOptions({
-    queryKey: ['account', 'trucks'],
-    queryFn: () => fetchOwnedTrucks(api),
+    queryKey: [ACCOUNT_QUERY_KEY, 'trucks'],
+    queryFn: () =>
+      fetchAllPages(cursor =>
+        api.get('/account/trucks', { query: { cursor } }),
+      ),
   });
 }
 

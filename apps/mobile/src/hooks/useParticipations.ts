@@ -1,21 +1,22 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
+import { createPagedQuery } from '../services/api/pagedQuery';
 import { OWN_EVENTS_QUERY_KEY } from './useEventMutation';
 
 export function useTruckParticipations(truckId: string) {
   const { api } = useServices();
-  return useInfiniteQuery({
-    queryKey: [...OWN_EVENTS_QUERY_KEY, 'participations', truckId],
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/trucks/{truck_id}/participations', {
-        path: { truck_id: truckId },
-        query: { cursor: pageParam || undefined },
-        signal,
-      }),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-  });
+  return useInfiniteQuery(
+    createPagedQuery(
+      [...OWN_EVENTS_QUERY_KEY, 'participations', truckId],
+      (cursor, signal) =>
+        api.get('/trucks/{truck_id}/participations', {
+          path: { truck_id: truckId },
+          query: { cursor },
+          signal,
+        }),
+    ),
+  );
 }
 
 /** The truck's unanswered invitations; 0 until they have loaded. */

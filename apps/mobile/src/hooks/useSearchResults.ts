@@ -97,5 +97,3 @@ export function useSearchResults(center: Coordinates, filters: Filters) {
     today,
   ]);
 }
-
-export type SearchResults = ReturnType<typeof useSearchResults>;

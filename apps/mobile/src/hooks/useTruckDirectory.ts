@@ -7,6 +7,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { memoizeByIdentity } from '../domain/memoizeByIdentity';
 import { toSearchKey } from '../domain/search';
 import { selectTrucksByQuery } from '../domain/selectListings';
+import { createPagedQuery, listLoadedItems } from '../services/api/pagedQuery';
 import type { Truck } from '../types/api.types';
 import { toPaging } from './paging';
 import { useCachedRecords } from './useCachedRecords';
@@ -25,24 +26,22 @@ export function useTruckDirectory(query: string, { isEnabled = true } = {}) {
   const isQuerySettled = requestedQuery === query.trim();
 
   const directoryQuery = useInfiniteQuery({
-    queryKey: ['truckDirectory', requestedQuery],
-    queryFn: ({ pageParam, signal }) =>
+    ...createPagedQuery(['truckDirectory', requestedQuery], (cursor, signal) =>
       publicApi.get('/trucks', {
-        query: { q: requestedQuery, cursor: pageParam || undefined },
+        query: { q: requestedQuery, cursor },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
+    ),
     enabled: isEnabled && isQuerySettled,
   });
-  const pages = isQuerySettled ? directoryQuery.data?.pages : undefined;
+  const data = isQuerySettled ? directoryQuery.data : undefined;
 
   const trucks = useMemo(() => {
     if (!isEnabled) {
       return [];
     }
-    const matches = pages
-      ? pages.flatMap(page => page.results)
+    const matches = data
+      ? listLoadedItems(data)
       : sortBy(
           selectTrucksByQuery(cachedTrucks, query, category =>
             t(`categories.${category}`),
@@ -50,14 +49,14 @@ export function useTruckDirectory(query: string, { isEnabled = true } = {}) {
           [getSortKey],
         );
     return matches.filter(truck => !hiddenTruckIds.has(truck.id));
-  }, [isEnabled, pages, cachedTrucks, query, hiddenTruckIds, t]);
+  }, [isEnabled, data, cachedTrucks, query, hiddenTruckIds, t]);
 
   const paging = toPaging(directoryQuery);
 
   return {
     ...paging,
     trucks,
-    isFromCache: pages === undefined,
+    isFromCache: data === undefined,
     isLoading:
       isEnabled &&
       (!isQuerySettled || directoryQuery.isLoading || paging.isLoadingMore),

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
-import { OfflineEditNotice } from '../components/OfflineEditNotice';
+import { EditFooter } from '../components/EditFooter';
 import { OwnedTruckLoader } from '../components/OwnedTruckLoader';
-import { PinnedFooter } from '../components/PinnedFooter';
 import { Screen } from '../components/Screen';
 import { TruckHeading } from '../components/TruckHeading';
 import { GUTTER, SPACING } from '../constants/layout.constants';
@@ -37,15 +36,11 @@ export function AppearancesScreen({
             />
           </TruckHeading>
           <CalendarList truckId={truckId} />
-          <PinnedFooter>
-            <OfflineEditNotice />
-            <Button
-              icon={faPlus}
-              label={t('add')}
-              isDisabled={isOffline}
-              onPress={() => navigation.navigate('EditAppearance', { truckId })}
-            />
-          </PinnedFooter>
+          <EditFooter
+            icon={faPlus}
+            label={t('add')}
+            onPress={() => navigation.navigate('EditAppearance', { truckId })}
+          />
         </Screen>
       )}
     </OwnedTruckLoader>

@@ -54,7 +54,7 @@ function ResultList({ searchLocation }: ResultListProps) {
   }, [filters, townName]);
 
   function renderItem({ item }: { item: ListItem }) {
-    switch (item.type) {
+    switch (item.kind) {
       case 'listing':
         return (
           <>
@@ -99,7 +99,7 @@ function ResultList({ searchLocation }: ResultListProps) {
         CellRendererComponent={ListCell}
         renderItem={renderItem}
         keyExtractor={item => item.key}
-        getItemType={item => item.type}
+        getItemType={item => item.kind}
         ListHeaderComponent={
           <>
             <IncompleteResultsNotice results={results} />

@@ -10,9 +10,9 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { SkeletonCards } from '../components/Skeleton';
 import { TabHeader } from '../components/TabHeader';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { useNewsFeed } from '../hooks/useNewsFeed';
 import type { NewsFeedItem } from '../types/api.types';
 import { EmptyFeed } from './News/EmptyFeed';
+import { useNewsFeed } from './News/useNewsFeed';
 
 export function NewsScreen() {
   const { t } = useTranslation(['news', 'common']);

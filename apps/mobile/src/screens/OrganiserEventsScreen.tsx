@@ -3,16 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../components/Button';
+import { EditFooter } from '../components/EditFooter';
 import { EmptyState } from '../components/EmptyState';
-import { OfflineEditNotice } from '../components/OfflineEditNotice';
 import { EventList } from '../components/events/EventList';
-import { PinnedFooter } from '../components/PinnedFooter';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { GUTTER, SPACING } from '../constants/layout.constants';
-import { useIsOffline } from '../hooks/useIsOffline';
 import { useOrganisedEvents } from '../hooks/useOrganisedEvents';
+import { listLoadedItems } from '../services/api/pagedQuery';
 import type { RootStackScreenProps } from '../types/navigation.types';
 import { OrganisedEventCard } from './OrganiserEvents/OrganisedEventCard';
 
@@ -22,7 +20,6 @@ export function OrganiserEventsScreen({
   navigation,
 }: RootStackScreenProps<'OrganiserEvents'>) {
   const { t } = useTranslation('events');
-  const isOffline = useIsOffline();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const query = useOrganisedEvents(period === 'past');
 
@@ -41,7 +38,7 @@ export function OrganiserEventsScreen({
       </View>
       <EventList
         query={query}
-        items={query.data?.pages.flatMap(page => page.results) ?? []}
+        items={listLoadedItems(query.data)}
         renderCard={item => <OrganisedEventCard {...item} />}
         emptyState={
           <EmptyState
@@ -51,15 +48,11 @@ export function OrganiserEventsScreen({
           />
         }
       />
-      <PinnedFooter>
-        <OfflineEditNotice />
-        <Button
-          label={t('organised.create')}
-          icon={faPlus}
-          isDisabled={isOffline}
-          onPress={() => navigation.navigate('EditEvent', {})}
-        />
-      </PinnedFooter>
+      <EditFooter
+        label={t('organised.create')}
+        icon={faPlus}
+        onPress={() => navigation.navigate('EditEvent', {})}
+      />
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ interface ReportValues {
 
 const INITIAL_VALUES: ReportValues = { reason: null, comment: '' };
 
-const SCHEMA = Type.Object({
+const reportSchema = Type.Object({
   reason: Type.String(),
   comment: Type.String({ maxLength: MAX_COMMENT_LENGTH }),
 });
@@ -37,7 +37,7 @@ export function ReportScreen({
   const [id] = useState(() => createUuid());
 
   const form = useForm({
-    schema: SCHEMA,
+    schema: reportSchema,
     schemaMessages: { reason: t('reasonRequired') },
     initialValues: INITIAL_VALUES,
     validate: ({ reason, comment }) => ({

@@ -9,11 +9,12 @@ import { Screen } from '../components/Screen';
 import { SelectedTruckHeading } from '../components/SelectedTruckHeading';
 import { GUTTER, SPACING } from '../constants/layout.constants';
 import { useTruckParticipations } from '../hooks/useParticipations';
+import { listLoadedItems } from '../services/api/pagedQuery';
 import type { TruckParticipation } from '../types/event.types';
 import type { RootStackScreenProps } from '../types/navigation.types';
 import { ParticipationCard } from './TruckInvitations/ParticipationCard';
 
-/** Open invitations come first, and what will not take place last. */
+/** Open invitations come first, and cancelled or declined ones last. */
 function getSortRank({ event, state }: TruckParticipation): number {
   if (event.status === 'cancelled' || state === 'declined') {
     return 2;
@@ -28,7 +29,7 @@ export function TruckInvitationsScreen({
   const { truckId } = route.params;
   const { t } = useTranslation('events');
   const query = useTruckParticipations(truckId);
-  const participations = query.data?.pages.flatMap(page => page.results) ?? [];
+  const participations = listLoadedItems(query.data);
 
   return (
     <Screen>

@@ -1,12 +1,9 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components/Button';
-import { OfflineEditNotice } from '../components/OfflineEditNotice';
+import { EditFooter } from '../components/EditFooter';
 import { OwnedTruckLoader } from '../components/OwnedTruckLoader';
-import { PinnedFooter } from '../components/PinnedFooter';
 import { Screen } from '../components/Screen';
-import { useIsOffline } from '../hooks/useIsOffline';
 import type { RootStackScreenProps } from '../types/navigation.types';
 import { OwnedPostList } from './TruckNews/OwnedPostList';
 
@@ -16,7 +13,6 @@ export function TruckNewsScreen({
 }: RootStackScreenProps<'TruckNews'>) {
   const { truckId } = route.params;
   const { t } = useTranslation('news');
-  const isOffline = useIsOffline();
 
   return (
     <OwnedTruckLoader truckId={truckId}>
@@ -25,15 +21,11 @@ export function TruckNewsScreen({
           <Screen>
             <OwnedPostList truck={truck} />
           </Screen>
-          <PinnedFooter>
-            <OfflineEditNotice />
-            <Button
-              label={t('form.newTitle')}
-              icon={faPlus}
-              isDisabled={isOffline}
-              onPress={() => navigation.navigate('PostNews', { truckId })}
-            />
-          </PinnedFooter>
+          <EditFooter
+            label={t('form.newTitle')}
+            icon={faPlus}
+            onPress={() => navigation.navigate('PostNews', { truckId })}
+          />
         </Screen>
       )}
     </OwnedTruckLoader>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { CoverScreenPlaceholder } from '../components/CoverScreenPlaceholder';
-import { useTruckProfile } from '../hooks/useTruckProfile';
 import type { RootStackScreenProps } from '../types/navigation.types';
 import { ProfileContent } from './TruckProfile/ProfileContent';
+import { useTruckProfile } from './TruckProfile/useTruckProfile';
 
 export function TruckProfileScreen({
   route,

@@ -189,5 +189,3 @@ export function createAlertsService(
 
   return { presentPush, refreshSchedule, startAlerts };
 }
-
-export type AlertsService = ReturnType<typeof createAlertsService>;

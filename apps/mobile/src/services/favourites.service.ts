@@ -11,6 +11,7 @@ import { Type, Value } from '../domain/typebox';
 import type { KeyValueStorage } from '../types/device.types';
 import type { ApiClient } from './api/client';
 import { hasStatus } from './api/errors';
+import { fetchAllPages } from './api/pagedQuery';
 import { createBackgroundSync } from './backgroundSync';
 import { createPersistedStore } from './persistedStore';
 import type { SessionService, SessionState } from './session.service';
@@ -118,14 +119,11 @@ export function createFavouritesService(
     }
   }
 
-  async function fetchTruckIds(cursor?: string): Promise<string[]> {
-    const { results, nextCursor } = await api.get('/favourites', {
-      query: { cursor },
-    });
-    return [
-      ...results.map(({ truckId }) => truckId),
-      ...(nextCursor ? await fetchTruckIds(nextCursor) : []),
-    ];
+  async function fetchTruckIds(): Promise<string[]> {
+    const favourites = await fetchAllPages(cursor =>
+      api.get('/favourites', { query: { cursor } }),
+    );
+    return favourites.map(({ truckId }) => truckId);
   }
 
   /** Sends the queue, then loads the account's list. */

@@ -14,14 +14,14 @@ const MAX_IDS_PER_REQUEST = 100;
 export type FollowedSchedules = Schemas['TruckSchedules'] & {
   /** An id listed here without a truck belongs to one that is hidden or deleted. */
   requestedTruckIds: string[];
-  fetchedAtMs: number;
+  confirmedAtMs: number;
 };
 
 const EMPTY_SCHEDULES: FollowedSchedules = {
   trucks: [],
   appearances: [],
   requestedTruckIds: [],
-  fetchedAtMs: 0,
+  confirmedAtMs: 0,
 };
 
 function isFollowedSchedules(stored: unknown): stored is FollowedSchedules {
@@ -30,7 +30,7 @@ function isFollowedSchedules(stored: unknown): stored is FollowedSchedules {
     isRowList(stored.trucks, 'menu') &&
     isRowList(stored.appearances, 'timezone') &&
     Array.isArray(stored.requestedTruckIds) &&
-    typeof stored.fetchedAtMs === 'number'
+    typeof stored.confirmedAtMs === 'number'
   );
 }
 
@@ -73,7 +73,7 @@ export function createFollowedTrucksService(
       trucks: responses.flatMap(({ trucks }) => trucks),
       appearances: responses.flatMap(({ appearances }) => appearances),
       requestedTruckIds: truckIds,
-      fetchedAtMs: Date.now(),
+      confirmedAtMs: Date.now(),
     });
   }
 

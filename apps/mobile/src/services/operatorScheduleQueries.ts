@@ -1,15 +1,13 @@
-import {
-  infiniteQueryOptions,
-  queryOptions,
-  skipToken,
-} from '@tanstack/react-query';
+import { queryOptions, skipToken } from '@tanstack/react-query';
 
+import { ACCOUNT_QUERY_KEY } from '../constants/query.constants';
 import type { Coordinates } from '../types/geo.types';
 import type { ApiClient } from './api/client';
+import { createPagedQuery } from './api/pagedQuery';
 
 export function createScheduleSummaryQuery(api: ApiClient, truckId: string) {
   return queryOptions({
-    queryKey: ['account', 'scheduleSummary', truckId],
+    queryKey: [ACCOUNT_QUERY_KEY, 'scheduleSummary', truckId],
     queryFn: ({ signal }) =>
       api.get('/trucks/{truck_id}/schedule-summary', {
         path: { truck_id: truckId },
@@ -23,22 +21,20 @@ export function createCalendarQuery(
   truckId: string,
   endsAfter: string,
 ) {
-  return infiniteQueryOptions({
-    queryKey: ['account', 'calendar', truckId, endsAfter],
-    queryFn: ({ pageParam, signal }) =>
+  return createPagedQuery(
+    [ACCOUNT_QUERY_KEY, 'calendar', truckId, endsAfter],
+    (cursor, signal) =>
       api.get('/trucks/{truck_id}/calendar', {
         path: { truck_id: truckId },
-        query: { endsAfter, cursor: pageParam || undefined },
+        query: { endsAfter, cursor },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-  });
+  );
 }
 
 export function createRecentLocationsQuery(api: ApiClient, truckId: string) {
   return queryOptions({
-    queryKey: ['account', 'recentLocations', truckId],
+    queryKey: [ACCOUNT_QUERY_KEY, 'recentLocations', truckId],
     queryFn: () =>
       api.get('/trucks/{truck_id}/recent-locations', {
         path: { truck_id: truckId },
@@ -52,7 +48,7 @@ export function createTimezoneQuery(
   position: Coordinates | null,
 ) {
   return queryOptions({
-    queryKey: ['account', 'timezone', position],
+    queryKey: [ACCOUNT_QUERY_KEY, 'timezone', position],
     queryFn: position
       ? async () =>
           (await api.post('/geocode/timezone', { body: position })).timezone

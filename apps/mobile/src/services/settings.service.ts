@@ -42,7 +42,7 @@ export const settingsSchema = Type.Object({
 export type Town = Static<typeof townSchema>;
 export type Settings = Static<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   homeTown: null,
   locationMode: 'homeTown',
   radiusKm: DEFAULT_RADIUS_KM,

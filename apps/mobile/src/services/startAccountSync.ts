@@ -1,6 +1,7 @@
 import { debounce } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 
+import { ACCOUNT_QUERY_KEY } from '../constants/query.constants';
 import type { Unsubscribe } from '../types/device.types';
 import { isOffline } from './connectivity.service';
 import type { Services } from './createServices';
@@ -62,7 +63,7 @@ export function startAccountSync(services: Services): Unsubscribe[] {
     }),
     session.subscribeToAccountChange(({ account }) => {
       // Also on a sign-in: a write of the previous account may have finished after its sign-out.
-      queryClient.removeQueries({ queryKey: ['account'] });
+      queryClient.removeQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
       if (account) {
         syncAccount();
       }

@@ -159,5 +159,3 @@ export function createSyncService({
 
   return { syncQuery, requestSync, startSyncing };
 }
-
-export type SyncService = ReturnType<typeof createSyncService>;

@@ -1,3 +1,5 @@
+import type { ColorScheme } from './theme.types';
+
 /** A modal picker, presented while mounted. Values are wall-clock strings, so none passes through UTC. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -8,7 +10,7 @@ export interface DateTimePickerProps {
   title: string;
   confirmLabel: string;
   cancelLabel: string;
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
   onConfirm: (value: string) => void;
   onCancel: () => void;
 }

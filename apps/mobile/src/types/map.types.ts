@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Bounds, Coordinates } from './geo.types';
+import type { ColorScheme } from './theme.types';
 
 export interface MapCamera {
   center: Coordinates;
@@ -40,7 +41,7 @@ export interface MapViewProps {
   ref?: Ref<MapHandle>;
   initialCamera: MapCamera;
   markers: readonly MapMarker[];
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
   /** False disables panning and zooming. Default true. */
   isInteractive?: boolean;
   /** False while another screen covers the map. Default true. */

@@ -18,3 +18,11 @@ export interface SyncedRecords extends ScheduleRecords {
   /** Newest first. */
   news: NewsPost[];
 }
+
+/** What one cache knows of some trucks' schedules. */
+export interface CachedSchedules {
+  trucks: readonly Truck[];
+  appearances: readonly Appearance[];
+  /** When the server last confirmed these records. */
+  confirmedAtMs: number;
+}

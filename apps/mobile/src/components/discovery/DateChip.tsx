@@ -4,6 +4,7 @@ import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_DAYS_AHEAD } from '../../domain/appearanceTimes';
 import { resolveFilterDate } from '../../domain/filters';
 import { addDays } from '../../domain/time';
 import { useFilters } from '../../hooks/useFilters';
@@ -12,9 +13,6 @@ import { useToday } from '../../hooks/useToday';
 import { ActionMenu } from '../ActionMenu';
 import { Chip } from '../Chip';
 import { DateTimeDialog } from '../DateTimeDialog';
-
-/** No appearance starts further ahead. */
-const MAX_DAYS_AHEAD = 365;
 
 interface DateChipProps {
   isFloating?: boolean;

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   deriveAppearanceStatus,
@@ -27,8 +26,7 @@ export const ListingRow = memo(function ListingRow({
   filters,
   isLocationKnown = false,
 }: ListingRowProps) {
-  const { t } = useTranslation();
-  const { formatPrice, formatTimeRange } = useFormatter();
+  const { formatCategories, formatPrice, formatTimeRange } = useFormatter();
   const formatDistanceLabel = useDistanceLabel();
   const { appearance, truck, event, distanceKm } = listing;
   const status = deriveAppearanceStatus(appearance, statusClock);
@@ -37,9 +35,7 @@ export const ListingRow = memo(function ListingRow({
   const dishLabel =
     dish && `${dish.name} ${formatPrice(dish.priceMinor, truck.currency)}`;
   const hours = formatTimeRange(appearance);
-  const categories = truck.categories
-    .map(category => t(`categories.${category}`))
-    .join(', ');
+  const categories = formatCategories(truck.categories, ', ');
 
   return (
     <TruckRow

@@ -28,7 +28,7 @@ export function EventSummary({
     <View style={styles.summary}>
       <DateTile
         caption={formatDate(event.startDate, 'month')}
-        dayOfMonth={Number(event.startDate.slice(8))}
+        date={event.startDate}
       />
       <View style={styles.texts}>
         <AppText

@@ -1,14 +1,9 @@
-import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { Button } from '../Button';
+import { EditFooter } from '../EditFooter';
 import { KeyboardAvoidingScreen } from '../KeyboardAvoidingScreen';
-import { Notice } from '../Notice';
-import { OfflineEditNotice } from '../OfflineEditNotice';
-import { PinnedFooter } from '../PinnedFooter';
 import { FormScrollView } from './FormScrollView';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import type { FormStatus } from './useForm';
@@ -30,7 +25,6 @@ export function FormScreen({
   children,
 }: FormScreenProps) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   useDiscardPrompt(hasDiscardPrompt && form.isDirty);
 
   function handleSubmit() {
@@ -45,22 +39,13 @@ export function FormScreen({
       >
         {children}
       </FormScrollView>
-      <PinnedFooter>
-        <OfflineEditNotice />
-        {!isOffline && form.submitError !== undefined && (
-          <Notice
-            tone="danger"
-            icon={faCircleExclamation}
-            message={form.submitError}
-          />
-        )}
-        <Button
-          label={submitLabel ?? t('actions.save')}
-          isBusy={form.isSubmitting}
-          isDisabled={isOffline || isSubmitDisabled}
-          onPress={handleSubmit}
-        />
-      </PinnedFooter>
+      <EditFooter
+        errorMessage={form.submitError}
+        label={submitLabel ?? t('actions.save')}
+        isBusy={form.isSubmitting}
+        isDisabled={isSubmitDisabled}
+        onPress={handleSubmit}
+      />
     </KeyboardAvoidingScreen>
   );
 }

@@ -5,7 +5,7 @@ export const profile: Translation<typeof english> = {
   title: 'Truck-Profil',
   sections: { schedule: 'Termine', menu: 'Speisekarte', news: 'News' },
   readMore: 'Weiterlesen',
-  navigateTo: 'Route: {{place}}',
+  navigateTo: 'Route: {{location}}',
   showAllDays: 'Alle {{value}} Tage anzeigen',
   noAppearances: 'Noch keine Termine geplant.',
   noSavedAppearances:

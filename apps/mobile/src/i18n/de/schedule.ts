@@ -64,7 +64,7 @@ export const schedule: Translation<typeof english> = {
     conflictTitle_other: '{{count}} Tage passen nicht',
     skip_one: 'Diesen Tag auslassen',
     skip_other: 'Diese Tage auslassen',
-    description: '{{weekday}} {{times}} · {{place}}',
+    description: '{{weekday}} {{times}} · {{location}}',
     ending_one: 'Die Serie am {{weekday}} endet am {{date}}.',
     ending_other:
       '{{count}} wöchentliche Termine enden in den nächsten zwei Wochen.',

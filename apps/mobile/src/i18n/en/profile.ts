@@ -2,7 +2,7 @@ export const profile = {
   title: 'Truck profile',
   sections: { schedule: 'Schedule', menu: 'Menu', news: 'News' },
   readMore: 'Read more',
-  navigateTo: 'Navigate to {{place}}',
+  navigateTo: 'Navigate to {{location}}',
   showAllDays: 'Show all {{value}} days',
   noAppearances: 'No dates planned yet.',
   noSavedAppearances: 'No dates saved for this truck. Go online to check.',

@@ -61,7 +61,7 @@ export const schedule = {
     conflictTitle_other: '{{count}} dates don’t work',
     skip_one: 'Skip this date',
     skip_other: 'Skip these dates',
-    description: '{{weekday}} {{times}} · {{place}}',
+    description: '{{weekday}} {{times}} · {{location}}',
     ending_one: 'Your {{weekday}} stop ends on {{date}}.',
     ending_other: '{{count}} weekly stops end in the next two weeks.',
     endsOn: 'Ends {{date}}',

@@ -17,6 +17,7 @@ import { toPaging } from '../../hooks/paging';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAreaTimezone, useToday } from '../../hooks/useToday';
+import { listLoadedItems } from '../../services/api/pagedQuery';
 import { createCalendarQuery } from '../../services/operatorScheduleQueries';
 import type { CalendarEntry } from '../../types/schedule.types';
 import { CalendarRow } from './CalendarRow';
@@ -40,7 +41,7 @@ export function CalendarList({ truckId }: CalendarListProps) {
   );
   const paging = toPaging(calendar);
   const getErrorMessage = useErrorMessage();
-  const entries = calendar.data?.pages.flatMap(page => page.results) ?? [];
+  const entries = listLoadedItems(calendar.data);
 
   function renderEmptyContent() {
     if (calendar.isPending) {

@@ -15,6 +15,7 @@ import { Touchable } from '../../components/Touchable';
 import { GUTTER, ICON_SIZES, SPACING } from '../../constants/layout.constants';
 import { deriveAppearanceStatus } from '../../domain/appearanceStatus';
 import { getStartDate } from '../../domain/appearanceTimes';
+import { getFullLocationName } from '../../domain/locationName';
 import { formatStatusLabel } from '../../domain/statusLabel';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
@@ -34,14 +35,14 @@ export function CalendarRow({ entry, onPress, onMenuPress }: CalendarRowProps) {
   const date = getStartDate(entry);
   const times = formatTimeRange(entry);
   const title = `${formatDate(date, 'long')}, ${times}`;
-  const place = entry.placeLabel ?? entry.address;
+  const location = getFullLocationName(entry);
   const status = deriveAppearanceStatus(entry, { nowMs, confirmedAtMs: nowMs });
   const labelOptions = { timezone: entry.timezone, isShort: true };
   const hasBadge = status.kind !== 'upcoming';
   const isCancelled = status.kind === 'cancelled';
   const accessibilityLabel = compact([
     title,
-    place,
+    location,
     entry.seriesId && t('calendar.weekly'),
     entry.eventId && t('calendar.event'),
     hasBadge && formatStatusLabel(status, labelOptions, translateStatus),
@@ -56,10 +57,7 @@ export function CalendarRow({ entry, onPress, onMenuPress }: CalendarRowProps) {
           onPress={onPress}
           style={styles.content}
         >
-          <DateTile
-            caption={formatDate(date, 'weekdayShort')}
-            dayOfMonth={Number(date.slice(-2))}
-          />
+          <DateTile caption={formatDate(date, 'weekdayShort')} date={date} />
           <View style={styles.texts}>
             <View style={styles.titleRow}>
               <AppText
@@ -88,7 +86,7 @@ export function CalendarRow({ entry, onPress, onMenuPress }: CalendarRowProps) {
               numberOfLines={2}
               isStruckThrough={isCancelled}
             >
-              {compact([place, entry.note]).join(' · ')}
+              {compact([location, entry.note]).join(' · ')}
             </AppText>
           </View>
         </Touchable>

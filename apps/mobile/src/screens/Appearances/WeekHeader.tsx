@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SectionHeader } from '../../components/SectionHeader';
 import { GUTTER, SPACING } from '../../constants/layout.constants';
+import { DAYS_PER_WEEK } from '../../constants/time.constants';
 import { getMonday } from '../../domain/calendarWeeks';
 import { addDays } from '../../domain/time';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -18,9 +19,9 @@ export function WeekHeader({ monday }: WeekHeaderProps) {
   const currentMonday = getMonday(useToday());
   const namesByMonday = {
     [currentMonday]: t('calendar.thisWeek'),
-    [addDays(currentMonday, 7)]: t('calendar.nextWeek'),
+    [addDays(currentMonday, DAYS_PER_WEEK)]: t('calendar.nextWeek'),
   };
-  const dateRange = [monday, addDays(monday, 6)]
+  const dateRange = [monday, addDays(monday, DAYS_PER_WEEK - 1)]
     .map(date => formatDate(date, 'dayMonth'))
     .join(' – ');
 

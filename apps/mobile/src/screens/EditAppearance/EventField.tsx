@@ -9,6 +9,7 @@ import type { Form } from '../../components/form/useForm';
 import { createEventLinkValues } from '../../domain/appearanceForm';
 import { useTruckParticipations } from '../../hooks/useParticipations';
 import { useToday } from '../../hooks/useToday';
+import { listLoadedItems } from '../../services/api/pagedQuery';
 import type { FoodEvent } from '../../types/api.types';
 import type { AppearanceFormValues } from '../../types/schedule.types';
 
@@ -27,8 +28,7 @@ function useAcceptedEvents(truckId: string): FoodEvent[] {
     }
   }, [hasNextPage, pageCount, fetchNextPage]);
 
-  return (data?.pages ?? [])
-    .flatMap(page => page.results)
+  return listLoadedItems(data)
     .filter(
       ({ state, event }) =>
         state === 'accepted' && event.status === 'published',

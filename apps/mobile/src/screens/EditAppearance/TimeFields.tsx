@@ -39,7 +39,7 @@ export function TimeFields({ form, timezone }: TimeFieldsProps) {
   const startError = form.errors.startTime ?? form.bindField('startTime').error;
   const endError = form.errors.endTime ?? form.bindField('endTime').error;
   const timeError = startError ?? endError;
-  const isOver = Date.parse(toInstants(values, timezone).end) <= nowMs;
+  const hasEnded = Date.parse(toInstants(values, timezone).end) <= nowMs;
   const isForeignTimezone =
     toLocalTime(nowMs, timezone) !== toLocalTime(nowMs, locale.getTimezone());
 
@@ -93,7 +93,7 @@ export function TimeFields({ form, timezone }: TimeFieldsProps) {
           />
         </View>
         {timeError !== undefined && <FieldError message={timeError} />}
-        {timeError === undefined && isOver && (
+        {timeError === undefined && hasEnded && (
           <AppText variant="metadata">{t('form.alreadyOver')}</AppText>
         )}
         {isForeignTimezone && (

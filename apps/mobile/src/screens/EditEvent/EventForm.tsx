@@ -16,7 +16,7 @@ import { useForm } from '../../components/form/useForm';
 import { validateAddress } from '../../domain/address';
 import { getEventArtwork } from '../../domain/artwork';
 import {
-  EVENT_FORM_SCHEMA,
+  eventFormSchema,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
   NEW_EVENT_VALUES,
@@ -45,7 +45,7 @@ export function EventForm({ event, acceptedCount = 0 }: EventFormProps) {
   const artwork = getEventArtwork(eventId);
 
   const form = useForm<EventFormValues, FoodEvent>({
-    schema: EVENT_FORM_SCHEMA,
+    schema: eventFormSchema,
     initialValues: event ? toEventFormValues(event) : NEW_EVENT_VALUES,
     validate: values => ({
       ...validateEventHours(values, t),

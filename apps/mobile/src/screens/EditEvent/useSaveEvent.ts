@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
 import {
-  changesPlaceOrTime,
+  changesLocationOrTime,
   toEventUpdate,
   type EventFormValues,
 } from '../../domain/eventForm';
@@ -26,7 +26,7 @@ export function useSaveEvent({
 }: SaveEventOptions) {
   const { t } = useTranslation('events');
   const { api } = useServices();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const creation = useEventMutation((body: Schemas['EventCreateRequest']) =>
     api.post('/events', { body }),
   );
@@ -36,10 +36,10 @@ export function useSaveEvent({
 
   async function updateEvent(storedEvent: FoodEvent, update: EventUpdate) {
     const affectsTrucks =
-      acceptedCount > 0 && changesPlaceOrTime(storedEvent, update);
+      acceptedCount > 0 && changesLocationOrTime(storedEvent, update);
     const isConfirmed =
       !affectsTrucks ||
-      (await confirm({
+      (await requestConfirmation({
         title: t('form.confirmChange.title'),
         message: t('form.confirmChange.message', { count: acceptedCount }),
         confirmLabel: t('form.confirmChange.action'),

@@ -21,7 +21,7 @@ import type { DaySelection, EventAvailability } from '../../types/event.types';
 import { AllConflictsPicker } from './AllConflictsPicker';
 import { EventDayRow } from './EventDayRow';
 
-const SCHEMA = Type.Object({
+const daySelectionSchema = Type.Object({
   dates: Type.Array(Type.String(), { minItems: 1 }),
 });
 
@@ -61,7 +61,7 @@ export function EventDaysForm({ truckId, availability }: EventDaysFormProps) {
   }
 
   const form = useForm<DaySelection, string>({
-    schema: SCHEMA,
+    schema: daySelectionSchema,
     schemaMessages: { dates: t('days.noDays') },
     initialValues: createDaySelection(availability),
     validate: selection => ({

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOwnedTrucks } from '../../hooks/useOwnedTrucks';
 import { useTruckParticipations } from '../../hooks/useParticipations';
+import { listLoadedItems } from '../../services/api/pagedQuery';
 import type { OwnedTruck } from '../../types/api.types';
 
 interface JoinButtonProps {
@@ -23,9 +24,9 @@ function SingleTruckButton({
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const participation = useTruckParticipations(truckId)
-    .data?.pages.flatMap(page => page.results)
-    .find(({ event }) => event.id === eventId);
+  const participation = listLoadedItems(
+    useTruckParticipations(truckId).data,
+  ).find(({ event }) => event.id === eventId);
 
   return (
     <Button

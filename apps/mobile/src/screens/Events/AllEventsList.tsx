@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { EventList } from '../../components/events/EventList';
 import { useAllEvents } from '../../hooks/useEvents';
 import { useSession } from '../../hooks/useSession';
+import { listLoadedItems } from '../../services/api/pagedQuery';
 import type { Coordinates } from '../../types/geo.types';
 import { EventCard } from './EventCard';
 
@@ -29,7 +30,7 @@ export function AllEventsList({ origin }: AllEventsListProps) {
   return (
     <EventList
       query={query}
-      items={query.data?.pages.flatMap(page => page.results) ?? []}
+      items={listLoadedItems(query.data)}
       renderCard={preview => (
         <EventCard preview={preview} origin={origin} hasFullAddress />
       )}

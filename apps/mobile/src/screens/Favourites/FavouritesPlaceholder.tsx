@@ -37,7 +37,7 @@ interface FavouritesPlaceholderProps {
   missingCount: number;
 }
 
-/** Takes the place of a list without rows. */
+/** Replaces a list without rows. */
 export function FavouritesPlaceholder({
   missingCount,
 }: FavouritesPlaceholderProps) {

@@ -29,7 +29,7 @@ export function useFollowedTrucks() {
     const fromAreaCache = snapshot
       ? listFollowedTrucks(
           unfetchedIds,
-          { ...snapshot.records, fetchedAtMs: snapshot.lastSyncAtMs },
+          { ...snapshot.records, confirmedAtMs: snapshot.lastSyncAtMs },
           nowMs,
         )
       : [];

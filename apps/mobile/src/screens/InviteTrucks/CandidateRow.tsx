@@ -17,6 +17,7 @@ import {
   SPACING,
 } from '../../constants/layout.constants';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { Truck } from '../../types/api.types';
 import type { ParticipationState } from '../../types/event.types';
 
@@ -35,7 +36,8 @@ export function CandidateRow({
   isSelected,
   onToggle,
 }: CandidateRowProps) {
-  const { t } = useTranslation(['events', 'common']);
+  const { t } = useTranslation('events');
+  const { formatCategories } = useFormatter();
   const { colors } = useTheme();
   const stateLabel = state && t(`states.${state}`);
   const checkboxColors = isSelected
@@ -50,9 +52,7 @@ export function CandidateRow({
           {truck.name}
         </AppText>
         <AppText variant="metadata" numberOfLines={1}>
-          {truck.categories
-            .map(category => t(`common:categories.${category}`))
-            .join(' · ')}
+          {formatCategories(truck.categories)}
         </AppText>
       </View>
       {state && (

@@ -7,18 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { InsetDivider } from '../../components/Divider';
+import { EditFooter } from '../../components/EditFooter';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ListCell } from '../../components/ListCell';
-import { OfflineEditNotice } from '../../components/OfflineEditNotice';
 import { KeyboardAvoidingScreen } from '../../components/KeyboardAvoidingScreen';
-import { Notice } from '../../components/Notice';
-import { PinnedFooter } from '../../components/PinnedFooter';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonRows } from '../../components/Skeleton';
 import { GUTTER, SPACING } from '../../constants/layout.constants';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import type { EventRoster } from '../../types/event.types';
 import { CandidateRow } from './CandidateRow';
 import { CANDIDATE_SCOPES, useCandidates } from './useCandidates';
@@ -26,7 +23,6 @@ import { useInvitationForm } from './useInvitationForm';
 
 export function InvitationPicker({ event, roster }: EventRoster) {
   const { t } = useTranslation('events');
-  const isOffline = useIsOffline();
   const [query, setQuery] = useState('');
   const candidates = useCandidates(event, query);
   const { trucks, isLoading, error, loadMore, retry } = candidates;
@@ -120,22 +116,17 @@ export function InvitationPicker({ event, roster }: EventRoster) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-      <PinnedFooter>
-        <OfflineEditNotice />
-        {!isOffline && submitError !== undefined && (
-          <Notice tone="danger" message={submitError} />
-        )}
-        <Button
-          label={
-            selection.value.length === 0
-              ? t('invite.submitEmpty')
-              : t('invite.submit', { count: selection.value.length })
-          }
-          isBusy={form.isSubmitting}
-          isDisabled={isOffline || selection.value.length === 0}
-          onPress={form.submit}
-        />
-      </PinnedFooter>
+      <EditFooter
+        errorMessage={submitError}
+        label={
+          selection.value.length === 0
+            ? t('invite.submitEmpty')
+            : t('invite.submit', { count: selection.value.length })
+        }
+        isBusy={form.isSubmitting}
+        isDisabled={selection.value.length === 0}
+        onPress={form.submit}
+      />
     </KeyboardAvoidingScreen>
   );
 }

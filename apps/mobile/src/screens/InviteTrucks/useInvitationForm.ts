@@ -8,7 +8,7 @@ import { Type } from '../../domain/typebox';
 import { useEventMutation } from '../../hooks/useEventMutation';
 import { useToast } from '../../hooks/useToast';
 
-const SCHEMA = Type.Object({
+const invitationSchema = Type.Object({
   truckIds: Type.Array(Type.String(), { maxItems: 200 }),
 });
 
@@ -25,7 +25,7 @@ export function useInvitationForm(eventId: string) {
   );
 
   const form = useForm<{ truckIds: string[] }, number>({
-    schema: SCHEMA,
+    schema: invitationSchema,
     initialValues: { truckIds: [] },
     onSubmit: async ({ truckIds }) => {
       await invitation.mutateAsync(truckIds);

@@ -6,9 +6,9 @@ import type { Truck } from '../../types/api.types';
 import type { NearbyListing } from '../../types/listing.types';
 
 export type ListItem = { key: string } & (
-  | { type: 'listing'; listing: NearbyListing }
-  | { type: 'directoryHeader' }
-  | { type: 'truck'; truck: Truck }
+  | { kind: 'listing'; listing: NearbyListing }
+  | { kind: 'directoryHeader' }
+  | { kind: 'truck'; truck: Truck }
 );
 
 /** The day's listings and, during a search, the directory's other matches below them. */
@@ -21,15 +21,15 @@ export function useListItems({ listings, filters }: DiscoveryResults) {
   const items = useMemo(() => {
     const listedTruckIds = new Set(listings.map(listing => listing.truck.id));
     const listingItems = listings.map((listing): ListItem => ({
-      type: 'listing',
+      kind: 'listing',
       key: listing.appearance.id,
       listing,
     }));
     const truckItems = trucks
       .filter(truck => !listedTruckIds.has(truck.id))
-      .map((truck): ListItem => ({ type: 'truck', key: truck.id, truck }));
+      .map((truck): ListItem => ({ kind: 'truck', key: truck.id, truck }));
     const headerItem: ListItem = {
-      type: 'directoryHeader',
+      kind: 'directoryHeader',
       key: 'directoryHeader',
     };
     return truckItems.length === 0

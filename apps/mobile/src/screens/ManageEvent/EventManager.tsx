@@ -37,7 +37,7 @@ export function EventManager({ event, roster, moderatedAt }: EventRoster) {
   );
 
   function renderItem({ item }: { item: RosterItem }) {
-    return item.type === 'header' ? (
+    return item.kind === 'header' ? (
       <SectionHeader
         title={t(`roster.sections.${item.state}`)}
         style={styles.sectionHeader}
@@ -94,7 +94,7 @@ export function EventManager({ event, roster, moderatedAt }: EventRoster) {
         {...pullToRefresh}
         data={items}
         keyExtractor={item => item.key}
-        getItemType={item => item.type}
+        getItemType={item => item.kind}
         CellRendererComponent={ListCell}
         renderItem={renderItem}
         ListHeaderComponent={

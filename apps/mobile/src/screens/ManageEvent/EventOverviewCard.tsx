@@ -35,7 +35,7 @@ export function EventOverviewCard({
   const { t } = useTranslation(['events', 'common']);
   const navigation = useNavigation();
   const { api } = useServices();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { showErrorToast } = useToast();
   const isOffline = useIsOffline();
   const nowMs = useNow();
@@ -57,7 +57,7 @@ export function EventOverviewCard({
   const removal = isDraft ? 'deleteDraft' : 'cancelEvent';
 
   async function handleRemove() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t(`manage.${removal}.title`, { name: event.name }),
       message: t(`manage.${removal}.message`),
       confirmLabel: t(`manage.${removal}.action`),

@@ -13,7 +13,7 @@ export type RosterAction =
 export function useRosterAction(eventId: string, truck: RosterEntry['truck']) {
   const { t } = useTranslation('events');
   const { api } = useServices();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { showToast, showErrorToast } = useToast();
   const path = { event_id: eventId, truck_id: truck.id };
   const { name } = truck;
@@ -32,7 +32,7 @@ export function useRosterAction(eventId: string, truck: RosterEntry['truck']) {
 
   async function runAction(action: RosterAction): Promise<void> {
     if (action === 'decline' || action === 'remove') {
-      const isConfirmed = await confirm({
+      const isConfirmed = await requestConfirmation({
         title: t(`roster.${action}.title`, { name }),
         message: t(`roster.${action}.message`),
         confirmLabel: t(`roster.${action}.action`),

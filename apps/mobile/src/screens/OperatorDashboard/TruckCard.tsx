@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { LiveStatusCard } from '../../components/LiveStatusCard';
 import { Touchable } from '../../components/Touchable';
 import { TruckLogo } from '../../components/TruckLogo';
 import { SIZES, SPACING } from '../../constants/layout.constants';
 import type { OwnedTruck } from '../../types/api.types';
+import { LiveStatusCard } from './LiveStatusCard';
 import { PublicationPrompt } from './PublicationPrompt';
 
 interface TruckCardProps {

@@ -20,10 +20,10 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 function useCacheSizeBytes(): number | undefined {
   const { cache, followedTrucks } = useServices();
   const lastSyncAtMs = useSnapshot()?.lastSyncAtMs;
-  const { fetchedAtMs } = useStore(followedTrucks.store);
+  const { confirmedAtMs } = useStore(followedTrucks.store);
 
   return useQuery({
-    queryKey: ['cacheSize', lastSyncAtMs, fetchedAtMs],
+    queryKey: ['cacheSize', lastSyncAtMs, confirmedAtMs],
     queryFn: cache.measureSizeBytes,
     placeholderData: keepPreviousData,
   }).data;

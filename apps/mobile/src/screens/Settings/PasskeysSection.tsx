@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupedRow } from '../../components/GroupedRow';
 import { RowGroup } from '../../components/RowGroup';
+import { ACCOUNT_QUERY_KEY } from '../../constants/query.constants';
 import { useServices } from '../../contexts/ServicesContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useToast } from '../../hooks/useToast';
@@ -17,7 +18,7 @@ export function PasskeysSection() {
   const isOffline = useIsOffline();
   const { showErrorToast, showToast } = useToast();
   const passkeys = useQuery({
-    queryKey: ['account', 'passkeys'],
+    queryKey: [ACCOUNT_QUERY_KEY, 'passkeys'],
     queryFn: () => api.get('/passkeys'),
   });
   const creation = useMutation({

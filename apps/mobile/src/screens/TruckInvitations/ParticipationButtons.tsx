@@ -26,7 +26,7 @@ export function ParticipationButtons({
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { api } = useServices();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { showErrorToast } = useToast();
   const isOffline = useIsOffline();
   const refusal = useEventMutation((action: 'decline' | 'withdraw') =>
@@ -38,7 +38,7 @@ export function ParticipationButtons({
   async function handleRefuse(
     activeState: Exclude<ParticipationState, 'declined'>,
   ) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t(`invitations.refuse.${activeState}.title`, { name: event.name }),
       message: t(`invitations.refuse.${activeState}.message`),
       confirmLabel: t(`invitations.refuse.${activeState}.action`),

@@ -7,11 +7,10 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { Button } from '../../components/Button';
+import { EditFooter } from '../../components/EditFooter';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { MenuItemSummary } from '../../components/MenuItemSummary';
-import { OfflineEditNotice } from '../../components/OfflineEditNotice';
-import { PinnedFooter } from '../../components/PinnedFooter';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
@@ -89,15 +88,12 @@ export function MenuEditor({ truck, onReorder }: MenuEditorProps) {
           </>
         )}
       </ScrollScreen>
-      <PinnedFooter>
-        <OfflineEditNotice />
-        <Button
-          label={t('editor.add')}
-          icon={faPlus}
-          isDisabled={isOffline || menu.length >= MAX_MENU_ITEM_COUNT}
-          onPress={() => navigation.navigate('EditMenuItem', { truckId })}
-        />
-      </PinnedFooter>
+      <EditFooter
+        label={t('editor.add')}
+        icon={faPlus}
+        isDisabled={menu.length >= MAX_MENU_ITEM_COUNT}
+        onPress={() => navigation.navigate('EditMenuItem', { truckId })}
+      />
       {selectedItem && (
         <ActionMenu
           title={selectedItem.name}

@@ -2,7 +2,6 @@ import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -15,6 +14,7 @@ import { ICON_SIZES, RADII, SPACING } from '../../constants/layout.constants';
 import { TYPOGRAPHY } from '../../constants/typography.constants';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatPriceLevel } from '../../domain/prices';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { Truck } from '../../types/api.types';
 import { Description } from './Description';
 
@@ -46,10 +46,10 @@ interface ProfileSummaryProps {
 }
 
 export function ProfileSummary({ truck, children }: ProfileSummaryProps) {
-  const { t } = useTranslation();
+  const { formatCategories } = useFormatter();
   const { colors } = useTheme();
   const facts = compact([
-    ...truck.categories.map(category => t(`categories.${category}`)),
+    formatCategories(truck.categories),
     truck.priceLevel && formatPriceLevel(truck.priceLevel, truck.currency),
     truck.paymentNote,
   ]);

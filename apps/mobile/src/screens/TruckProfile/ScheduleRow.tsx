@@ -12,6 +12,7 @@ import {
   type StatusClock,
 } from '../../domain/appearanceStatus';
 import { calculateDistanceKm } from '../../domain/distance';
+import { getFullLocationName } from '../../domain/locationName';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNavigateToDestination } from '../../hooks/useNavigateToDestination';
@@ -39,10 +40,10 @@ export function ScheduleRow({
 
   const status = deriveAppearanceStatus(appearance, statusClock);
   const isCancelled = status.kind === 'cancelled';
-  const place = appearance.placeLabel ?? appearance.address;
+  const location = getFullLocationName(appearance);
   const details = compact([
-    event && event.name !== place && event.name,
-    place,
+    event && event.name !== location && event.name,
+    location,
     searchLocation &&
       formatDistance(calculateDistanceKm(searchLocation, appearance)),
   ]);
@@ -77,7 +78,7 @@ export function ScheduleRow({
       {!isCancelled && (
         <IconButton
           icon={faDiamondTurnRight}
-          label={t('navigateTo', { place })}
+          label={t('navigateTo', { location })}
           variant="tinted"
           onPress={() => void navigateToDestination(appearance, truckName)}
         />

@@ -81,7 +81,7 @@ export function ScheduleSection({
                     ? t('format:today')
                     : formatDate(date, 'weekdayShort')
                 }
-                dayOfMonth={Number(date.slice(-2))}
+                date={date}
               />
             </View>
             <View style={styles.appearances}>

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../../../constants/layout.constants';
 import { useDependencies } from '../../../contexts/DependenciesContext';
+import { getFullLocationName } from '../../../domain/locationName';
 import type { Coordinates } from '../../../types/geo.types';
 import type { RecentLocation } from '../../../types/schedule.types';
 import { Chip } from '../../Chip';
@@ -67,7 +68,7 @@ export function LocationShortcuts({
           >
             <Chip
               icon={faClockRotateLeft}
-              label={recent.placeLabel ?? recent.address}
+              label={getFullLocationName(recent)}
               onPress={() => onRecentLocationSelected(recent)}
             />
           </View>

@@ -3,6 +3,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { ACCOUNT_QUERY_KEY } from '../../../constants/query.constants';
 import { useServices } from '../../../contexts/ServicesContext';
 import { toSearchKey } from '../../../domain/search';
 import type { Coordinates } from '../../../types/geo.types';
@@ -28,7 +29,7 @@ const getPosition = (location: Coordinates) => pick(location, ['lat', 'lng']);
 function useNearestAddress(position: Coordinates | null): string | undefined {
   const { api } = useServices();
   const { data } = useQuery({
-    queryKey: ['account', 'nearestAddress', position],
+    queryKey: [ACCOUNT_QUERY_KEY, 'nearestAddress', position],
     queryFn: position
       ? () => api.post('/geocode/nearest', { body: position })
       : skipToken,

@@ -3,6 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Touchable } from '../../components/Touchable';
 import { RADII, SPACING } from '../../constants/layout.constants';
 import { useTheme } from '../../contexts/ThemeContext';
 import { deriveAppearanceStatus } from '../../domain/appearanceStatus';
@@ -11,10 +15,6 @@ import { toLocalDate, toLocalTime } from '../../domain/time';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import type { Appearance } from '../../types/api.types';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { StatusBadge } from '../StatusBadge';
-import { Touchable } from '../Touchable';
 
 interface AppearanceSummaryProps {
   appearance: Appearance;

@@ -2,10 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from '../contexts/ServicesContext';
-import { selectCachedProfile, type TruckProfile } from '../domain/truckProfile';
-import { hasStatus } from '../services/api/errors';
-import { useCachedRecords, useSnapshot } from './useCachedRecords';
+import { useServices } from '../../contexts/ServicesContext';
+import {
+  selectCachedProfile,
+  type TruckProfile,
+} from '../../domain/truckProfile';
+import { useCachedRecords, useSnapshot } from '../../hooks/useCachedRecords';
+import { hasStatus } from '../../services/api/errors';
 
 function useCachedProfile(truckId: string): TruckProfile | null {
   const records = useCachedRecords();
@@ -16,10 +19,7 @@ function useCachedProfile(truckId: string): TruckProfile | null {
     () =>
       selectCachedProfile(
         truckId,
-        [
-          { ...followed, confirmedAtMs: followed.fetchedAtMs },
-          { ...records, confirmedAtMs: lastSyncAtMs },
-        ],
+        [followed, { ...records, confirmedAtMs: lastSyncAtMs }],
         records.news,
       ),
     [truckId, followed, records, lastSyncAtMs],

@@ -3,15 +3,16 @@ import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionMenu } from '../../components/ActionMenu';
+import { Notice } from '../../components/Notice';
 import { useServices } from '../../contexts/ServicesContext';
 import { getStartDate } from '../../domain/appearanceTimes';
+import { getFullLocationName } from '../../domain/locationName';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScheduleAction } from '../../hooks/useScheduleAction';
 import { useSeriesConflicts } from '../../hooks/useSeriesConflicts';
 import { useToast } from '../../hooks/useToast';
 import type { Appearance } from '../../types/api.types';
-import { ActionMenu } from '../ActionMenu';
-import { Notice } from '../Notice';
 
 interface ExtensionOfferProps {
   /** The last appearance of each series that is about to end. */
@@ -56,7 +57,7 @@ export function ExtensionOffer({ lastAppearances }: ExtensionOfferProps) {
       date: formatDate(date, 'dayMonth'),
       weekday: formatDate(date, 'weekday'),
       times: formatTimeRange(appearance),
-      place: appearance.placeLabel ?? appearance.address,
+      location: getFullLocationName(appearance),
     };
   }
 

@@ -5,18 +5,18 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../constants/layout.constants';
-import { useServices } from '../contexts/ServicesContext';
-import { useIsOffline } from '../hooks/useIsOffline';
-import { useNow } from '../hooks/useNow';
-import { createScheduleSummaryQuery } from '../services/operatorScheduleQueries';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { AppearanceSummary } from './LiveStatusCard/AppearanceSummary';
-import { ExtensionOffer } from './LiveStatusCard/ExtensionOffer';
-import { LiveActions } from './LiveStatusCard/LiveActions';
-import { Notice } from './Notice';
-import { Skeleton, SkeletonBlock } from './Skeleton';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { RADII, SPACING } from '../../constants/layout.constants';
+import { useServices } from '../../contexts/ServicesContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useNow } from '../../hooks/useNow';
+import { createScheduleSummaryQuery } from '../../services/operatorScheduleQueries';
+import { AppearanceSummary } from './AppearanceSummary';
+import { ExtensionOffer } from './ExtensionOffer';
+import { LiveActions } from './LiveActions';
 
 const SKELETON_HEIGHT = 64;
 

@@ -2,13 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
-import { buildCachedFeed, mergeFeeds } from '../domain/newsFeed';
-import { toPaging } from './paging';
-import { useCachedRecords } from './useCachedRecords';
-import { useFavourites } from './useFavourites';
-import { useHiddenTruckIds } from './useHiddenTruckIds';
-import { useIsOffline } from './useIsOffline';
+import { useServices } from '../../contexts/ServicesContext';
+import { buildCachedFeed, mergeFeeds } from '../../domain/newsFeed';
+import { toPaging } from '../../hooks/paging';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
+import { useFavourites } from '../../hooks/useFavourites';
+import { useHiddenTruckIds } from '../../hooks/useHiddenTruckIds';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import {
+  createPagedQuery,
+  listLoadedItems,
+} from '../../services/api/pagedQuery';
 
 /** The limit of GET /news. Beyond it, the whole feed is fetched and filtered here. */
 const MAX_TRUCK_ID_COUNT = 150;
@@ -28,14 +32,12 @@ export function useNewsFeed(isFavouritesOnly: boolean) {
       : undefined;
 
   const query = useInfiniteQuery({
-    queryKey: ['news', truckIds],
-    queryFn: ({ pageParam, signal }) =>
+    ...createPagedQuery(['news', truckIds], (cursor, signal) =>
       publicApi.get('/news', {
-        query: { truckIds, cursor: pageParam || undefined },
+        query: { truckIds, cursor },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
+    ),
     enabled: !hasNoTrucks,
     // The tab stays mounted, and would otherwise refetch its pages on every live update.
     subscribed: useIsFocused(),
@@ -43,7 +45,7 @@ export function useNewsFeed(isFavouritesOnly: boolean) {
   const { data, error, isFetching, hasNextPage, fetchNextPage } = query;
 
   const posts = useMemo(() => {
-    const fetchedPosts = data?.pages.flatMap(page => page.results) ?? [];
+    const fetchedPosts = listLoadedItems(data);
     const allPosts =
       data && !error && !isOffline
         ? fetchedPosts

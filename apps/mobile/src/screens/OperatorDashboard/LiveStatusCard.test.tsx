@@ -1,17 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ApiRefusal } from '../../test/api/ApiRefusal';
-import { inMemoryApi } from '../../test/api/inMemoryApi';
-import { setOffline } from '../../test/createDevice';
-import { createAppearance, createId, TODAY } from '../../test/factories';
+import { ApiRefusal } from '../../../test/api/ApiRefusal';
+import { inMemoryApi } from '../../../test/api/inMemoryApi';
+import { setOffline } from '../../../test/createDevice';
+import { createAppearance, createId, TODAY } from '../../../test/factories';
 import {
   listRequestBodies,
   serveOperatorSchedule,
-} from '../../test/operatorSchedule';
-import { pressControl } from '../../test/press';
-import { openScreen, renderApp } from '../../test/renderApp';
-import { createSignedInDevice } from '../../test/signIn';
-import { MINUTE_MS } from '../constants/time.constants';
+} from '../../../test/operatorSchedule';
+import { pressControl } from '../../../test/press';
+import { openScreen, renderApp } from '../../../test/renderApp';
+import { createSignedInDevice } from '../../../test/signIn';
+import { MINUTE_MS } from '../../constants/time.constants';
 
 let schedule;
 

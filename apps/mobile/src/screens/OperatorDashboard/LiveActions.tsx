@@ -4,6 +4,10 @@ import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import type { IconDefinition } from '../../components/Icon';
 import { SPACING } from '../../constants/layout.constants';
 import {
   listDelayOptions,
@@ -13,10 +17,6 @@ import {
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import type { Appearance } from '../../types/api.types';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import type { IconDefinition } from '../Icon';
 import { useLiveActions } from './useLiveActions';
 
 /** These actions fill a row; the others share one. */
