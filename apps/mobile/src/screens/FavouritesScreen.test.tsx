@@ -10,6 +10,7 @@ import {
   type Device,
 } from '../../test/createDevice';
 import { VIENNA } from '../../test/factories';
+import { pressControl } from '../../test/press';
 import { openScreen, renderApp } from '../../test/renderApp';
 import { createSignedInDevice } from '../../test/signIn';
 
@@ -84,6 +85,19 @@ describe('FavouritesScreen', () => {
     expect(
       await screen.findByRole('button', { name: 'Unfollow Murburger' }),
     ).toBeVisible();
+  });
+
+  it('keeps a truck that was followed again before Undo', async () => {
+    const { truck } = publishTruck();
+    const device = createFollowingDevice(truck.id);
+    const { favourites } = device.services;
+    await renderFavourites(device);
+    await pressControl('Unfollow Murburger');
+    await act(async () => favourites.toggleFavourite(truck.id));
+
+    await pressControl('Undo');
+
+    expect(favourites.store.getState().truckIds).toEqual([truck.id]);
   });
 
   it("offers Retry when the account's favourites fail to load", async () => {

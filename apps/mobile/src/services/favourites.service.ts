@@ -145,9 +145,9 @@ export function createFavouritesService(
   const { failureStore, runSync: syncFavourites } =
     createBackgroundSync(syncWithAccount);
 
-  function toggleFavourite(truckId: string): void {
+  function setFavourite(truckId: string, isFavourite: boolean): void {
     const { truckIds, accountId, queues } = store.getState();
-    const toggles = [{ truckId, isFavourite: !truckIds.includes(truckId) }];
+    const toggles = [{ truckId, isFavourite }];
     store.setState({
       truckIds: applyToggles(truckIds, toggles),
       queues:
@@ -159,6 +159,10 @@ export function createFavouritesService(
             ),
     });
     void syncFavourites();
+  }
+
+  function toggleFavourite(truckId: string): void {
+    setFavourite(truckId, !store.getState().truckIds.includes(truckId));
   }
 
   function countUnsentToggles(): number {
@@ -174,6 +178,7 @@ export function createFavouritesService(
     store,
     failureStore,
     countUnsentToggles,
+    setFavourite,
     syncFavourites,
     toggleFavourite,
   };

@@ -30,7 +30,7 @@ export function FollowedTruckRow({
 
   function offerUndo() {
     showUndoToast(t('unfollowed', { name: truck.name }), () =>
-      favourites.toggleFavourite(truck.id),
+      favourites.setFavourite(truck.id, true),
     );
   }
 
