@@ -9,8 +9,10 @@ import {
 } from '../../test/api/eventRoutes';
 import { inMemoryApi } from '../../test/api/inMemoryApi';
 import { setOffline } from '../../test/createDevice';
+import { pressControl } from '../../test/press';
 import { openScreen, renderApp } from '../../test/renderApp';
 import { createSignedInDevice } from '../../test/signIn';
+import { navigationRef } from '../navigation/navigationRef';
 
 const event = createFestival();
 
@@ -133,5 +135,25 @@ describe('ManageEventScreen', () => {
         screen.getByRole('button', { name: 'Accept Bao Bus' }),
       ).toBeDisabled(),
     );
+  });
+
+  it('leaves another screen open when the deletion of a draft finishes late', async () => {
+    serveRoster({ ...event, status: 'draft' });
+    let finishDeletion;
+    inMemoryApi.on(
+      'delete',
+      '/events/{event_id}',
+      () => new Promise(resolve => (finishDeletion = resolve)),
+    );
+    await openManageEvent();
+    await pressControl('More actions');
+    await pressControl('Delete draft');
+    await waitFor(() => expect(finishDeletion).toBeDefined());
+    await act(async () => navigationRef.goBack());
+    await openScreen('Settings');
+
+    await act(async () => finishDeletion());
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Settings');
   });
 });

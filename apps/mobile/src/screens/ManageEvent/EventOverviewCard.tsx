@@ -44,7 +44,7 @@ export function EventOverviewCard({
   const path = { event_id: event.id };
   const deletion = useMutation({
     mutationFn: () => api.delete('/events/{event_id}', { path }),
-    onSuccess: () => navigation.goBack(),
+
     onError: showErrorToast,
   });
   const cancellation = useMutation({
@@ -64,8 +64,14 @@ export function EventOverviewCard({
       cancelLabel: t('manage.keep'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      (isDraft ? deletion : cancellation).mutate();
+    if (!isConfirmed) {
+      return;
+    }
+    if (isDraft) {
+      // A callback of `mutate` does not run once the user has left this screen.
+      deletion.mutate(undefined, { onSuccess: () => navigation.goBack() });
+    } else {
+      cancellation.mutate();
     }
   }
 
