@@ -1,4 +1,5 @@
-import { Fragment, useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { Fragment, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -15,6 +16,9 @@ import { useEventLabels } from '../../hooks/useEventLabels';
 import { useHiddenTruckIds } from '../../hooks/useHiddenTruckIds';
 import { useNow } from '../../hooks/useNow';
 import type { EventDetail } from '../../types/event.types';
+
+/** Up to 200 rows are mounted, and a clock tick or a sync changes few of their badges. */
+const LineupRow = memo(TruckRow, isEqual);
 
 export function LineupSection({ event, lineup }: EventDetail) {
   const { t } = useTranslation(['events', 'common']);
@@ -78,7 +82,7 @@ export function LineupSection({ event, lineup }: EventDetail) {
       {entries.map((entry, index) => (
         <Fragment key={entry.truck.id}>
           {index > 0 && <InsetDivider />}
-          <TruckRow
+          <LineupRow
             truck={entry.truck}
             badge={getBadge(entry.truck.id)}
             detail={
