@@ -44,7 +44,7 @@ function mergeNeighbours(nodes: readonly Node[]): void {
     while (band[0] && node.lat - band[0].lat > MERGE_DISTANCE_DEGREES) {
       band.shift();
     }
-    // A loose bound that spares most haversine calls.
+    // A loose bound that avoids most haversine calls.
     const maxLngDifference =
       (2 * MERGE_DISTANCE_DEGREES) / Math.cos(node.lat * RADIANS_PER_DEGREE);
     for (const other of band) {

@@ -25,14 +25,14 @@ interface WorldPoint {
   y: number;
 }
 
-function project({ lat, lng }: Coordinates): WorldPoint {
+function toWorldPoint({ lat, lng }: Coordinates): WorldPoint {
   return {
     x: lng / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI),
   };
 }
 
-function unproject({ x, y }: WorldPoint): Coordinates {
+function toCoordinates({ x, y }: WorldPoint): Coordinates {
   return {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lng: (x - 0.5) * 360,
@@ -46,8 +46,8 @@ export function offsetCenter(
   down: number,
 ): Coordinates {
   const worldSizePoints = TILE_SIZE_POINTS * 2 ** zoom;
-  const { x, y } = project(center);
-  return unproject({
+  const { x, y } = toWorldPoint(center);
+  return toCoordinates({
     x: x + right / worldSizePoints,
     y: y + down / worldSizePoints,
   });
@@ -80,7 +80,7 @@ export function fitCamera(
   if (positions.length === 1) {
     return centerCamera(positions[0], SINGLE_POSITION_ZOOM, frame);
   }
-  const points = positions.map(project);
+  const points = positions.map(toWorldPoint);
   const xs = points.map(point => point.x);
   const ys = points.map(point => point.y);
   const [west, east] = [Math.min(...xs), Math.max(...xs)];
@@ -97,7 +97,7 @@ export function fitCamera(
     maxZoom,
   );
   return centerCamera(
-    unproject({ x: (west + east) / 2, y: (north + south) / 2 }),
+    toCoordinates({ x: (west + east) / 2, y: (north + south) / 2 }),
     zoom,
     frame,
   );

@@ -20,7 +20,7 @@ export function useAllEvents() {
   );
 }
 
-/** The cached event stands in until the server answers. */
+/** Falls back to the cached event until the server answers. */
 export function useEventDetail(eventId: string) {
   const { publicApi } = useServices();
   const snapshot = useSnapshot();

@@ -16,7 +16,7 @@ import { useHiddenTruckIds } from './useHiddenTruckIds';
 
 const getSortKey = memoizeByIdentity((truck: Truck) => toSearchKey(truck.name));
 
-/** The published trucks that match `query`. Cached trucks stand in until the server answers. */
+/** The published trucks that match `query`. Falls back to the cached trucks until the server answers. */
 export function useTruckDirectory(query: string, { isEnabled = true } = {}) {
   const { t } = useTranslation();
   const { publicApi } = useServices();

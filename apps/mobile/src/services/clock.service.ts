@@ -14,11 +14,11 @@ export function createClockService() {
   /** Updates now and at each full minute. */
   function startClock(): Unsubscribe {
     let timer: ReturnType<typeof setTimeout>;
-    function tick(): void {
+    function handleTick(): void {
       updateClock();
-      timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+      timer = setTimeout(handleTick, MINUTE_MS - (Date.now() % MINUTE_MS));
     }
-    tick();
+    handleTick();
     return () => clearTimeout(timer);
   }
 

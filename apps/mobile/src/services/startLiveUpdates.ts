@@ -23,7 +23,7 @@ export function startLiveUpdates(
 
   const socket = openReconnectingSocket(
     `${apiBaseUrl.replace(/^http/, 'ws')}/live`,
-    { onOpen: resubscribe, onMessage: handleMessage },
+    { onOpen: renewSubscription, onMessage: handleMessage },
   );
 
   function handleMessage(text: string): void {
@@ -52,7 +52,7 @@ export function startLiveUpdates(
     }
   }
 
-  function resubscribe(): void {
+  function renewSubscription(): void {
     sentSubscription = null;
     updateSubscription();
   }
@@ -68,7 +68,7 @@ export function startLiveUpdates(
     ) {
       await api.post('/push-tokens', { body: { token: pushToken } });
       registeredAccountId = accountId;
-      resubscribe();
+      renewSubscription();
     }
   });
 

@@ -14,7 +14,7 @@ const MAX_ACTION_COUNT = 2;
 /** Further ahead, a weekday's name is ambiguous. */
 const MAX_WEEKDAY_DISTANCE_DAYS = 6;
 
-/** Returns the most promising ways out of an empty result. */
+/** Returns the actions most likely to give an empty search some results. */
 export function useEmptyResultActions({
   filters,
   nextDateWithTrucks,

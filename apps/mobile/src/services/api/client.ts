@@ -111,7 +111,7 @@ export function createApiClient({
       response ? response.status >= 500 : code !== 'ERR_CANCELED',
   });
 
-  async function send(
+  async function sendRequest(
     method: Method,
     template: string,
     request: Request,
@@ -145,7 +145,7 @@ export function createApiClient({
   ): Promise<unknown> {
     const accessToken = (await authenticator?.getAccessToken()) ?? null;
     try {
-      return await send(method, template, request, accessToken);
+      return await sendRequest(method, template, request, accessToken);
     } catch (error) {
       const freshToken =
         accessToken && hasStatus(error, 401)
@@ -154,7 +154,7 @@ export function createApiClient({
       if (!freshToken) {
         throw error;
       }
-      return send(method, template, request, freshToken);
+      return sendRequest(method, template, request, freshToken);
     }
   }
 
@@ -162,7 +162,7 @@ export function createApiClient({
     (method: Method) => (template: string, request?: Request) =>
       sendAuthenticated(method, template, request);
 
-  // The OpenAPI file vouches for the response types; they are not checked at run time.
+  // The OpenAPI file defines the response types; they are not checked at run time.
   return {
     get: bindMethod('get'),
     post: bindMethod('post'),

@@ -15,9 +15,9 @@ export function openReconnectingSocket(
 ) {
   let backoffMs = INITIAL_BACKOFF_MS;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
-  let socket = connect();
+  let socket = openConnection();
 
-  function connect(): WebSocket {
+  function openConnection(): WebSocket {
     const connection = new WebSocket(url);
     connection.onopen = onOpen;
     connection.onmessage = event => {
@@ -28,12 +28,12 @@ export function openReconnectingSocket(
     connection.onclose = () => {
       const delayMs = backoffMs * (0.5 + Math.random() / 2);
       backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
-      reconnectTimer = setTimeout(() => (socket = connect()), delayMs);
+      reconnectTimer = setTimeout(() => (socket = openConnection()), delayMs);
     };
     return connection;
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     clearTimeout(reconnectTimer);
     const connection = socket;
     connection.onclose = null;
@@ -52,9 +52,9 @@ export function openReconnectingSocket(
     },
     /** Skips the backoff, and replaces a connection that a network change may have broken. */
     reconnect(): void {
-      disconnect();
-      socket = connect();
+      closeConnection();
+      socket = openConnection();
     },
-    close: disconnect,
+    close: closeConnection,
   };
 }
