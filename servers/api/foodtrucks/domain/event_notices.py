@@ -46,8 +46,8 @@ ENGLISH_TEXTS = LanguageTexts(
     notices={
         EventNotice.INVITED: NoticeTexts(
             "{truck} is invited to {event}",
-            "The organiser of {event} would like {truck} to come. To pick your days or decline, "
-            "open My trucks, then Event invitations, in the app.",
+            "To pick your days or decline, open the app and go to My trucks, then Event "
+            "invitations.",
         ),
         EventNotice.REQUEST_ACCEPTED: NoticeTexts(
             "{truck} is confirmed for {event}",
@@ -97,8 +97,8 @@ GERMAN_TEXTS = LanguageTexts(
     notices={
         EventNotice.INVITED: NoticeTexts(
             "Einladung für {truck}: {event}",
-            "Das Team von {event} hätte {truck} gern dabei. Öffne in der App „Meine Trucks“ und "
-            "dann „Einladungen“, um deine Tage zu wählen oder abzusagen.",
+            "Öffne in der App „Meine Trucks“ und dann „Einladungen“, um deine Tage zu wählen "
+            "oder abzusagen.",
         ),
         EventNotice.REQUEST_ACCEPTED: NoticeTexts(
             "{truck} ist bei {event} dabei",
@@ -135,7 +135,7 @@ GERMAN_TEXTS = LanguageTexts(
             "einen anderen Truck einzuladen.",
         ),
     },
-    date_format="D j. M Y",
+    date_format="D., j. F Y",
     address="Ort: {address}",
     dropped_dates=(
         "Diese Tage stehen nicht in deinem Kalender, weil sie sich mit einem anderen Termin "

@@ -21,6 +21,8 @@ class EmailContent:
     paragraphs: Sequence[str]
     footer: str
     code: str = ""
+    # Short lines, such as an address and hours, set apart below the paragraphs.
+    detail_lines: Sequence[str] = ()
 
 
 def send_email(*, recipient: str, content: EmailContent) -> None:

@@ -11,6 +11,7 @@ from foodtrucks.domain.event_notices import (
     ORGANISER_NOTICES,
     TEXTS_BY_LANGUAGE,
     EventNotice,
+    LanguageTexts,
 )
 from foodtrucks.gateways.email import EmailContent, send_email
 from foodtrucks.gateways.task_queue import enqueue_on_commit
@@ -76,6 +77,15 @@ def send_event_notice(
     send_email(recipient=recipient.email, content=content)
 
 
+def _list_schedule_lines(event: Event, texts: LanguageTexts) -> list[str]:
+    day_lines = [
+        f"{dateformat.format(hours.date, texts.date_format)}, "
+        f"{hours.opens_at:%H:%M}–{hours.closes_at:%H:%M}"
+        for hours in event.opening_hours.all()
+    ]
+    return [texts.address.format(address=event.address), *day_lines]
+
+
 def _build_content(
     notice: EventNotice, *, language: str, event: Event, truck: Truck, dropped_dates: Sequence[date]
 ) -> EmailContent:
@@ -85,13 +95,7 @@ def _build_content(
     if dropped_dates:
         dates = ", ".join(dateformat.format(day, texts.date_format) for day in dropped_dates)
         paragraphs.append(texts.dropped_dates.format(dates=dates))
-    if notice in NOTICES_WITH_SCHEDULE:
-        paragraphs.append(texts.address.format(address=event.address))
-        paragraphs.extend(
-            f"{dateformat.format(hours.date, texts.date_format)}, "
-            f"{hours.opens_at:%H:%M}–{hours.closes_at:%H:%M}"
-            for hours in event.opening_hours.all()
-        )
+    detail_lines = _list_schedule_lines(event, texts) if notice in NOTICES_WITH_SCHEDULE else []
     subject = texts.notices[notice].subject.format(**names)
     footer = texts.organiser_footer if notice in ORGANISER_NOTICES else texts.operator_footer
     return EmailContent(
@@ -99,5 +103,6 @@ def _build_content(
         subject=subject,
         heading=subject,
         paragraphs=paragraphs,
+        detail_lines=detail_lines,
         footer=footer.format(**names),
     )

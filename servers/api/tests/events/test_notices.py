@@ -65,11 +65,18 @@ def test_invitation_names_address_and_hours(invite_truck, event, truck, mailoutb
     assert "Fri 11 Jun 2027, 11:00–22:00" in mailoutbox[0].body
 
 
+def test_invitation_html_names_address_and_hours(invite_truck, event, truck, mailoutbox):
+    invite_truck(event, truck)
+
+    html = mailoutbox[0].alternatives[0].content
+    assert "Where: Hauptplatz 1, Graz<br>Fri 11 Jun 2027, 11:00–22:00" in html
+
+
 def test_invitation_uses_owners_language(invite_truck, event, mailoutbox):
     invite_truck(event, TruckFactory(name="Bao Bus", owners=[UserFactory(language="de")]))
 
     assert mailoutbox[0].subject == "Einladung für Bao Bus: Street Food Market"
-    assert "Fr 11. Jun 2027, 11:00–22:00" in mailoutbox[0].body
+    assert "Fr., 11. Juni 2027, 11:00–22:00" in mailoutbox[0].body
 
 
 def test_invitation_keeps_event_name_as_text(invite_truck, organiser, truck, mailoutbox):

@@ -8,7 +8,7 @@
     <style>
       body { max-width: 640px; margin: 32px auto; padding: 0 16px; font: 15px/1.4 system-ui, sans-serif; }
       details { padding: 12px 0; border-top: 1px solid #e5e5e5; }
-      summary { cursor: pointer; font-weight: 600; }
+      summary { cursor: pointer; font-weight: 600; overflow-wrap: anywhere; }
       small, p { color: #666666; font-weight: 400; }
       iframe { width: 100%; height: 460px; margin-top: 12px; border: 0; border-radius: 12px; }
     </style>
