@@ -38,6 +38,19 @@ textarea:focus {
   outline: none;
 }
 
+/* React Navigation's web header has a 30 px back link; the phones use their native button. */
+a[aria-label$='back'] {
+  min-width: 44px;
+  min-height: 44px;
+  margin-inline: 4px;
+  justify-content: center;
+}
+
+/* Yoga never shrinks an icon beside a long text; a browser does. */
+svg {
+  flex-shrink: 0;
+}
+
 /* react-native-web draws an old Material switch and ignores `thumbColor` while it is on. */
 div:has(> input[role='switch']) {
   width: 51px !important;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import { EmptyState } from '../components/EmptyState';
-import { DateField } from '../components/form/DateField';
+import { DateRangeFields } from '../components/form/DateRangeFields';
 import { FormScreen } from '../components/form/FormScreen';
 import { useForm } from '../components/form/useForm';
 import { SelectedTruckHeading } from '../components/SelectedTruckHeading';
@@ -79,16 +79,18 @@ export function HolidayScreen({
         title={t('holiday.title')}
         message={t('holiday.message')}
       />
-      <DateField
-        {...form.bindField('startDate')}
-        label={t('holiday.firstDay')}
-        minimumDate={today}
-        onChange={handleStartDateChange}
-      />
-      <DateField
-        {...form.bindField('endDate')}
-        label={t('holiday.lastDay')}
-        minimumDate={form.values.startDate}
+      <DateRangeFields
+        startField={{
+          ...form.bindField('startDate'),
+          label: t('holiday.firstDay'),
+          minimumDate: today,
+          onChange: handleStartDateChange,
+        }}
+        endField={{
+          ...form.bindField('endDate'),
+          label: t('holiday.lastDay'),
+          minimumDate: form.values.startDate,
+        }}
       />
     </FormScreen>
   );

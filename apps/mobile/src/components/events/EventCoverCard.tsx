@@ -38,7 +38,7 @@ export function EventCoverCard({
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+  badge: { position: 'absolute', top: SPACING.md, right: SPACING.md },
   body: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { DateField } from '../../components/form/DateField';
+import { DateRangeFields } from '../../components/form/DateRangeFields';
 import type { Form } from '../../components/form/useForm';
-import { SPACING } from '../../constants/layout.constants';
 import { MAX_DAYS_AHEAD } from '../../domain/appearanceTimes';
 import type { EventFormValues } from '../../domain/eventForm';
 import { changeStartDate } from '../../domain/eventHours';
@@ -19,34 +17,23 @@ export function EventDateFields({ form }: EventDateFieldsProps) {
   const today = useToday();
   const { startDate } = form.values;
   const hasStarted = startDate !== '' && startDate < today;
-  const sharedProps = {
-    maximumDate: addDays(today, MAX_DAYS_AHEAD),
-    isCompact: true,
-    // Two fields with icons do not fit a narrow phone.
-    icon: undefined,
-    style: styles.field,
-  };
+  const maximumDate = addDays(today, MAX_DAYS_AHEAD);
 
   return (
-    <View style={styles.row}>
-      <DateField
-        {...form.bindField('startDate')}
-        onChange={date => form.setValues(changeStartDate(form.values, date))}
-        label={t('form.startDate')}
-        minimumDate={hasStarted ? startDate : today}
-        {...sharedProps}
-      />
-      <DateField
-        {...form.bindField('endDate')}
-        label={t('form.endDate')}
-        minimumDate={startDate || today}
-        {...sharedProps}
-      />
-    </View>
+    <DateRangeFields
+      startField={{
+        ...form.bindField('startDate'),
+        onChange: date => form.setValues(changeStartDate(form.values, date)),
+        label: t('form.startDate'),
+        minimumDate: hasStarted ? startDate : today,
+        maximumDate,
+      }}
+      endField={{
+        ...form.bindField('endDate'),
+        label: t('form.endDate'),
+        minimumDate: startDate || today,
+        maximumDate,
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  field: { flex: 1 },
-});

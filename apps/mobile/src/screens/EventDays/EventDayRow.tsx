@@ -49,7 +49,7 @@ export function EventDayRow({
     );
   }
   return (
-    <View role="group" aria-label={labelProps.label}>
+    <View role="group" aria-label={labelProps.label} style={styles.day}>
       <GroupedRow {...labelProps} />
       <View style={styles.conflicts}>
         {day.conflicts.map(conflict => (
@@ -85,5 +85,6 @@ export function EventDayRow({
 }
 
 const styles = StyleSheet.create({
-  conflicts: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  day: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  conflicts: { gap: SPACING.sm },
 });

@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Cover } from '../../components/Cover';
+import { EventCoverCard } from '../../components/events/EventCoverCard';
 import { EventPhaseBadge } from '../../components/events/EventPhaseBadge';
 import { EventSummary } from '../../components/events/EventSummary';
 import { Touchable } from '../../components/Touchable';
 import { TruckLogoStack } from '../../components/TruckLogoStack';
-import { SPACING } from '../../constants/layout.constants';
-import { getEventArtwork } from '../../domain/artwork';
 import { calculateDistanceKm } from '../../domain/distance';
 import { getEventPhase } from '../../domain/events';
 import { getLocationName } from '../../domain/locationName';
@@ -21,8 +17,6 @@ import { useHiddenTruckIds } from '../../hooks/useHiddenTruckIds';
 import { useNow } from '../../hooks/useNow';
 import type { EventPreview } from '../../types/event.types';
 import type { Coordinates } from '../../types/geo.types';
-
-const COVER_HEIGHT = 140;
 
 interface EventCardProps {
   preview: EventPreview;
@@ -69,31 +63,17 @@ export function EventCard({
       ]).join(', ')}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     >
-      <Card isPadded={false}>
-        <Cover
-          artwork={getEventArtwork(event.id)}
-          imageUrl={event.imageUrl}
-          height={COVER_HEIGHT}
-        />
-        {isOpenNow && (
-          <View style={styles.badge}>
-            <EventPhaseBadge phase="openNow" />
-          </View>
-        )}
-        <View style={styles.body}>
-          <EventSummary event={event} location={location}>
-            {visibleTrucks.length > 0 && (
-              <TruckLogoStack trucks={visibleTrucks} />
-            )}
-            <AppText variant="metadata">{lineupLabel}</AppText>
-          </EventSummary>
-        </View>
-      </Card>
+      <EventCoverCard
+        event={event}
+        badge={isOpenNow && <EventPhaseBadge phase="openNow" />}
+      >
+        <EventSummary event={event} location={location}>
+          {visibleTrucks.length > 0 && (
+            <TruckLogoStack trucks={visibleTrucks} />
+          )}
+          <AppText variant="metadata">{lineupLabel}</AppText>
+        </EventSummary>
+      </EventCoverCard>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: SPACING.md, left: SPACING.md },
-  body: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-});
