@@ -21,8 +21,8 @@ PAGE_TEXTS = {
         "title": "Dein Konto löschen",
         "consequences": (
             "Das gilt sofort und lässt sich nicht rückgängig machen. Profil, Favoriten, Passkeys "
-            "und Mitteilungen werden entfernt, und du wirst überall abgemeldet. Trucks, die nur dir "
-            "gehören, werden gelöscht und deine kommenden Events abgesagt."
+            "und Mitteilungen werden entfernt, und du wirst überall abgemeldet. Trucks, die nur "
+            "dir gehören, werden gelöscht und deine kommenden Events abgesagt."
         ),
         "email_label": "E-Mail-Adresse deines Kontos",
         "send_code": "Code senden",
