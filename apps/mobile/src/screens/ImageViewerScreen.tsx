@@ -40,7 +40,8 @@ export function ImageViewerScreen({
           </AppText>
           <Button
             label={t('common:actions.retry')}
-            onPress={() => setHasFailed(false)} style={styles.retry}
+            onPress={() => setHasFailed(false)}
+            style={styles.retry}
           />
         </View>
       ) : (
@@ -71,5 +72,5 @@ const styles = StyleSheet.create({
   failure: { alignItems: 'center', gap: SPACING.lg, padding: GUTTER },
   message: { color: DARK_THEME.colors.text },
   retry: { minWidth: 160 },
-close: { position: 'absolute', right: GUTTER },
+  close: { position: 'absolute', right: GUTTER },
 });

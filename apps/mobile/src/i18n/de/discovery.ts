@@ -21,7 +21,7 @@ export const discovery: Translation<typeof english> = {
     long: '{{minutes}} Min. zu Fuß',
   },
   location: {
-    title: 'Trucks in der Nähe von',
+    title: 'Wo suchst du?',
     change: 'Ort ändern: {{location}}',
     nearYou: 'In deiner Nähe',
     around: 'Rund um {{town}}',
@@ -29,8 +29,7 @@ export const discovery: Translation<typeof english> = {
     homeTown: 'Heimatort',
     chooseHomeTown: 'Heimatort wählen',
     otherTown: 'Anderer Ort',
-    otherTownHint:
-      'Nur vorübergehend. Heimatort und Hinweise bleiben unverändert.',
+    otherTownHint: 'Heimatort und Mitteilungen bleiben',
     locating: 'Standort wird ermittelt',
     denied: 'Der Standortzugriff ist aus. Erlaube ihn oder wähle einen Ort.',
     unavailable:
@@ -46,7 +45,7 @@ export const discovery: Translation<typeof english> = {
   townSearch: {
     placeholder: 'Ort suchen',
     promptTitle: 'Wo möchtest du essen?',
-    promptMessage: 'Gib den Namen eines Ortes in Europa ein.',
+    promptMessage: 'Such nach einem Ort in Europa.',
     emptyTitle: 'Kein Ort für „{{query}}“ gefunden',
     emptyMessage:
       'Prüfe die Schreibweise oder versuche einen größeren Ort in der Nähe.',
@@ -79,8 +78,8 @@ export const discovery: Translation<typeof english> = {
     widen: 'Auf {{radiusKm}} km erweitern',
     clearFilters: 'Suche und Filter löschen',
     otherTown: 'Anderen Ort ansehen',
-    areaNotCached: 'Keine gespeicherten Daten für diese Gegend',
-    dateNotCached: 'Keine gespeicherten Daten für dieses Datum',
+    areaNotCached: 'Für diese Gegend ist nichts gespeichert',
+    dateNotCached: 'Für diesen Tag ist nichts gespeichert',
     notCachedMessage: 'Geh online, um zu sehen, welche Trucks dort stehen.',
     incomplete:
       'Es können Trucks fehlen: Diese Gegend oder dieses Datum konnte nicht geladen werden.',
@@ -98,8 +97,7 @@ export const discovery: Translation<typeof english> = {
     emptyTitle: 'Noch keine Trucks angemeldet',
     noMatches: 'Kein Truck passt zu „{{query}}“',
     showAll: 'Alle Trucks anzeigen',
-    savedOnly:
-      'Es werden nur Trucks angezeigt, die auf diesem Handy gespeichert sind.',
+    savedOnly: 'Du siehst nur gespeicherte Trucks.',
   },
   map: {
     label: 'Karte der Foodtrucks',

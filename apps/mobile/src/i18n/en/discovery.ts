@@ -26,10 +26,9 @@ export const discovery = {
     homeTown: 'Home town',
     chooseHomeTown: 'Choose home town',
     otherTown: 'Another town',
-    otherTownHint: 'Just for now. Your home town and alerts stay as they are.',
+    otherTownHint: 'Keeps your home town and alerts',
     locating: 'Finding your position',
-    denied:
-      'Location access is off. Allow it in the settings, or choose a town.',
+    denied: 'Location access is off. Allow it or choose a town.',
     unavailable: 'We couldn’t find your position. Try again, or choose a town.',
   },
   onboarding: {

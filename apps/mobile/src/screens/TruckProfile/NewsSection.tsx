@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
+import { AppText } from '../../components/AppText';
 import { NewsCard } from '../../components/NewsCard';
 import { PostActionMenu } from '../../components/PostActionMenu';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -22,7 +22,7 @@ export function NewsSection({ truck, posts }: NewsSectionProps) {
     <View style={styles.section}>
       <SectionHeader title={t('sections.news')} />
       {posts.length === 0 && (
-        <EmptyState illustration="newspaper" title={t('noNews')} isCompact />
+        <AppText color="secondaryText">{t('noNews')}</AppText>
       )}
       {posts.map(post => (
         <NewsCard
