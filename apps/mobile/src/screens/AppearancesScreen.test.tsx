@@ -125,4 +125,18 @@ describe('AppearancesScreen', () => {
       { startDate: '2027-02-01', endDate: '2027-02-07' },
     ]);
   });
+
+  it('repeats the id of a holiday whose reply was lost', async () => {
+    await renderCalendar();
+    await pressControl('Holiday');
+    inMemoryApi.fault = 'droppedReply';
+    await pressControl('Cancel appearances');
+    await screen.findByText(/can’t reach the server/);
+    inMemoryApi.fault = null;
+
+    await pressControl('Cancel appearances');
+
+    const bodies = listRequestBodies('post', '/holidays');
+    expect(bodies.slice(3)).toEqual([bodies[0]]);
+  });
 });

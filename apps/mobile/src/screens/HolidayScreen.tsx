@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 
 import { EmptyState } from '../components/EmptyState';
 import { DateRangeFields } from '../components/form/DateRangeFields';
@@ -29,10 +30,16 @@ export function HolidayScreen({
   const { api } = useServices();
   const { showCancellationToast } = useCancellationToast();
   const today = useToday();
+  const [formId] = useState(() => createUuid());
   const { mutateAsync: createHoliday } = useMutation({
     mutationFn: (dates: { startDate: string; endDate: string }) =>
       api.post('/holidays', {
-        body: { id: createUuid(), truckId: route.params.truckId, ...dates },
+        body: {
+          // The server ignores a repeated id, so only other dates get another.
+          id: deriveUuid(JSON.stringify(dates), formId),
+          truckId: route.params.truckId,
+          ...dates,
+        },
       }),
   });
 
