@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { IllustratedPin } from '../../components/IllustratedPin';
+import { useLocationMarkerContent } from '../../components/useLocationMarkerContent';
 import { RADII, SPACING } from '../../constants/layout.constants';
-import { PIN_MARGIN, PIN_SIZES } from '../../constants/pins.constants';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getEventArtwork } from '../../domain/artwork';
@@ -19,7 +18,6 @@ import type { MapMarker } from '../../types/map.types';
 
 const MAP_HEIGHT = 150;
 const MAP_ZOOM = 15;
-const MARKER_SIZE = PIN_SIZES.large + 2 * PIN_MARGIN;
 
 interface AboutSectionProps {
   event: FoodEvent;
@@ -28,7 +26,11 @@ interface AboutSectionProps {
 export function AboutSection({ event }: AboutSectionProps) {
   const { t } = useTranslation('events');
   const { MapView } = useDependencies();
-  const { colors, colorScheme } = useTheme();
+  const { colorScheme } = useTheme();
+  const markerContent = useLocationMarkerContent({
+    ...getEventArtwork(event.id),
+    illustration: 'circusTent',
+  });
   const searchLocation = useSearchLocation();
   const formatDistance = useDistanceLabel();
   const position = pick(event, ['lat', 'lng']);
@@ -40,20 +42,9 @@ export function AboutSection({ event }: AboutSectionProps) {
 
   const marker: MapMarker = {
     id: event.id,
-    contentKey: colorScheme,
+    ...markerContent,
     position,
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
     accessibilityLabel: event.address,
-    content: (
-      <View style={styles.pin}>
-        <IllustratedPin
-          artwork={{ ...getEventArtwork(event.id), illustration: 'circusTent' }}
-          size={PIN_SIZES.large}
-          ringColor={colors.primary}
-        />
-      </View>
-    ),
   };
 
   return (
@@ -86,7 +77,6 @@ export function AboutSection({ event }: AboutSectionProps) {
 const styles = StyleSheet.create({
   section: { gap: SPACING.md, paddingTop: SPACING.lg },
   map: { height: MAP_HEIGHT, overflow: 'hidden', borderRadius: RADII.button },
-  pin: { padding: PIN_MARGIN },
   address: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   addressText: { flex: 1 },
 });

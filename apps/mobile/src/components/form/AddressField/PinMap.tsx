@@ -7,7 +7,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Artwork } from '../../../constants/artwork.constants';
 import { RADII, SPACING } from '../../../constants/layout.constants';
-import { PIN_MARGIN, PIN_SIZES } from '../../../constants/pins.constants';
 import { SHADOWS } from '../../../constants/theme.constants';
 import { useDependencies } from '../../../contexts/DependenciesContext';
 import { useTheme } from '../../../contexts/ThemeContext';
@@ -16,12 +15,11 @@ import type { Coordinates } from '../../../types/geo.types';
 import type { MapCamera, MapHandle, MapMarker } from '../../../types/map.types';
 import { AppText } from '../../AppText';
 import { Chip } from '../../Chip';
-import { IllustratedPin } from '../../IllustratedPin';
+import { useLocationMarkerContent } from '../../useLocationMarkerContent';
 
 const MAP_HEIGHT = 190;
 const STREET_ZOOM = 16;
 const TOWN_ZOOM = 13;
-const MARKER_SIZE = PIN_SIZES.large + 2 * PIN_MARGIN;
 const EUROPE_CAMERA: MapCamera = { center: { lat: 50, lng: 10 }, zoom: 3 };
 
 interface PinMapProps {
@@ -49,6 +47,7 @@ export function PinMap({
   const { MapView } = useDependencies();
   const { colors, colorScheme } = useTheme();
   const isAnimated = !useReducedMotion();
+  const markerContent = useLocationMarkerContent(artwork);
   const searchLocation = useSearchLocation();
   const areaCenter = fallbackCenter ?? searchLocation;
   const areaCamera = areaCenter
@@ -83,21 +82,10 @@ export function PinMap({
 
   const marker: MapMarker | null = position && {
     id: 'pin',
-    contentKey: `${artwork.illustration} ${colorScheme}`,
+    ...markerContent,
     position,
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
     accessibilityLabel: t('address.pin'),
     onDragEnd: handlePinPlaced,
-    content: (
-      <View style={styles.pin}>
-        <IllustratedPin
-          artwork={artwork}
-          size={PIN_SIZES.large}
-          ringColor={colors.primary}
-        />
-      </View>
-    ),
   };
 
   return (
@@ -139,7 +127,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADII.button,
   },
-  pin: { padding: PIN_MARGIN },
   // At the top, since the map's legal notices are at the bottom.
   hint: {
     position: 'absolute',
