@@ -36,7 +36,7 @@ export const common: Translation<typeof english> = {
   offline: {
     banner: 'Offline – Daten von {{time}}',
     bannerWithoutData: 'Offline – noch nichts gespeichert',
-    editBlocked: 'Offline sind keine Änderungen möglich.',
+    editBlocked: 'Offline kannst du nichts ändern.',
   },
   favourite: {
     following: 'Du folgst',
