@@ -82,6 +82,7 @@ test('acceptance 6: an offline relaunch shows the cached map and list with the b
   await createAppearance(operator, await createTruck(operator));
   await device.launch();
   await expect(page.getByText('1 open near you')).toBeVisible();
+  await device.waitForCache();
 
   await device.goOffline();
   await device.relaunch();
@@ -162,6 +163,7 @@ test('a dish finds its truck while offline', async ({
   await createAppearance(operator, await createTruck(operator));
   await device.launch();
   await expect(page.getByText('Döner')).toBeVisible();
+  await device.waitForCache();
   await device.goOffline();
   await device.relaunch();
 

@@ -123,6 +123,7 @@ test('a new dish is on the profile of an offline eater', async ({
   await page.getByText('1 of 60 dishes').waitFor();
   await secondDevice.launch();
   await getButton(secondDevice.page, /^Murburger, .*Kürbis/).waitFor();
+  await secondDevice.waitForCache();
 
   await secondDevice.goOffline();
   await secondDevice.page.goto(`/trucks/${truck.id}`);

@@ -9,6 +9,7 @@ import type { Account } from './Account';
 import { API_PORT, API_URL, GRAZ } from './environment';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const AREA_CACHE_KEY = 'cache:area';
 const OFFLINE_KEY = 'e2e:isOffline';
 
 const ONBOARDED_SETTINGS: Settings = {
@@ -104,6 +105,14 @@ export class Device {
       entries =>
         entries.forEach(([key, value]) => localStorage.setItem(key, value)),
       Object.entries(items),
+    );
+  }
+
+  /** Today's trucks show before the first sync is stored, so a visible truck does not imply a cache. */
+  async waitForCache(): Promise<void> {
+    await this.page.waitForFunction(
+      key => localStorage.getItem(key)?.includes('cursor'),
+      AREA_CACHE_KEY,
     );
   }
 
