@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, SPACING } from '../constants/layout.constants';
@@ -12,6 +12,10 @@ import { AppText } from './AppText';
 import { OfflineBanner } from './OfflineBanner';
 import { UpdatingLabel } from './UpdatingLabel';
 
+/** On a narrower phone, a title beyond this length would wrap at the page title's size. */
+const MIN_WIDE_WINDOW_WIDTH = 360;
+const MAX_NARROW_TITLE_LENGTH = 15;
+
 interface TabHeaderProps {
   title: string;
   /** A LocationButton, or a line of metadata. */
@@ -23,6 +27,9 @@ interface TabHeaderProps {
 /** Includes the status bar inset, the account button and the sync status. */
 export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isTitleTooWide =
+    width < MIN_WIDE_WINDOW_WIDTH && title.length > MAX_NARROW_TITLE_LENGTH;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
@@ -30,7 +37,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
         <View style={styles.titles}>
           <AppText
             role="heading"
-            variant="pageTitle"
+            variant={isTitleTooWide ? 'sheetTitle' : 'pageTitle'}
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {title}

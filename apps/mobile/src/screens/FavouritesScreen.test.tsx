@@ -122,4 +122,13 @@ describe('FavouritesScreen', () => {
       ),
     ).toBeVisible();
   });
+
+  it('offers a retry while offline with nothing saved', async () => {
+    const device = await createSignedInDevice();
+    setOffline(device, true);
+
+    await renderFavourites(device);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  });
 });
