@@ -40,7 +40,7 @@ describe('ManageEventScreen', () => {
     await openManageEvent();
 
     expect(
-      screen.getByText('Trucks per day: Fri 1 · Sat 2 · Sun 1'),
+      screen.getByText('Trucks: 1 on Fri · 2 on Sat · 1 on Sun'),
     ).toBeOnTheScreen();
   });
 

@@ -121,7 +121,8 @@ export const events: Translation<typeof english> = {
       operator: 'Vom Truck abgesagt',
       organiser: 'Von dir abgesagt',
     },
-    trucksPerDay: 'Trucks pro Tag: {{counts}}',
+    trucksPerDay: 'Trucks: {{counts}}',
+    dailyCount: '{{value}} am {{day}}',
     emptyTitle: 'Noch keine Trucks',
     emptyMessage:
       'Lade gleich mehrere auf einmal ein. Trucks können auch auf der Seite des Events anfragen.',

@@ -114,7 +114,8 @@ export const events = {
       declined: 'Declined',
     },
     declinedBy: { operator: 'They declined', organiser: 'You declined' },
-    trucksPerDay: 'Trucks per day: {{counts}}',
+    trucksPerDay: 'Trucks: {{counts}}',
+    dailyCount: '{{value}} on {{day}}',
     emptyTitle: 'No trucks yet',
     emptyMessage:
       'Invite several at once. Trucks can also ask to join from the event’s page.',

@@ -15,7 +15,7 @@ import { KeyboardAvoidingScreen } from '../../components/KeyboardAvoidingScreen'
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonRows } from '../../components/Skeleton';
-import { GUTTER, SPACING } from '../../constants/layout.constants';
+import { GUTTER, SIZES, SPACING } from '../../constants/layout.constants';
 import type { EventRoster } from '../../types/event.types';
 import { CandidateRow } from './CandidateRow';
 import { CANDIDATE_SCOPES, useCandidates } from './useCandidates';
@@ -84,17 +84,18 @@ export function InvitationPicker({ event, roster }: EventRoster) {
           <AppText variant="metadata" aria-live="polite" style={styles.count}>
             {t('invite.selectedCount', { count: selection.value.length })}
           </AppText>
-          <Button
-            label={
-              isAllSelected && newTruckIds.length > 0
-                ? t('invite.deselectAll')
-                : t('invite.selectAll', { count: newTruckIds.length })
-            }
-            variant="plain"
-            isCompact
-            isDisabled={newTruckIds.length === 0}
-            onPress={handleToggleAll}
-          />
+          {newTruckIds.length > 0 && (
+            <Button
+              label={
+                isAllSelected
+                  ? t('invite.deselectAll')
+                  : t('invite.selectAll', { count: newTruckIds.length })
+              }
+              variant="plain"
+              isCompact
+              onPress={handleToggleAll}
+            />
+          )}
         </View>
       </View>
       <FlashList
@@ -138,6 +139,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
   },
   toolbar: {
+    minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: -SPACING.sm,

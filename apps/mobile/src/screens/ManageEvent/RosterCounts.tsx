@@ -76,8 +76,11 @@ export function RosterCounts({
         <AppText variant="metadata" isCentered isTabular>
           {t('roster.trucksPerDay', {
             counts: days
-              .map(
-                day => `${formatEventDay(day.date, event)} ${day.truckCount}`,
+              .map(day =>
+                t('roster.dailyCount', {
+                  value: day.truckCount,
+                  day: formatEventDay(day.date, event),
+                }),
               )
               .join(' · '),
           })}
