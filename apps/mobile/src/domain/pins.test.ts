@@ -40,6 +40,23 @@ describe('buildPins', () => {
     ]);
   });
 
+  it.each([
+    [10, [0, 1]],
+    [100, [0, 0]],
+  ])(
+    'gives events %d m apart the stack indexes %j',
+    (distanceMetres, expected) => {
+      const events = [
+        createEvent(offsetFromGraz(0)),
+        createEvent(offsetFromGraz(distanceMetres)),
+      ];
+
+      expect(buildPins([], events).map(pin => pin.stackIndex)).toEqual(
+        expected,
+      );
+    },
+  );
+
   it('leaves a cancelled truck out of the count of an event', () => {
     const event = createEvent();
     const listings = [

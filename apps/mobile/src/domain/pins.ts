@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, sortBy } from 'es-toolkit/array';
 import { meanBy } from 'es-toolkit/math';
 
 import type { FoodEvent } from '../types/api.types';
@@ -22,6 +22,8 @@ export interface EventPin extends BasePin {
   kind: 'event';
   event: FoodEvent;
   listings: NearbyListing[];
+  /** The pin's level among the events at one spot, from 0 at the bottom. */
+  stackIndex: number;
 }
 
 export type Pin = SpotPin | EventPin;
@@ -42,7 +44,11 @@ function buildSpotPin(listings: SpotPin['listings']): SpotPin {
   };
 }
 
-function buildEventPin(event: FoodEvent, listings: NearbyListing[]): EventPin {
+function buildEventPin(
+  event: FoodEvent,
+  listings: NearbyListing[],
+  stackIndex: number,
+): EventPin {
   const scheduledListings = listings.filter(
     listing => listing.appearance.status !== 'cancelled',
   );
@@ -52,6 +58,7 @@ function buildEventPin(event: FoodEvent, listings: NearbyListing[]): EventPin {
     position: { lat: event.lat, lng: event.lng },
     event,
     listings,
+    stackIndex,
     truckCount: listDistinctTrucks(scheduledListings).length,
   };
 }
@@ -71,8 +78,14 @@ export function buildPins(
     ...clusterByProximity(unlinked, listing => listing.appearance).map(
       buildSpotPin,
     ),
-    ...events.map(event =>
-      buildEventPin(event, listingsByEventId[event.id] ?? []),
+    // Sorted from south to north, so that stacking never raises a pin onto its neighbour.
+    ...clusterByProximity(
+      sortBy(events, ['lat', 'id']),
+      event => event,
+    ).flatMap(stack =>
+      stack.map((event, stackIndex) =>
+        buildEventPin(event, listingsByEventId[event.id] ?? [], stackIndex),
+      ),
     ),
   ];
 }

@@ -23,7 +23,7 @@ export interface MapMarker {
   /** Fixed size of `content` in points. */
   width: number;
   height: number;
-  /** Fraction of `height`, from the top, that lies on `position`. Default 0.5. */
+  /** Fraction of `height`, from the top, that lies on `position`. Default 0.5; above 1 raises the marker. */
   anchorY?: number;
   zIndex?: number;
   accessibilityLabel: string;

@@ -110,7 +110,7 @@ function describeGroup(
 }
 
 function describeEvent(
-  { event, truckCount }: EventPinData,
+  { event, truckCount, stackIndex }: EventPinData,
   { isSelected, t }: MarkerContext,
 ): MarkerDescription {
   const label =
@@ -119,7 +119,7 @@ function describeEvent(
       : t('truckCount', { ns: 'common', count: truckCount });
   const props = { label, isSelected };
   return {
-    ...measureEventPin(props),
+    ...measureEventPin(props, stackIndex),
     content: <EventPin {...props} />,
     contentKey: JSON.stringify(props),
     zIndex: Z_INDEXES.event,

@@ -15,6 +15,8 @@ const TENT_INSET = 6;
 const POINTER_SIZE = 12;
 /** Raises the pin, so that a truck at the same position stays visible below it. */
 const CLEARANCE = 18;
+/** The vertical distance between the pins of events at one spot. */
+const STACK_STEP = 54;
 
 interface EventPinProps {
   label: string;
@@ -28,12 +30,13 @@ function getLayout({ label, isSelected }: EventPinProps) {
   return { width, height, variant } as const;
 }
 
-export function measureEventPin(props: EventPinProps) {
+export function measureEventPin(props: EventPinProps, stackIndex: number) {
   const { width, height } = getLayout(props);
+  const markerHeight = PIN_MARGIN + height + CLEARANCE;
   return {
     width: width + 2 * PIN_MARGIN,
-    height: PIN_MARGIN + height + CLEARANCE,
-    anchorY: 1,
+    height: markerHeight,
+    anchorY: 1 + (stackIndex * STACK_STEP) / markerHeight,
   };
 }
 
