@@ -71,6 +71,23 @@ export function SkeletonBlock({
   );
 }
 
+export function SkeletonRow() {
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock
+        width={SIZES.logo}
+        height={SIZES.logo}
+        borderRadius={RADII.logo}
+      />
+      <View style={styles.lines}>
+        <SkeletonBlock width="50%" height={14} />
+        <SkeletonBlock width="80%" height={12} />
+        <SkeletonBlock width="35%" height={18} />
+      </View>
+    </View>
+  );
+}
+
 interface SkeletonListProps {
   count?: number;
 }
@@ -79,18 +96,7 @@ export function SkeletonRows({ count = 6 }: SkeletonListProps) {
   return (
     <Skeleton>
       {range(count).map(index => (
-        <View key={index} style={styles.row}>
-          <SkeletonBlock
-            width={SIZES.logo}
-            height={SIZES.logo}
-            borderRadius={RADII.logo}
-          />
-          <View style={styles.lines}>
-            <SkeletonBlock width="50%" height={14} />
-            <SkeletonBlock width="80%" height={12} />
-            <SkeletonBlock width="35%" height={18} />
-          </View>
-        </View>
+        <SkeletonRow key={index} />
       ))}
     </Skeleton>
   );

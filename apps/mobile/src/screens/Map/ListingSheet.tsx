@@ -8,8 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListingRow } from '../../components/discovery/ListingRow';
 import { InsetDivider } from '../../components/Divider';
+import { SkeletonBlock, SkeletonRow } from '../../components/Skeleton';
 import { GUTTER, RADII, SPACING } from '../../constants/layout.constants';
 import { SHADOWS } from '../../constants/theme.constants';
+import { TYPOGRAPHY } from '../../constants/typography.constants';
 import { useTheme } from '../../contexts/ThemeContext';
 import { sortByAvailability } from '../../domain/sortByAvailability';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -37,7 +39,13 @@ export function SheetPlaceholder({ height }: SheetPlaceholderProps) {
   return (
     <View
       style={[styles.placeholder, { height, backgroundColor: colors.card }]}
-    />
+    >
+      <View style={styles.placeholderTitle}>
+        <SkeletonBlock width="45%" height={TYPOGRAPHY.section.fontSize} />
+      </View>
+      <SkeletonRow />
+      <SkeletonRow />
+    </View>
   );
 }
 
@@ -120,7 +128,13 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.sheet,
     pointerEvents: 'none',
   },
+  placeholderTitle: {
+    padding: GUTTER,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.xs,
+  },
   placeholder: {
+    overflow: 'hidden',
     position: 'absolute',
     left: 0,
     right: 0,
