@@ -100,19 +100,20 @@ def _list_candidate_keys(tokens: Tokens) -> list[list[str]]:
     if not phrases:
         return []
     if has_house_number(tokens):
-        # The first phrase is then the street, though it may end with the town: "5 High St Bath".
+        # The first phrase is then the street, though it may include the town at the end that is
+        # away from the number: "5 High St Bath", "Linz Landstraße 12".
         first_phrase, *other_phrases = phrases
         whole_phrases = [*other_phrases, first_phrase]
-        partial_phrases = _list_prefixes(other_phrases[0]) if other_phrases else []
-        if not tokens[0].is_word:
-            partial_phrases += _list_suffixes(first_phrase)[1:]
+        trailing_phrases = _list_prefixes(other_phrases[0]) if other_phrases else []
+        if tokens[0].is_house_number:
+            partial_groups = [trailing_phrases + _list_suffixes(first_phrase)[1:]]
+        else:
+            partial_groups = [trailing_phrases, _list_prefixes(first_phrase)]
     else:
         whole_phrases = phrases
-        partial_phrases = _list_prefixes(phrases[0]) + _list_suffixes(phrases[-1])
-    groups = [[join_key(phrase)] for phrase in whole_phrases]
-    if partial_phrases:
-        groups.append([join_key(phrase) for phrase in partial_phrases])
-    return groups
+        partial_groups = [_list_prefixes(phrases[0]) + _list_suffixes(phrases[-1])]
+    groups = [[phrase] for phrase in whole_phrases] + partial_groups
+    return [[join_key(phrase) for phrase in group] for group in groups if group]
 
 
 def _list_prefixes(phrase: Tokens) -> list[Tokens]:

@@ -76,6 +76,24 @@ def test_geocode_falls_back_to_the_town_that_lacks_the_street(geocode_query, que
     ]
 
 
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("Graz Unbekannte Gasse 12", "Graz"),
+        ("8010 Graz Unbekannte Gasse 12", "Graz"),
+        ("Graz Unbekannte Gasse 12 rear entrance", "Graz"),
+        ("Sankt Pölten Domplatz 1", "Sankt Pölten"),
+        ("Paris Gasse 12 Graz rear entrance", "Graz"),
+    ],
+)
+def test_geocode_finds_the_town_beside_an_unknown_street_without_a_comma(
+    geocode_query, query, expected_name
+):
+    assert [get_name_and_match_type(result) for result in geocode_query(query)] == [
+        (expected_name, "town")
+    ]
+
+
 def test_geocode_lists_towns_before_streets(geocode_query):
     assert [result["matchType"] for result in geocode_query("Gra")] == ["town", "town", "street"]
 
