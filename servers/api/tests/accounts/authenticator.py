@@ -69,3 +69,15 @@ class SoftwareAuthenticator:
             "type": "public-key",
             "response": {name: bytes_to_base64url(value) for name, value in response.items()},
         }
+
+
+def build_registration(client, authenticator):
+    ceremony = client.post("/passkeys/options").json()
+    credential = authenticator.create_credential(ceremony["options"])
+    return {"challengeId": ceremony["challengeId"], "credential": credential}
+
+
+def build_assertion(client, authenticator):
+    ceremony = client.post("/auth/passkey/options").json()
+    credential = authenticator.get_credential(ceremony["options"])
+    return {"challengeId": ceremony["challengeId"], "credential": credential}

@@ -4,7 +4,14 @@ import pytest
 from webauthn.helpers import bytes_to_base64url
 
 from foodtrucks.models import Passkey, User
-from tests.accounts.authenticator import ORIGIN, RP_ID, USER_PRESENT, SoftwareAuthenticator
+from tests.accounts.authenticator import (
+    ORIGIN,
+    RP_ID,
+    USER_PRESENT,
+    SoftwareAuthenticator,
+    build_assertion,
+    build_registration,
+)
 from tests.accounts.helpers import create_token_client
 from tests.clients import SignedInClient, get_error
 from tests.factories import UserFactory
@@ -22,18 +29,6 @@ def authenticator(user_client):
     authenticator = SoftwareAuthenticator()
     user_client.post("/passkeys", build_registration(user_client, authenticator))
     return authenticator
-
-
-def build_registration(client, authenticator):
-    ceremony = client.post("/passkeys/options").json()
-    credential = authenticator.create_credential(ceremony["options"])
-    return {"challengeId": ceremony["challengeId"], "credential": credential}
-
-
-def build_assertion(client, authenticator):
-    ceremony = client.post("/auth/passkey/options").json()
-    credential = authenticator.get_credential(ceremony["options"])
-    return {"challengeId": ceremony["challengeId"], "credential": credential}
 
 
 def sign_in_with_passkey(client, authenticator):

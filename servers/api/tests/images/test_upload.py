@@ -2,23 +2,13 @@ from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import ExifTags
 from PIL import Image as PillowImage
 
 from foodtrucks.models import Image
 from tests.clients import get_error, get_field_error_codes
 from tests.factories import ImageFactory
-
-
-def encode_pixels(image, image_format, **options):
-    output = BytesIO()
-    image.save(output, image_format, **options)
-    return output.getvalue()
-
-
-def build_noise(image_format):
-    return encode_pixels(PillowImage.effect_noise((200, 100), 80).convert("RGB"), image_format)
+from tests.images.helpers import build_noise, encode_pixels, upload_image
 
 
 def build_phone_photo():
@@ -29,11 +19,6 @@ def build_phone_photo():
     exif[ExifTags.Base.Orientation] = 6
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (47.0, 4.0, 14.0)}
     return encode_pixels(image, "JPEG", exif=exif, xmp=b"<exif:GPSLatitude>47</exif:GPSLatitude>")
-
-
-def upload_image(client, content, *, image_id=None, kind="photo"):
-    body = {"id": image_id or uuid4(), "kind": kind, "file": SimpleUploadedFile("a.jpg", content)}
-    return client.post("/images", body, format="multipart")
 
 
 def open_stored_image():

@@ -1,22 +1,21 @@
 import pytest
 
+from tests.accounts.authenticator import ORIGIN, RP_ID
 from tests.clients import SignedInClient, count_queries
+from tests.factories import ImageFactory
 from tests.robustness.account import create_account
+from tests.robustness.prepared_requests import REQUEST_PREPARERS
 from tests.robustness.sample_requests import OPERATIONS, send_sample_request
 
-# These take one credential or file and read no list of records.
-SINGLE_RECORD_OPERATIONS = {
-    "beginPasskeySignIn",
-    "refreshAccessToken",
-    "registerPasskey",
-    "signOut",
-    "uploadImage",
-    "verifyPasskeySignIn",
-    "verifySignInCode",
-}
 # Runs the deletion service once per owned truck and organised event.
 PER_RECORD_OPERATIONS = {"deleteAccount"}
-OPERATION_IDS = sorted(OPERATIONS.keys() - SINGLE_RECORD_OPERATIONS - PER_RECORD_OPERATIONS)
+OPERATION_IDS = sorted(OPERATIONS.keys() - REQUEST_PREPARERS.keys() - PER_RECORD_OPERATIONS)
+
+
+@pytest.fixture(autouse=True)
+def _configure_passkeys(settings):
+    settings.PASSKEY_RP_ID = RP_ID
+    settings.PASSKEY_WEB_ORIGINS = [ORIGIN]
 
 
 def count_operation_queries(operation_id, account_size):
@@ -25,10 +24,21 @@ def count_operation_queries(operation_id, account_size):
     return count_queries(lambda: send_sample_request(client, account, operation_id))
 
 
-@pytest.mark.parametrize("operation_id", OPERATION_IDS)
-def test_query_count_does_not_depend_on_account_size(db, now, settings, operation_id):
-    settings.PASSKEY_RP_ID = "example.com"
+def count_prepared_queries(operation_id, account_size):
+    user = create_account(account_size).user
+    ImageFactory.create_batch(account_size, uploader=user)
+    return count_queries(REQUEST_PREPARERS[operation_id](user))
 
+
+@pytest.mark.parametrize("operation_id", OPERATION_IDS)
+def test_query_count_does_not_depend_on_account_size(db, now, operation_id):
     assert count_operation_queries(operation_id, account_size=1) == count_operation_queries(
+        operation_id, 4
+    )
+
+
+@pytest.mark.parametrize("operation_id", REQUEST_PREPARERS)
+def test_credential_and_upload_query_counts_do_not_depend_on_account_size(db, now, operation_id):
+    assert count_prepared_queries(operation_id, account_size=1) == count_prepared_queries(
         operation_id, 4
     )
