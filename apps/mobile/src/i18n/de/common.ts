@@ -36,6 +36,9 @@ export const common: Translation<typeof english> = {
   offline: {
     banner: 'Offline – Daten von {{time}}',
     bannerWithoutData: 'Offline – noch nichts gespeichert',
+    loadTitle: 'Du bist offline',
+    loadMessage:
+      'Dafür brauchst du Internet. Sobald du wieder online bist, lädt es von selbst.',
     editBlocked: 'Offline kannst du nichts ändern.',
   },
   favourite: {

@@ -33,6 +33,9 @@ export const common = {
   offline: {
     banner: 'Offline – showing data from {{time}}',
     bannerWithoutData: 'Offline – nothing saved yet',
+    loadTitle: 'You’re offline',
+    loadMessage:
+      'This needs an internet connection. It loads as soon as you’re back online.',
     editBlocked: 'You’re offline. Connect to make changes.',
   },
   favourite: {
