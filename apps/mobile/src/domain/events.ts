@@ -103,6 +103,28 @@ export function selectNearbyEvents(
   });
 }
 
+/** A preview from the server names only its first few trucks; `records` may name the others. */
+export function excludeHiddenTrucks(
+  { event, trucks, truckCount }: EventPreview,
+  hiddenTruckIds: ReadonlySet<string>,
+  records: SyncedRecords,
+): EventPreview {
+  const hiddenCount = [...hiddenTruckIds].filter(
+    truckId =>
+      trucks.some(({ id }) => id === truckId) ||
+      records.participations.some(
+        participation =>
+          participation.eventId === event.id &&
+          participation.truckId === truckId,
+      ),
+  ).length;
+  return {
+    event,
+    trucks: trucks.filter(({ id }) => !hiddenTruckIds.has(id)),
+    truckCount: truckCount - hiddenCount,
+  };
+}
+
 /** The cached trucks that have an appearance in `circle`, by name. */
 export function selectTrucksNear(
   records: SyncedRecords,

@@ -33,6 +33,16 @@ describe('EventDetailScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('omits a hidden truck from the count in the heading', async () => {
+    const hiddenTruck = createTruck();
+    publishEvent(event, [hiddenTruck, createTruck()]);
+    const { services } = await openEventDetail();
+
+    await act(async () => services.settings.hideTruck(hiddenTruck));
+
+    expect(await screen.findByText(/Jan · 1 truck$/)).toBeOnTheScreen();
+  });
+
   it('filters the line-up by day', async () => {
     inMemoryApi.on('get', '/events/{event_id}', () => ({
       event,

@@ -72,6 +72,34 @@ describe('EventsScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('omits a hidden truck from the count of a nearby event', async () => {
+    const hiddenTruck = createTruck();
+    publishEvent(createFestival(), [hiddenTruck, createTruck()]);
+    const { services } = await renderApp();
+    await act(async () => services.settings.hideTruck(hiddenTruck));
+
+    await openScreen('Tabs', { screen: 'Events' });
+
+    expect(await screen.findByText('1 truck')).toBeOnTheScreen();
+  });
+
+  it('omits a hidden truck from the count when the preview does not name it', async () => {
+    const event = createFestival();
+    const hiddenTruck = createTruck();
+    publishEvent(event, [hiddenTruck]);
+    inMemoryApi.on('get', '/events', () => ({
+      results: [{ event, trucks: [createTruck()], truckCount: 6 }],
+      nextCursor: null,
+    }));
+    const { services } = await renderApp();
+    await act(async () => services.settings.hideTruck(hiddenTruck));
+    await openScreen('Tabs', { screen: 'Events' });
+
+    fireEvent.press(await screen.findByText('Everywhere'));
+
+    expect(await screen.findByText('5 trucks')).toBeOnTheScreen();
+  });
+
   it('omits the logo of a hidden truck', async () => {
     const hiddenTruck = createTruck();
     const otherTruck = createTruck();

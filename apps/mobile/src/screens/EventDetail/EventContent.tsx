@@ -9,6 +9,7 @@ import { useDependencies } from '../../contexts/DependenciesContext';
 import { getEventArtwork } from '../../domain/artwork';
 import { buildEventLink } from '../../domain/deepLinks';
 import { useEventLabels } from '../../hooks/useEventLabels';
+import { useHiddenTruckIds } from '../../hooks/useHiddenTruckIds';
 import { useToast } from '../../hooks/useToast';
 import type { EventDetail } from '../../types/event.types';
 import { AboutSection } from './AboutSection';
@@ -22,6 +23,10 @@ export function EventContent({ event, lineup }: EventDetail) {
   const { shareSheet } = useDependencies();
   const { showErrorToast } = useToast();
   const { formatDateRange } = useEventLabels();
+  const hiddenTruckIds = useHiddenTruckIds();
+  const visibleLineup = lineup.filter(
+    ({ truck }) => !hiddenTruckIds.has(truck.id),
+  );
 
   function handleShare() {
     const message = t('detail.shareMessage', {
@@ -50,13 +55,13 @@ export function EventContent({ event, lineup }: EventDetail) {
         },
         { label: t('detail.report'), icon: faFlag, onPress: handleReport },
       ]}
-      summary={<EventHeading event={event} lineup={lineup} />}
+      summary={<EventHeading event={event} lineup={visibleLineup} />}
       sections={compact([
         { label: t('detail.about'), content: <AboutSection event={event} /> },
         { label: t('detail.hours'), content: <HoursSection event={event} /> },
         event.status !== 'cancelled' && {
           label: t('detail.trucks'),
-          content: <LineupSection event={event} lineup={lineup} />,
+          content: <LineupSection event={event} lineup={visibleLineup} />,
         },
       ])}
     />

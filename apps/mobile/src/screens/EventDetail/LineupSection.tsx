@@ -13,7 +13,6 @@ import { deriveAppearanceStatus } from '../../domain/appearanceStatus';
 import { findCurrentAppearance } from '../../domain/events';
 import { useCachedRecords, useSnapshot } from '../../hooks/useCachedRecords';
 import { useEventLabels } from '../../hooks/useEventLabels';
-import { useHiddenTruckIds } from '../../hooks/useHiddenTruckIds';
 import { useNow } from '../../hooks/useNow';
 import type { EventDetail } from '../../types/event.types';
 
@@ -23,7 +22,6 @@ const LineupRow = memo(TruckRow, isEqual);
 export function LineupSection({ event, lineup }: EventDetail) {
   const { t } = useTranslation(['events', 'common']);
   const { formatAttendedDays, formatEventDay } = useEventLabels();
-  const hiddenTruckIds = useHiddenTruckIds();
   const records = useCachedRecords();
   const confirmedAtMs = useSnapshot()?.lastSyncAtMs ?? 0;
   const nowMs = useNow();
@@ -35,9 +33,7 @@ export function LineupSection({ event, lineup }: EventDetail) {
   );
   const filterDate = variesByDay ? selectedDate : null;
   const entries = lineup.filter(
-    entry =>
-      !hiddenTruckIds.has(entry.truck.id) &&
-      (filterDate === null || entry.dates.includes(filterDate)),
+    entry => filterDate === null || entry.dates.includes(filterDate),
   );
 
   /** A live status, while the truck is at the event. */

@@ -9,8 +9,9 @@ import { EventSummary } from '../../components/events/EventSummary';
 import { Touchable } from '../../components/Touchable';
 import { TruckLogoStack } from '../../components/TruckLogoStack';
 import { calculateDistanceKm } from '../../domain/distance';
-import { getEventPhase } from '../../domain/events';
+import { excludeHiddenTrucks, getEventPhase } from '../../domain/events';
 import { getLocationName } from '../../domain/locationName';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useEventLabels } from '../../hooks/useEventLabels';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHiddenTruckIds } from '../../hooks/useHiddenTruckIds';
@@ -25,17 +26,18 @@ interface EventCardProps {
   hasFullAddress?: boolean;
 }
 
-export function EventCard({
-  preview: { event, trucks, truckCount },
-  origin,
-  hasFullAddress,
-}: EventCardProps) {
+export function EventCard({ preview, origin, hasFullAddress }: EventCardProps) {
   const { t } = useTranslation(['events', 'common']);
   const navigation = useNavigation();
   const { formatDistance } = useFormatter();
   const { formatDateRange } = useEventLabels();
   const hiddenTruckIds = useHiddenTruckIds();
-  const visibleTrucks = trucks.filter(({ id }) => !hiddenTruckIds.has(id));
+  const records = useCachedRecords();
+  const { event, trucks, truckCount } = excludeHiddenTrucks(
+    preview,
+    hiddenTruckIds,
+    records,
+  );
   const isOpenNow = getEventPhase(event, useNow()) === 'openNow';
 
   const address = hasFullAddress
@@ -68,9 +70,7 @@ export function EventCard({
         badge={isOpenNow && <EventPhaseBadge phase="openNow" />}
       >
         <EventSummary event={event} location={location}>
-          {visibleTrucks.length > 0 && (
-            <TruckLogoStack trucks={visibleTrucks} />
-          )}
+          {trucks.length > 0 && <TruckLogoStack trucks={trucks} />}
           <AppText variant="metadata">{lineupLabel}</AppText>
         </EventSummary>
       </EventCoverCard>
