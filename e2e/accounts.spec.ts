@@ -283,7 +283,7 @@ test.describe('with a passkey', () => {
     await device.launch({ account: await signIn(EMAIL) });
     await openSettings(page);
     await getButton(page, 'Add a passkey').click();
-    await expect(page.getByText('Passkey from 15 June 2027')).toBeVisible();
+    await expect(page.getByText('Passkey from 15 Jun 2027')).toBeVisible();
   });
 
   test('the passkey signs in', async ({ page }) => {

@@ -16,6 +16,8 @@ const DATE_STYLES = {
   dayMonthShort: { day: 'numeric', month: 'short' },
   /** 12 January 2027 */
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** 12 Jan 2027 */
+  dayMonthYearShort: { day: 'numeric', month: 'short', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   month: { month: 'short' },
   weekday: { weekday: 'long' },

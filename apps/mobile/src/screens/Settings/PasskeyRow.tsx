@@ -37,7 +37,8 @@ export function PasskeyRow({ passkey }: PasskeyRowProps) {
 
   function formatDay(instant: string): string {
     const date = toLocalDate(Date.parse(instant), locale.getTimezone());
-    return formatDate(date, 'dayMonthYear');
+    // No-break spaces keep the date on one line.
+    return formatDate(date, 'dayMonthYearShort').replaceAll(' ', '\u00A0');
   }
 
   async function handleRemove() {
