@@ -109,6 +109,18 @@ describe('EditTruckScreen', () => {
     expect(await screen.findByText(/^This photo is damaged/)).toBeOnTheScreen();
   });
 
+  it('says that the photo was not uploaded after a server error', async () => {
+    inMemoryApi.on('post', '/images', () => {
+      throw new ApiRefusal(500, { code: 'server_error' });
+    });
+
+    await pickLogo(await renderFilledForm());
+
+    expect(
+      await screen.findByText(/^The photo wasn’t uploaded/),
+    ).toBeOnTheScreen();
+  });
+
   it('refuses an image over 10 MB without uploading it', async () => {
     await pickLogo(await renderFilledForm(), 10 * 1024 * 1024 + 1);
 

@@ -1,13 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { inMemoryApi } from '../../test/api/inMemoryApi';
 import { createOwnedTruck, serveOwnedTrucks } from '../../test/api/truckRoutes';
+import { setOffline } from '../../test/createDevice';
 import { openScreen, renderApp } from '../../test/renderApp';
 import { createSignedInDevice } from '../../test/signIn';
 
 async function renderDashboard() {
   await renderApp(await createSignedInDevice());
   await openScreen('OperatorDashboard');
+}
+
+async function renderOfflineDashboard() {
+  const device = await createSignedInDevice();
+  setOffline(device, true);
+  await renderApp(device);
+  await openScreen('OperatorDashboard');
+  return device;
 }
 
 describe('OperatorDashboardScreen', () => {
@@ -19,6 +28,24 @@ describe('OperatorDashboardScreen', () => {
     expect(
       await screen.findByRole('button', { name: 'Add your truck' }),
     ).toBeOnTheScreen();
+  });
+
+  it('says that it needs a connection after an offline start', async () => {
+    await renderOfflineDashboard();
+
+    expect(
+      await screen.findByRole('heading', { name: 'You’re offline' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('loads the trucks on reconnect after an offline start', async () => {
+    serveOwnedTrucks(createOwnedTruck({ name: 'Wok' }));
+    const device = await renderOfflineDashboard();
+    await screen.findByRole('heading', { name: 'You’re offline' });
+
+    await act(async () => setOffline(device, false));
+
+    expect(await screen.findByText('Wok')).toBeOnTheScreen();
   });
 
   it('shows the follower and upcoming counts', async () => {
@@ -68,5 +95,15 @@ describe('OperatorDashboardScreen', () => {
 
     expect(await screen.findByText(/^Our team removed this/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Publish' })).toBeNull();
+  });
+
+  it('labels a truck that staff removed as removed', async () => {
+    serveOwnedTrucks(
+      createOwnedTruck({ status: 'hidden', isRemovedByStaff: true }),
+    );
+
+    await renderDashboard();
+
+    expect(await screen.findByText(/^Removed · /)).toBeOnTheScreen();
   });
 });

@@ -45,9 +45,17 @@ export function ImageField({
 
   const { label } = fieldProps;
   const previewUrl = (upload.error ? null : upload.image?.uri) ?? value;
-  const uploadError = upload.error ? getErrorMessage(upload.error) : undefined;
   const retryableImage =
     upload.error && !hasStatus(upload.error, 400) ? upload.image : undefined;
+
+  function getUploadErrorMessage() {
+    if (!upload.error) {
+      return undefined;
+    }
+    const reason = getErrorMessage(upload.error);
+    // A refusal's own text already names the photo.
+    return retryableImage ? t('image.uploadFailed', { reason }) : reason;
+  }
 
   async function handlePick() {
     setPickError(undefined);
@@ -106,7 +114,10 @@ export function ImageField({
   );
 
   return (
-    <FormField {...fieldProps} error={pickError ?? uploadError ?? error}>
+    <FormField
+      {...fieldProps}
+      error={pickError ?? getUploadErrorMessage() ?? error}
+    >
       <View style={kind === 'logo' ? styles.row : styles.column}>
         {(previewUrl !== null || fallback !== undefined) && (
           <View aria-hidden style={[styles.preview, styles[kind]]}>

@@ -20,12 +20,15 @@ export const trucks: Translation<typeof english> = {
     invitations: 'Einladungen',
     newCount: '{{value}} neu',
     unpublished: 'Nur du siehst diesen Truck, seine Termine und Beiträge.',
+    removed:
+      'Unser Team hat diesen Truck nach einer Meldung entfernt. Nur du siehst ihn, und du kannst ihn nicht veröffentlichen.',
     publish: 'Veröffentlichen',
   },
   status: {
     draft: 'Entwurf',
     published: 'Veröffentlicht',
     hidden: 'Verborgen',
+    removed: 'Entfernt',
   },
   form: {
     newTitle: 'Neuer Truck',
@@ -76,6 +79,7 @@ export const trucks: Translation<typeof english> = {
     uploading: 'Wird hochgeladen',
     progress: 'Wird hochgeladen · {{percent}} %',
     cancelUpload: 'Hochladen abbrechen',
+    uploadFailed: 'Das Foto wurde nicht hochgeladen. {{reason}}',
     pickFailed: 'Dieses Foto ließ sich nicht öffnen. Versuche ein anderes.',
   },
   currencies: {

@@ -17,9 +17,16 @@ export const trucks = {
     invitations: 'Event invitations',
     newCount: '{{value}} new',
     unpublished: 'Only you can see this truck, its schedule and its news.',
+    removed:
+      'Our team removed this truck after a report. Only you can see it, and it can’t be published.',
     publish: 'Publish',
   },
-  status: { draft: 'Draft', published: 'Published', hidden: 'Hidden' },
+  status: {
+    draft: 'Draft',
+    published: 'Published',
+    hidden: 'Hidden',
+    removed: 'Removed',
+  },
   form: {
     newTitle: 'New truck',
     editTitle: 'Edit truck',
@@ -69,6 +76,7 @@ export const trucks = {
     uploading: 'Uploading',
     progress: 'Uploading · {{percent}}%',
     cancelUpload: 'Cancel upload',
+    uploadFailed: 'The photo wasn’t uploaded. {{reason}}',
     pickFailed: 'We couldn’t open that photo. Try another one.',
   },
   currencies: {

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../test/api/ApiRefusal';
 import { inMemoryApi } from '../../../test/api/inMemoryApi';
+import { serveOwnedTrucks } from '../../../test/api/truckRoutes';
 import { setOffline } from '../../../test/createDevice';
 import { createAppearance, createId, TODAY } from '../../../test/factories';
 import {
@@ -30,6 +31,21 @@ function listChanges({ id }) {
 }
 
 describe('LiveStatusCard', () => {
+  it('is absent for a truck that staff removed', async () => {
+    schedule.addEntry();
+    serveOwnedTrucks({
+      ...schedule.truck,
+      status: 'hidden',
+      isRemovedByStaff: true,
+    });
+    const { services } = await renderDashboard();
+
+    await screen.findByText(/^Our team removed this truck/);
+    await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+
+    expect(screen.queryByRole('button', { name: 'Sold out' })).toBeNull();
+  });
+
   it.each([
     ['We’re here', 'isCheckedIn'],
     ['Sold out', 'isSoldOut'],

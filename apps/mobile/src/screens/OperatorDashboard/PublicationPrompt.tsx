@@ -1,3 +1,4 @@
+import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ interface PublicationPromptProps {
 }
 
 export function PublicationPrompt({ truck }: PublicationPromptProps) {
-  const { t } = useTranslation(['trucks', 'errors']);
+  const { t } = useTranslation('trucks');
   const isOffline = useIsOffline();
   const ensureTermsAccepted = useEnsureTermsAccepted();
   const { showErrorToast } = useToast();
@@ -37,7 +38,7 @@ export function PublicationPrompt({ truck }: PublicationPromptProps) {
 
   if (truck.isRemovedByStaff) {
     return (
-      <Notice tone="danger" message={t('errors:codes.removed_by_staff')} />
+      <Notice tone="danger" icon={faBan} message={t('dashboard.removed')} />
     );
   }
   return (

@@ -20,7 +20,7 @@ export function TruckCard({ truck }: TruckCardProps) {
   const navigation = useNavigation();
   const isPublished = truck.status === 'published';
   const metadata = [
-    t(`status.${truck.status}`),
+    t(`status.${truck.isRemovedByStaff ? 'removed' : truck.status}`),
     t('dashboard.followerCount', { count: truck.followerCount }),
   ].join(' · ');
 
@@ -44,7 +44,7 @@ export function TruckCard({ truck }: TruckCardProps) {
         </View>
       </Touchable>
       {!isPublished && <PublicationPrompt truck={truck} />}
-      <LiveStatusCard truckId={truck.id} />
+      {!truck.isRemovedByStaff && <LiveStatusCard truckId={truck.id} />}
     </Card>
   );
 }
