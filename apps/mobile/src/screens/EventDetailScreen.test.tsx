@@ -59,6 +59,17 @@ describe('EventDetailScreen', () => {
     expect(screen.queryByText('Bao Bus')).toBeNull();
   });
 
+  it('announces no line-up for an event that is over', async () => {
+    inMemoryApi.on('get', '/events/{event_id}', () => ({
+      event: { ...event, endsAt: '2027-01-11T00:00:00+01:00' },
+      lineup: [],
+    }));
+
+    await openEventDetail();
+
+    expect(await screen.findByText('No trucks are listed')).toBeOnTheScreen();
+  });
+
   it('opens the map app at the event', async () => {
     publishEvent(event);
     const { dependencies } = await openEventDetail();

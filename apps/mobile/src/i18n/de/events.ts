@@ -55,6 +55,7 @@ export const events: Translation<typeof english> = {
     ended: 'Dieses Event ist vorbei.',
     noTrucksTitle: 'Line-up folgt',
     noTrucksMessage: 'Trucks erscheinen hier, sobald sie zusagen.',
+    noTrucksListed: 'Keine Trucks eingetragen',
     noTrucksOnDay: 'Für diesen Tag hat noch kein Truck zugesagt',
     anyDay: 'Alle',
     join: {

@@ -51,6 +51,7 @@ export const events = {
     ended: 'This event is over.',
     noTrucksTitle: 'Line-up to come',
     noTrucksMessage: 'Trucks are listed here as soon as they confirm.',
+    noTrucksListed: 'No trucks are listed',
     noTrucksOnDay: 'No trucks have confirmed this day yet',
     anyDay: 'Any day',
     join: {

@@ -10,7 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { TruckRow } from '../../components/TruckRow';
 import { GUTTER, SPACING } from '../../constants/layout.constants';
 import { deriveAppearanceStatus } from '../../domain/appearanceStatus';
-import { findCurrentAppearance } from '../../domain/events';
+import { findCurrentAppearance, isEventActive } from '../../domain/events';
 import { useCachedRecords, useSnapshot } from '../../hooks/useCachedRecords';
 import { useEventLabels } from '../../hooks/useEventLabels';
 import { useNow } from '../../hooks/useNow';
@@ -45,6 +45,16 @@ export function LineupSection({ event, lineup }: EventDetail) {
         timezone: appearance.timezone,
       }
     );
+  }
+
+  function getEmptyTexts() {
+    if (!isEventActive(event, nowMs)) {
+      return { title: t('detail.noTrucksListed') };
+    }
+    return {
+      title: t(filterDate ? 'detail.noTrucksOnDay' : 'detail.noTrucksTitle'),
+      message: t('detail.noTrucksMessage'),
+    };
   }
 
   return (
@@ -93,10 +103,7 @@ export function LineupSection({ event, lineup }: EventDetail) {
         <EmptyState
           isCompact
           illustration="deliveryTruck"
-          title={t(
-            filterDate ? 'detail.noTrucksOnDay' : 'detail.noTrucksTitle',
-          )}
-          message={t('detail.noTrucksMessage')}
+          {...getEmptyTexts()}
         />
       )}
     </View>
