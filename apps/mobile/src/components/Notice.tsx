@@ -1,12 +1,13 @@
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '../constants/layout.constants';
+import { RADII, SPACING } from '../constants/layout.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Tone } from '../types/theme.types';
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
+import { messageRowStyles } from './messageRow.styles';
 import { Touchable } from './Touchable';
 
 interface NoticeProps {
@@ -34,15 +35,18 @@ export function Notice({
       style={[styles.notice, { backgroundColor: fill }, style]}
     >
       <Icon icon={icon} fill={text} />
-      <View style={styles.content}>
-        <AppText variant="metadata" style={[styles.message, { color: text }]}>
+      <View style={messageRowStyles.content}>
+        <AppText
+          variant="metadata"
+          style={[messageRowStyles.message, { color: text }]}
+        >
           {message}
         </AppText>
         {action && (
           <Touchable
             aria-label={action.label}
             onPress={() => action.onPress()}
-            style={styles.action}
+            style={messageRowStyles.action}
           >
             <AppText
               variant="label"
@@ -64,22 +68,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.button,
-  },
-  // The action moves below the message rather than squeezing it.
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  action: {
-    minHeight: SIZES.touchTarget,
-    minWidth: SIZES.touchTarget,
-    marginVertical: -SPACING.sm,
-    justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },
 });

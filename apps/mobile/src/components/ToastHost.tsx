@@ -8,13 +8,14 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 
-import { GUTTER, RADII, SIZES, SPACING } from '../constants/layout.constants';
+import { GUTTER, RADII, SPACING } from '../constants/layout.constants';
 import { SHADOWS } from '../constants/theme.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import type { ToastContent } from '../types/toast.types';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { messageRowStyles } from './messageRow.styles';
 import { Touchable } from './Touchable';
 
 /** Keeps a toast above the tab bar and a form's pinned button. */
@@ -41,15 +42,15 @@ function ToastBar({ message, isError, action }: ToastContent) {
         icon={isError ? faCircleExclamation : faCircleCheck}
         color="onToast"
       />
-      <View style={styles.content}>
-        <AppText color="onToast" style={styles.message}>
+      <View style={messageRowStyles.content}>
+        <AppText color="onToast" style={messageRowStyles.message}>
           {message}
         </AppText>
         {action && (
           <Touchable
             aria-label={action.label}
             onPress={handleActionPress}
-            style={styles.action}
+            style={messageRowStyles.action}
           >
             <AppText variant="bodyStrong" color="toastAction">
               {action.label}
@@ -98,20 +99,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.logo,
     boxShadow: SHADOWS.floating,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  action: {
-    minHeight: SIZES.touchTarget,
-    minWidth: SIZES.touchTarget,
-    marginVertical: -SPACING.sm,
-    justifyContent: 'center',
   },
 });
