@@ -54,6 +54,19 @@ async function acceptInvitation(
   );
 }
 
+/** Creates the festival with one truck of `operator` that has accepted. */
+async function createFestivalWithTruck(
+  organiser: Account,
+  operator: Account,
+  daySelection = {},
+): Promise<FoodEvent> {
+  const event = await createFestival(organiser);
+  const truck = await createTruck(operator);
+  await inviteTruck(organiser, event, truck);
+  await acceptInvitation(operator, event, truck, daySelection);
+  return event;
+}
+
 async function fetchAttendedDates(account: Account, event: FoodEvent) {
   const detail = await account.send<EventDetail>('GET', `/events/${event.id}`);
   return detail.lineup.map(entry => entry.dates);
@@ -221,10 +234,7 @@ test('postponing an event moves the appearances of its trucks', async ({
   signIn,
 }) => {
   const organiser = await signIn('organiser@example.com');
-  const event = await createFestival(organiser);
-  const truck = await createTruck(operator);
-  await inviteTruck(organiser, event, truck);
-  await acceptInvitation(operator, event, truck);
+  const event = await createFestivalWithTruck(organiser, operator);
   await device.launch({ account: organiser });
   await openManageEvent(page);
   await getButton(page, 'Edit').click();
@@ -245,10 +255,7 @@ test('an event and its line-up open offline after a relaunch', async ({
   signIn,
 }) => {
   const organiser = await signIn('organiser@example.com');
-  const event = await createFestival(organiser);
-  const truck = await createTruck(operator);
-  await inviteTruck(organiser, event, truck);
-  await acceptInvitation(operator, event, truck);
+  await createFestivalWithTruck(organiser, operator);
   await device.launch();
   await openTab(page, 'Events');
   await expect(getButton(page, /1 truck$/)).toBeVisible();
@@ -286,10 +293,9 @@ test('an appearance linked in the form adds its day to the line-up', async ({
   signIn,
 }) => {
   const organiser = await signIn('organiser@example.com');
-  const event = await createFestival(organiser);
-  const truck = await createTruck(operator);
-  await inviteTruck(organiser, event, truck);
-  await acceptInvitation(operator, event, truck, { dates: [SUNDAY] });
+  const event = await createFestivalWithTruck(organiser, operator, {
+    dates: [SUNDAY],
+  });
   await device.launch({ account: operator });
   await openCalendar(page);
   await getButton(page, 'Add appearance').click();
